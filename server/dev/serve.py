@@ -1,0 +1,54 @@
+"""Prepares the development database and serves the API: `python -m dev.serve`."""
+
+import argparse
+import os
+import signal
+import sys
+
+import django
+import uvicorn
+from django.conf import settings
+from django.core.management import call_command
+
+from config.common_settings import build_database_settings, env
+from dev.database import create_database_if_missing, create_temporary_database
+
+
+def prepare_database(*, with_demo_data: bool) -> None:
+    django.setup()
+    call_command("migrate", verbosity=0)
+    if with_demo_data:
+        # Models can be imported only after django.setup().
+        from dev.demo.hospital import load_demo_hospital
+        from dev.logins import print_test_logins
+
+        load_demo_hospital()
+        print_test_logins()
+
+
+def serve_development_database(*, port: int, with_demo_data: bool) -> None:
+    create_database_if_missing(settings.DATABASE_URL)
+    prepare_database(with_demo_data=with_demo_data)
+    host = env.str("BIND_ADDRESS", default="0.0.0.0")
+    uvicorn.run("config.asgi:application", host=host, port=port, lifespan="off", reload=True)
+
+
+def serve_temporary_database(*, port: int, with_demo_data: bool) -> None:
+    # SystemExit unwinds the stack, so the database is also dropped on SIGTERM.
+    signal.signal(signal.SIGTERM, lambda *_: sys.exit())
+    with create_temporary_database(settings.DATABASE_URL) as database_url:
+        settings.DATABASES = build_database_settings(database_url)
+        prepare_database(with_demo_data=with_demo_data)
+        uvicorn.run("config.asgi:application", port=port, lifespan="off", log_level="warning")
+
+
+if __name__ == "__main__":
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument(
+        "--temporary", action="store_true", help="use a new database on loopback; drop it on exit"
+    )
+    parser.add_argument("--empty", action="store_true", help="do not load the demo hospital")
+    arguments = parser.parse_args()
+    os.environ["DJANGO_SETTINGS_MODULE"] = "dev.settings"
+    serve = serve_temporary_database if arguments.temporary else serve_development_database
+    serve(port=env.int("PORT", default=8000), with_demo_data=not arguments.empty)

@@ -1,0 +1,1000 @@
+openapi: 3.0.3
+info:
+  title: Wardbook API
+  version: 0.1.0
+paths:
+  /auth/logout:
+    post:
+      operationId: auth_logout_create
+      tags:
+      - auth
+      security:
+      - jwtAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/otp/request:
+    post:
+      operationId: auth_otp_request_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendOtpRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtpSent'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/otp/verify:
+    post:
+      operationId: auth_otp_verify_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyOtpRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Token'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /facilities:
+    get:
+      operationId: facilities_list
+      tags:
+      - facilities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFacilityList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: facilities_create
+      tags:
+      - facilities
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateFacilityRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Facility'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /facilities/{id}:
+    get:
+      operationId: facilities_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - facilities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Facility'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: health_retrieve
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: me_retrieve
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: me_partial_update
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateUserRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /staff:
+    get:
+      operationId: staff_list
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStaffList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: staff_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteStaffRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Staff'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits:
+    post:
+      operationId: visits_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AdmitPatientRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits/{id}:
+    get:
+      operationId: visits_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits/{id}/discharge:
+    post:
+      operationId: visits_discharge_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DischargePatientRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    AdmitPatientRequest:
+      type: object
+      description: Base of a create request that the client can retry under the same
+        `id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        patient_id:
+          type: string
+          format: uuid
+        bed_id:
+          type: string
+          format: uuid
+        primary_doctor_id:
+          type: string
+          format: uuid
+        nurse_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+        admitting_complaint:
+          type: string
+          maxLength: 10000
+        admitted_at:
+          type: string
+          format: date-time
+          nullable: true
+        is_mlc:
+          type: boolean
+        daily_rate_override:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+          nullable: true
+        admission_fee_override:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+          nullable: true
+      required:
+      - bed_id
+      - patient_id
+      - primary_doctor_id
+    Age:
+      type: object
+      properties:
+        value:
+          type: integer
+        unit:
+          enum:
+          - years
+          - months
+          - days
+          type: string
+      required:
+      - unit
+      - value
+    CareTeamMember:
+      type: object
+      properties:
+        staff_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        role:
+          enum:
+          - admin
+          - doctor
+          - nurse
+          - staff
+          type: string
+        mobile:
+          type: string
+          nullable: true
+        active:
+          type: boolean
+      required:
+      - active
+      - mobile
+      - name
+      - role
+      - staff_id
+    CreateFacilityRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        type:
+          type: string
+          minLength: 1
+          maxLength: 200
+        city:
+          type: string
+          minLength: 1
+          maxLength: 200
+        state:
+          type: string
+          minLength: 1
+          maxLength: 200
+        licence_no:
+          type: string
+          minLength: 1
+          maxLength: 50
+      required:
+      - city
+      - licence_no
+      - name
+      - state
+      - type
+    DischargePatientRequest:
+      type: object
+      properties:
+        discharge_type:
+          enum:
+          - routine
+          - against_advice
+          - referred
+          - death
+          type: string
+        discharge_notes:
+          type: string
+          maxLength: 10000
+        discharge_advice:
+          type: string
+          maxLength: 10000
+        follow_up_date:
+          type: string
+          format: date
+          nullable: true
+        discharged_at:
+          type: string
+          format: date-time
+          nullable: true
+        expected_total_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+          nullable: true
+      required:
+      - discharge_type
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        params:
+          type: object
+          additionalProperties: {}
+        detail:
+          type: string
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              $ref: '#/components/schemas/FieldError'
+      required:
+      - code
+      - detail
+      - params
+    Facility:
+      type: object
+      description: A facility together with the caller's staff profile and permissions
+        in it.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        type:
+          type: string
+        city:
+          type: string
+        state:
+          type: string
+        licence_no:
+          type: string
+        settings:
+          $ref: '#/components/schemas/FacilitySettings'
+        staff_id:
+          type: string
+          format: uuid
+        staff_name:
+          type: string
+        role:
+          enum:
+          - admin
+          - doctor
+          - nurse
+          - staff
+          type: string
+        permissions:
+          type: array
+          items:
+            enum:
+            - view_facility
+            - edit_patients
+            - admit_patients
+            - edit_care_team
+            - change_bed_status
+            - request_transfers
+            - decide_transfers
+            - schedule_ot_cases
+            - add_charges
+            - read_chart
+            - write_chart
+            - approve_transfers
+            - manage_ot_cases
+            - set_diagnosis
+            - discharge_patients
+            - supervise_chart
+            - manage_setup
+            - manage_staff
+            - override_charges
+            - correct_visits
+            - view_reports
+            - view_audit_log
+            type: string
+          readOnly: true
+      required:
+      - city
+      - id
+      - licence_no
+      - name
+      - permissions
+      - role
+      - settings
+      - staff_id
+      - staff_name
+      - state
+      - type
+    FacilitySettings:
+      type: object
+      properties:
+        vitals_interval_hours:
+          type: integer
+          readOnly: true
+        session_timeout_hours:
+          type: integer
+          readOnly: true
+        temperature_unit:
+          enum:
+          - celsius
+          - fahrenheit
+          type: string
+          readOnly: true
+        currency:
+          type: string
+          readOnly: true
+          default: INR
+      required:
+      - currency
+      - session_timeout_hours
+      - temperature_unit
+      - vitals_interval_hours
+    FieldError:
+      type: object
+      properties:
+        code:
+          type: string
+        params:
+          type: object
+          additionalProperties: {}
+      required:
+      - code
+      - params
+    Health:
+      type: object
+      properties:
+        status:
+          type: string
+      required:
+      - status
+    InviteStaffRequest:
+      type: object
+      properties:
+        mobile:
+          type: string
+          minLength: 1
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        role:
+          enum:
+          - admin
+          - doctor
+          - nurse
+          - staff
+          type: string
+        registration_no:
+          type: string
+          maxLength: 50
+        is_clinician:
+          type: boolean
+      required:
+      - mobile
+      - name
+      - role
+    OtpSent:
+      type: object
+      properties:
+        resend_after_seconds:
+          type: integer
+      required:
+      - resend_after_seconds
+    PaginatedFacilityList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Facility'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedStaffList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Staff'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PatchedUpdateUserRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        role:
+          enum:
+          - admin
+          - doctor
+          - nurse
+          - staff
+          type: string
+        registration_no:
+          type: string
+          maxLength: 50
+    PatientSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        sex:
+          enum:
+          - male
+          - female
+          - other
+          type: string
+          readOnly: true
+        age:
+          $ref: '#/components/schemas/Age'
+        org_patient_id:
+          type: string
+          readOnly: true
+      required:
+      - age
+      - id
+      - name
+      - org_patient_id
+      - sex
+    SendOtpRequest:
+      type: object
+      properties:
+        mobile:
+          type: string
+          minLength: 1
+      required:
+      - mobile
+    Staff:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        mobile:
+          type: string
+          nullable: true
+        role:
+          enum:
+          - admin
+          - doctor
+          - nurse
+          - staff
+          type: string
+          readOnly: true
+        registration_no:
+          type: string
+          readOnly: true
+        is_clinician:
+          type: boolean
+          readOnly: true
+        is_treating_doctor:
+          type: boolean
+          description: Whether this person can be a primary doctor or a surgeon.
+          readOnly: true
+        active:
+          type: boolean
+          readOnly: true
+        joined_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - active
+      - id
+      - is_clinician
+      - is_treating_doctor
+      - joined_at
+      - mobile
+      - name
+      - registration_no
+      - role
+    Token:
+      type: object
+      properties:
+        token:
+          type: string
+      required:
+      - token
+    User:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        mobile:
+          type: string
+          readOnly: true
+          nullable: true
+        name:
+          type: string
+          readOnly: true
+        role:
+          enum:
+          - admin
+          - doctor
+          - nurse
+          - staff
+          type: string
+          readOnly: true
+        registration_no:
+          type: string
+          readOnly: true
+      required:
+      - id
+      - mobile
+      - name
+      - registration_no
+      - role
+    VerifyOtpRequest:
+      type: object
+      properties:
+        mobile:
+          type: string
+          minLength: 1
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
+      - mobile
+    Visit:
+      type: object
+      description: A visit with its care team and discharge details.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          enum:
+          - active
+          - discharged
+          - cancelled
+          type: string
+          readOnly: true
+          default: active
+        patient_id:
+          type: string
+          format: uuid
+          readOnly: true
+        patient:
+          $ref: '#/components/schemas/PatientSummary'
+        bed_id:
+          type: string
+          format: uuid
+          readOnly: true
+        bed_label:
+          type: string
+        ward_id:
+          type: string
+          format: uuid
+          readOnly: true
+        ward_name:
+          type: string
+        primary_doctor_id:
+          type: string
+          format: uuid
+          readOnly: true
+        primary_doctor_name:
+          type: string
+        admitted_at:
+          type: string
+          format: date-time
+          readOnly: true
+        discharged_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        day_count:
+          type: integer
+          description: 'The number of calendar dates of the stay: "Day N" on screen.'
+          readOnly: true
+        care_team:
+          type: array
+          items:
+            $ref: '#/components/schemas/CareTeamMember'
+          readOnly: true
+        diagnosis:
+          type: string
+        is_mlc:
+          type: boolean
+          readOnly: true
+        discharge_advised_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        discharge_recorded_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        discharge_type:
+          enum:
+          - routine
+          - against_advice
+          - referred
+          - death
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        discharge_notes:
+          type: string
+        discharge_advice:
+          type: string
+        follow_up_date:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        cancel_reason:
+          type: string
+          readOnly: true
+      required:
+      - admitted_at
+      - bed_id
+      - bed_label
+      - cancel_reason
+      - care_team
+      - day_count
+      - discharge_advised_at
+      - discharge_recorded_at
+      - discharge_type
+      - discharged_at
+      - follow_up_date
+      - id
+      - is_mlc
+      - patient
+      - patient_id
+      - primary_doctor_id
+      - primary_doctor_name
+      - status
+      - ward_id
+      - ward_name
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

@@ -1,0 +1,34 @@
+from typing import Any, cast
+
+from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
+from rest_framework.exceptions import AuthenticationFailed
+from rest_framework.request import Request
+from rest_framework_simplejwt.authentication import JWTStatelessUserAuthentication
+
+from wardbook.accounts.models import Session
+from wardbook.accounts.services.sessions import SESSION_ID_CLAIM
+
+
+class SessionTokenAuthentication(JWTStatelessUserAuthentication):
+    """Accepts a JWT whose session is not revoked, and sets `request.auth` to that session."""
+
+    def authenticate(self, request: Request) -> tuple[Any, Any] | None:
+        credentials = super().authenticate(request)
+        if credentials is None:
+            return None
+        sessions = Session.objects.select_related("user")
+        try:
+            session = sessions.get(id=credentials[1].get(SESSION_ID_CLAIM), revoked_at=None)
+        except Session.DoesNotExist:
+            raise AuthenticationFailed("The session is revoked.", "session_expired") from None
+        return session.user, session
+
+
+class SessionTokenScheme(SimpleJWTScheme):
+    """Describes the authentication class in the OpenAPI file."""
+
+    target_class = "wardbook.accounts.authentication.SessionTokenAuthentication"
+
+
+def get_session(request: Request) -> Session:
+    return cast(Session, request.auth)

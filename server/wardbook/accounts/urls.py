@@ -1,0 +1,10 @@
+from django.urls import path
+
+from wardbook.accounts import views
+
+urlpatterns = [
+    path("auth/otp/request", views.SendOtpView.as_view()),
+    path("auth/otp/verify", views.VerifyOtpView.as_view()),
+    path("auth/logout", views.LogoutView.as_view()),
+    path("me", views.CurrentUserView.as_view()),
+]

@@ -1,0 +1,18 @@
+from rest_framework import serializers
+
+from wardbook.core.fields import TotalAmountField
+from wardbook.core.limits import MAX_NOTE_LENGTH
+from wardbook.visits.models import DischargeType
+
+
+class DischargePatientSerializer(serializers.Serializer):
+    discharge_type = serializers.ChoiceField(DischargeType.choices)
+    discharge_notes = serializers.CharField(
+        max_length=MAX_NOTE_LENGTH, allow_blank=True, required=False
+    )
+    discharge_advice = serializers.CharField(
+        max_length=MAX_NOTE_LENGTH, allow_blank=True, required=False
+    )
+    follow_up_date = serializers.DateField(allow_null=True, required=False)
+    discharged_at = serializers.DateTimeField(allow_null=True, required=False)
+    expected_total_amount = TotalAmountField(allow_null=True, required=False)

@@ -1,0 +1,62 @@
+from datetime import timedelta
+from typing import TYPE_CHECKING
+from uuid import UUID
+
+from django.utils import timezone
+
+from wardbook.audit.models import AuditEvent
+from wardbook.core.models import BaseModel
+
+if TYPE_CHECKING:
+    from wardbook.accounts.models import User
+    from wardbook.facilities.models import StaffProfile
+
+READ_EVENT_INTERVAL = timedelta(hours=1)
+
+
+def record_audit_event(
+    actor: "StaffProfile",
+    action: str,
+    entity: BaseModel,
+    /,
+    *,
+    patient_id: UUID | None = None,
+    **details: object,
+) -> None:
+    """Record `action` (`noun.past_tense_verb`); `details` fill its sentence in the audit log."""
+    AuditEvent.objects.create(
+        facility_id=actor.facility_id,
+        actor=actor,
+        user_id=actor.user_id,
+        patient_id=patient_id,
+        entity=type(entity).__name__,
+        entity_id=entity.id,
+        action=action,
+        details=details,
+    )
+
+
+def record_read_event(
+    actor: "StaffProfile",
+    action: str,
+    entity: BaseModel,
+    /,
+    *,
+    patient_id: UUID | None = None,
+    **details: object,
+) -> None:
+    """Record that `actor` read `entity`, at most once per READ_EVENT_INTERVAL."""
+    is_recorded = AuditEvent.objects.filter(
+        actor=actor,
+        action=action,
+        entity_id=entity.id,
+        created_at__gt=timezone.now() - READ_EVENT_INTERVAL,
+    ).exists()
+    if not is_recorded:
+        record_audit_event(actor, action, entity, patient_id=patient_id, **details)
+
+
+def record_account_event(user: "User", action: str, entity: BaseModel) -> None:
+    AuditEvent.objects.create(
+        user=user, entity=type(entity).__name__, entity_id=entity.id, action=action
+    )

@@ -1,0 +1,103 @@
+"""Keeps one bed-day charge line for each calendar date on which a visit held a bed."""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+from decimal import Decimal
+from uuid import UUID
+
+from django.db import transaction
+from django.db.models import QuerySet
+from django.utils import timezone
+
+from wardbook.billing.models import ChargeLine, ChargeSource
+from wardbook.core.models import update_row
+from wardbook.visits.dates import get_day_start, list_calendar_dates
+from wardbook.visits.models import BedAssignment, Visit, VisitStatus
+from wardbook.visits.services import lock_visit
+from wardbook.wards.models import WardType
+
+
+@dataclass(frozen=True)
+class BedDayCharge:
+    amount: Decimal
+    assignment: BedAssignment
+
+
+def reconcile_bed_day_charges(visit: Visit) -> None:
+    """Add the missing lines of the locked `visit` and void those that no longer apply."""
+    expected_charges = calculate_bed_day_charges(visit)
+    settled_dates = set()
+    for line in visit.charge_lines.filter(source=ChargeSource.BED_DAY):
+        expected_charge = expected_charges.get(line.service_date)
+        if line.voided_by_id:
+            settled_dates.add(line.service_date)
+        elif line.voided_at:
+            continue
+        elif expected_charge and expected_charge.amount == line.amount:
+            settled_dates.add(line.service_date)
+        else:
+            update_row(line, voided_at=timezone.now())
+
+    ChargeLine.objects.bulk_create(
+        build_bed_day_line(visit, service_date, charge)
+        for service_date, charge in expected_charges.items()
+        if service_date not in settled_dates
+    )
+    update_row(visit, charges_posted_through=max(expected_charges, default=None))
+
+
+def post_due_bed_day_charges(visits: QuerySet[Visit]) -> None:
+    """Reconcile the active `visits` not yet posted through today. Call it before reading money."""
+    due_visits = visits.filter(
+        status=VisitStatus.ACTIVE, charges_posted_through__lt=timezone.localdate()
+    )
+    for facility_id, visit_id in due_visits.values_list("facility_id", "id"):
+        with transaction.atomic():
+            reconcile_bed_day_charges(lock_visit(facility_id, visit_id))
+
+
+def calculate_bed_day_charges(visit: Visit) -> dict[date, BedDayCharge]:
+    """Price each date at the highest rate among the beds held on it."""
+    assignments = (
+        visit.bed_assignments.filter(is_cancelled=False)
+        .select_related("bed__ward", "ward_type")
+        .prefetch_related("ward_type__rates")
+        .order_by("started_at", "ended_at")
+    )
+    charges: dict[date, BedDayCharge] = {}
+    priced_bed_dates: set[tuple[UUID, date]] = set()
+    for assignment in assignments:
+        ended_at = assignment.ended_at or timezone.now()
+        for service_date in list_calendar_dates(assignment.started_at, ended_at):
+            # A return to the same bed on the same date keeps the rate of the first assignment.
+            if (assignment.bed_id, service_date) in priced_bed_dates:
+                continue
+            priced_bed_dates.add((assignment.bed_id, service_date))
+            first_held_at = max(assignment.started_at, get_day_start(service_date))
+            amount = get_daily_rate(visit, assignment.ward_type, first_held_at)
+            if service_date not in charges or amount > charges[service_date].amount:
+                charges[service_date] = BedDayCharge(amount, assignment)
+    return charges
+
+
+def get_daily_rate(visit: Visit, ward_type: WardType, held_at: datetime) -> Decimal:
+    if visit.daily_rate_override is not None and visit.override_ward_type_id == ward_type.id:
+        return visit.daily_rate_override
+    rates = list(ward_type.rates.all())
+    started_rates = [rate for rate in rates if rate.effective_from <= held_at]
+    return (started_rates[-1] if started_rates else rates[0]).daily_rate
+
+
+def build_bed_day_line(visit: Visit, service_date: date, charge: BedDayCharge) -> ChargeLine:
+    bed = charge.assignment.bed
+    return ChargeLine(
+        facility_id=visit.facility_id,
+        author_id=visit.author_id,
+        visit=visit,
+        source=ChargeSource.BED_DAY,
+        description=f"{bed.ward.name} · {bed.label}",
+        amount=charge.amount,
+        service_date=service_date,
+        ward_id=bed.ward_id,
+        primary_doctor_id=visit.primary_doctor_id,
+    )

@@ -1,0 +1,52 @@
+"""Serializer fields that hold the input rules shared by several apps."""
+
+import re
+from decimal import Decimal
+from typing import Any
+
+from rest_framework import serializers
+
+from wardbook.core.limits import MAX_AMOUNT, MAX_NAME_LENGTH
+from wardbook.core.text import normalize_digits, normalize_mobile, normalize_whitespace
+
+CURRENCY_MARKER_PATTERN = re.compile(r"^(₹|rs\.?|inr)\s*|\s*/-$", re.IGNORECASE)
+GROUPED_AMOUNT_PATTERN = re.compile(r"\d{1,3}(,\d{2,3})*,\d{3}(\.\d*)?")
+
+
+class MobileField(serializers.CharField):
+    default_error_messages = {"invalid_mobile": "Expected a 10-digit Indian mobile number."}
+
+    def to_internal_value(self, data: Any) -> str:
+        return normalize_mobile(super().to_internal_value(data)) or self.fail("invalid_mobile")
+
+
+class NameField(serializers.CharField):
+    """One line of text with normalized whitespace."""
+
+    def __init__(self, *, max_length: int = MAX_NAME_LENGTH, **kwargs: Any) -> None:
+        super().__init__(max_length=max_length, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        return normalize_whitespace(super().to_internal_value(data))
+
+
+class MoneyField(serializers.DecimalField):
+    """A rupee amount in a request. Accepts `₹1,25,000/-`; rejects the ambiguous `1,50`."""
+
+    def __init__(self, *, min_value: Decimal = Decimal(0), **kwargs: Any) -> None:
+        super().__init__(
+            max_digits=20, decimal_places=2, min_value=min_value, max_value=MAX_AMOUNT, **kwargs
+        )
+
+    def to_internal_value(self, data: Any) -> Decimal:
+        text = CURRENCY_MARKER_PATTERN.sub("", normalize_digits(normalize_whitespace(str(data))))
+        if GROUPED_AMOUNT_PATTERN.fullmatch(text):
+            text = text.replace(",", "")
+        return super().to_internal_value(text)
+
+
+class TotalAmountField(serializers.DecimalField):
+    """A sum of rupee amounts, which can exceed the limit of one amount."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_digits=20, decimal_places=2, **kwargs)

@@ -1,0 +1,30 @@
+import uuid
+
+from django.contrib.postgres.fields import DateTimeRangeField
+from django.db import models
+from django.utils import timezone
+
+# An ICU collation that sorts "A-2" before "A-10".
+NUMERIC_COLLATION = "numeric_order"
+
+
+class BaseModel(models.Model):
+    id = models.UUIDField(primary_key=True, default=uuid.uuid4)
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        abstract = True
+
+
+class TimestampRange(models.Func):
+    """The half-open range [start, end) for exclusion constraints. A null end is unbounded."""
+
+    function = "TSTZRANGE"
+    output_field = DateTimeRangeField()
+
+
+def update_row(row: models.Model, **values: object) -> None:
+    """Assign `values` to `row` and save only those columns."""
+    for field_name, value in values.items():
+        setattr(row, field_name, value)
+    row.save(update_fields=values)

@@ -1,0 +1,93 @@
+"""The view and serializer bases that confine a request to its facility and role."""
+
+from collections.abc import Callable
+from typing import Any, ClassVar, TypeVar, cast
+
+from django.db import IntegrityError
+from django.db.models import QuerySet
+from django.http import Http404
+from rest_framework import serializers, status
+from rest_framework.exceptions import APIException
+from rest_framework.response import Response
+from rest_framework.viewsets import GenericViewSet
+
+from wardbook.core.errors import ConflictError
+from wardbook.core.serializers import ClientIdSerializer, validate_input
+from wardbook.facilities.models import AuthoredModel, StaffProfile
+from wardbook.facilities.roles import Permission, has_permission
+
+Row = TypeVar("Row", bound=AuthoredModel)
+
+
+class FacilityViewSet(GenericViewSet):
+    # Maps each action to its permission. An action that is not listed is denied.
+    required_permissions: ClassVar[dict[str, Permission]] = {}
+    lookup_value_converter = "uuid"
+    # Set by HasFacilityPermission.
+    actor: StaffProfile
+
+    def get_queryset(self) -> QuerySet:
+        return super().get_queryset().filter(facility_id=self.actor.facility_id)
+
+    def get_serializer_context(self) -> dict[str, Any]:
+        # There is no actor while the OpenAPI file is generated.
+        return {**super().get_serializer_context(), "actor": getattr(self, "actor", None)}
+
+    def parse_body(self, serializer_class: type[serializers.Serializer]) -> dict[str, Any]:
+        return validate_input(
+            serializer_class,
+            self.request.data,
+            context=self.get_serializer_context(),
+            partial=self.request.method == "PATCH",
+        )
+
+    def parse_query(self, serializer_class: type[serializers.Serializer]) -> dict[str, Any]:
+        query = self.request.query_params.dict()
+        return validate_input(serializer_class, query, context=self.get_serializer_context())
+
+    def build_response(self, row: object, status_code: int = status.HTTP_200_OK) -> Response:
+        return Response(self.get_serializer(row).data, status=status_code)
+
+    def create_idempotently(
+        self, model: type[Row], create_row: Callable[[], Row]
+    ) -> tuple[Row, int]:
+        """Return the new row with 201, or the row stored under the body's `id` with 200.
+
+        A retry always fails, at the latest on the primary key. Looking the id up after the
+        failure therefore also covers a retry that overlaps the first request.
+        """
+        try:
+            return create_row(), status.HTTP_201_CREATED
+        except (APIException, Http404, IntegrityError):
+            row_id = self.parse_body(ClientIdSerializer)["id"]
+            stored_row = model._default_manager.filter(id=row_id).first()
+            if stored_row is None:
+                raise
+        if stored_row.author_id != self.actor.id:
+            raise ConflictError("id_conflict", f"The id {row_id} is already in use.")
+        return stored_row, status.HTTP_200_OK
+
+
+class FacilityRelatedField(serializers.PrimaryKeyRelatedField):
+    """An id in a request. Another facility's id fails like an id that does not exist."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(pk_field=serializers.UUIDField(), **kwargs)
+
+    def get_queryset(self) -> QuerySet:
+        queryset = cast(QuerySet, super().get_queryset())
+        return queryset.filter(facility_id=self.context["actor"].facility_id)
+
+
+class ChartFieldsMixin(serializers.Serializer):
+    # Omitted from the response for a caller without Permission.READ_CHART. Declare these fields
+    # with `required=False` and not read-only, so that the OpenAPI file marks them as optional.
+    chart_fields: ClassVar[tuple[str, ...]] = ()
+
+    def get_fields(self) -> dict[str, Any]:
+        fields = super().get_fields()
+        if getattr(self.context.get("view"), "swagger_fake_view", False):
+            return fields
+        if has_permission(self.context["actor"], Permission.READ_CHART):
+            return fields
+        return {name: field for name, field in fields.items() if name not in self.chart_fields}

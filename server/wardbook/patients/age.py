@@ -1,0 +1,27 @@
+from dataclasses import dataclass
+from datetime import date
+
+from dateutil.relativedelta import relativedelta
+from django.db import models
+
+
+class AgeUnit(models.TextChoices):
+    YEARS = "years"
+    MONTHS = "months"
+    DAYS = "days"
+
+
+@dataclass(frozen=True)
+class Age:
+    value: int
+    unit: AgeUnit
+
+
+def calculate_age(birth_date: date, reference_date: date) -> Age:
+    """Return years from the age of two, else months, else days. The value is never 0."""
+    elapsed = relativedelta(reference_date, birth_date)
+    if elapsed.years >= 2:
+        return Age(elapsed.years, AgeUnit.YEARS)
+    if month_count := elapsed.years * 12 + elapsed.months:
+        return Age(month_count, AgeUnit.MONTHS)
+    return Age(max(elapsed.days, 1), AgeUnit.DAYS)
