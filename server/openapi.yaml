@@ -71,6 +71,78 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /beds:
+    get:
+      operationId: beds_list
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: active
+        schema:
+          type: boolean
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - blocked
+          - cleaning
+          - free
+          - occupied
+      tags:
+      - beds
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBedList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: beds_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - beds
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateBedRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bed'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /facilities:
     get:
       operationId: facilities_list
@@ -206,6 +278,98 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /patients:
+    post:
+      operationId: patients_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RegisterPatientRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PatientSummary'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /price-items:
+    get:
+      operationId: price_items_list
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - price-items
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPriceItemList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: price_items_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - price-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreatePriceItemRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceItem'
           description: ''
         default:
           description: Error
@@ -383,6 +547,124 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /ward-types:
+    get:
+      operationId: ward_types_list
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ward-types
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWardTypeList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: ward_types_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ward-types
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SaveWardTypeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WardType'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /wards:
+    get:
+      operationId: wards_list
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - wards
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWardList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: wards_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - wards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateWardRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ward'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AdmitPatientRequest:
@@ -444,6 +726,46 @@ components:
       required:
       - unit
       - value
+    Bed:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        ward_id:
+          type: string
+          format: uuid
+          readOnly: true
+        label:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - free
+          - occupied
+          - cleaning
+          - blocked
+          type: string
+          readOnly: true
+        status_changed_at:
+          type: string
+          format: date-time
+          readOnly: true
+        block_reason:
+          type: string
+          readOnly: true
+        active:
+          type: boolean
+          readOnly: true
+      required:
+      - active
+      - block_reason
+      - id
+      - label
+      - status
+      - status_changed_at
+      - ward_id
     CareTeamMember:
       type: object
       properties:
@@ -470,6 +792,19 @@ components:
       - name
       - role
       - staff_id
+    CreateBedRequest:
+      type: object
+      properties:
+        ward_id:
+          type: string
+          format: uuid
+        label:
+          type: string
+          minLength: 1
+          maxLength: 50
+      required:
+      - label
+      - ward_id
     CreateFacilityRequest:
       type: object
       properties:
@@ -499,6 +834,46 @@ components:
       - name
       - state
       - type
+    CreatePriceItemRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 50
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        category:
+          enum:
+          - admission
+          - bed
+          - procedure
+          - other
+          type: string
+      required:
+      - amount
+      - category
+      - code
+      - name
+    CreateWardRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        ward_type_id:
+          type: string
+          format: uuid
+      required:
+      - name
+      - ward_type_id
     DischargePatientRequest:
       type: object
       properties:
@@ -697,6 +1072,20 @@ components:
           type: integer
       required:
       - resend_after_seconds
+    PaginatedBedList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Bed'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedFacilityList:
       type: object
       required:
@@ -711,6 +1100,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedPriceItemList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PriceItem'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedStaffList:
       type: object
       required:
@@ -721,6 +1124,34 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Staff'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedWardList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Ward'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedWardTypeList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WardType'
         next:
           type: string
           format: uri
@@ -770,6 +1201,105 @@ components:
       - name
       - org_patient_id
       - sex
+    PriceItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        code:
+          type: string
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+          readOnly: true
+        category:
+          enum:
+          - admission
+          - bed
+          - procedure
+          - other
+          type: string
+          readOnly: true
+        active:
+          type: boolean
+          readOnly: true
+      required:
+      - active
+      - amount
+      - category
+      - code
+      - id
+      - name
+    RegisterPatientRequest:
+      type: object
+      description: Base of a create request that the client can retry under the same
+        `id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        sex:
+          enum:
+          - male
+          - female
+          - other
+          type: string
+        dob:
+          type: string
+          format: date
+          nullable: true
+        age_years:
+          type: integer
+          maximum: 125
+          minimum: 1
+          nullable: true
+        mobile:
+          type: string
+          nullable: true
+          minLength: 1
+        allergies:
+          type: string
+          maxLength: 1000
+      required:
+      - name
+      - sex
+    SaveWardTypeRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        kind:
+          enum:
+          - general
+          - icu
+          - ventilator
+          type: string
+        daily_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        vitals_interval_hours:
+          type: integer
+          maximum: 24
+          minimum: 1
+          nullable: true
+      required:
+      - daily_rate
+      - kind
+      - name
     SendOtpRequest:
       type: object
       properties:
@@ -993,6 +1523,63 @@ components:
       - status
       - ward_id
       - ward_name
+    Ward:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        ward_type_id:
+          type: string
+          format: uuid
+          readOnly: true
+        ward_type:
+          $ref: '#/components/schemas/WardType'
+        active:
+          type: boolean
+          readOnly: true
+      required:
+      - active
+      - id
+      - name
+      - ward_type
+      - ward_type_id
+    WardType:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        kind:
+          enum:
+          - general
+          - icu
+          - ventilator
+          type: string
+          readOnly: true
+        daily_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+          readOnly: true
+        vitals_interval_hours:
+          type: integer
+          readOnly: true
+          nullable: true
+      required:
+      - daily_rate
+      - id
+      - kind
+      - name
+      - vitals_interval_hours
   securitySchemes:
     jwtAuth:
       type: http

@@ -30,5 +30,8 @@ LOGGING = {
     "disable_existing_loggers": False,
     "handlers": {"console": {"class": "logging.StreamHandler"}},
     "root": {"handlers": ["console"], "level": "ERROR"},
-    "loggers": {"dev": {"level": env.str("LOG_LEVEL", default="INFO")}},
+    "loggers": {
+        "django": {"level": "ERROR"},
+        "dev": {"level": env.str("LOG_LEVEL", default="INFO")},
+    },
 }

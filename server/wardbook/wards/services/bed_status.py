@@ -1,16 +1,53 @@
 from uuid import UUID
 
+from django.db import transaction
 from django.utils import timezone
 
+from wardbook.audit.services import record_audit_event
 from wardbook.core.errors import ConflictError
+from wardbook.core.events import Resource, publish_change
 from wardbook.core.models import update_row
+from wardbook.facilities.models import StaffProfile
 from wardbook.wards.models import Bed, BedStatus
+
+
+@transaction.atomic
+def mark_bed_free(actor: StaffProfile, bed: Bed) -> Bed:
+    bed = lock_bed_in_status(bed.id, BedStatus.CLEANING)
+    set_bed_status(bed, BedStatus.FREE)
+    report_bed_change(actor, "bed.marked_free", bed)
+    return bed
+
+
+@transaction.atomic
+def block_bed(actor: StaffProfile, bed: Bed, *, reason: str) -> Bed:
+    bed = lock_bed_in_status(bed.id, BedStatus.FREE, BedStatus.CLEANING)
+    set_bed_status(bed, BedStatus.BLOCKED, block_reason=reason, last_blocked_at=timezone.now())
+    report_bed_change(actor, "bed.blocked", bed, reason=reason)
+    return bed
+
+
+@transaction.atomic
+def unblock_bed(actor: StaffProfile, bed: Bed) -> Bed:
+    bed = lock_bed_in_status(bed.id, BedStatus.BLOCKED)
+    set_bed_status(bed, BedStatus.FREE, block_reason="")
+    report_bed_change(actor, "bed.unblocked", bed)
+    return bed
 
 
 def lock_beds(*bed_ids: UUID) -> dict[UUID, Bed]:
     """Lock beds in id order, so that two transfers between the same beds cannot deadlock."""
     beds = Bed.objects.select_for_update(no_key=True).filter(id__in=bed_ids).order_by("id")
     return {bed.id: bed for bed in beds}
+
+
+def lock_bed_in_status(bed_id: UUID, *expected_statuses: BedStatus) -> Bed:
+    bed = lock_beds(bed_id)[bed_id]
+    if bed.status not in expected_statuses:
+        raise ConflictError(
+            "invalid_state", f"Bed {bed.id} has status {bed.status}.", status=bed.status
+        )
+    return bed
 
 
 def require_free_bed(bed: Bed) -> None:
@@ -20,5 +57,10 @@ def require_free_bed(bed: Bed) -> None:
         )
 
 
-def set_bed_status(bed: Bed, status: BedStatus) -> None:
-    update_row(bed, status=status, status_changed_at=timezone.now())
+def set_bed_status(bed: Bed, status: BedStatus, **other_values: object) -> None:
+    update_row(bed, status=status, status_changed_at=timezone.now(), **other_values)
+
+
+def report_bed_change(actor: StaffProfile, action: str, bed: Bed, reason: str = "") -> None:
+    record_audit_event(actor, action, bed, bed_label=bed.label, reason=reason)
+    publish_change(actor.facility_id, [Resource.DASHBOARD, Resource.BEDS])

@@ -1,0 +1,1 @@
+export { FacilityPickerScreen as default } from '@/features/facilities/screens/FacilityPickerScreen';

@@ -1,0 +1,1 @@
+export { CreateFacilityScreen as default } from '@/features/facilities/screens/CreateFacilityScreen';

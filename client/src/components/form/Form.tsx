@@ -1,0 +1,77 @@
+import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Notice, Row, type ButtonVariant } from '@/components/ui';
+import type { Confirmation } from '@/shared/device/adapters/dialogs';
+import { useDevice } from '@/shared/device/DeviceContext';
+import { useFormSubmit } from '@/shared/forms/useFormSubmit';
+import { useUnsavedChangesGuard } from '@/shared/forms/useUnsavedChangesGuard';
+
+import { FormLayout } from './FormLayout';
+
+interface FormProps<Values extends FieldValues, Output, Result> extends PropsWithChildren {
+  form: UseFormReturn<Values, unknown, Output>;
+  submitLabel: string;
+  submitVariant?: ButtonVariant;
+  /** Asked after validation and before `onSubmit`, for an irreversible action. */
+  confirmation?: Confirmation;
+  /** Saves the values. A rejection is shown, and the typed values stay. */
+  onSubmit: (values: NoInfer<Output>) => Promise<Result>;
+  /** Navigates away. It runs after the guard against unsaved changes is released. */
+  onSuccess: (result: Result) => void;
+  /** A button before the submit button. */
+  secondaryAction?: ReactNode;
+}
+
+/** The body of a Screen that holds a form. Leaving with unsaved values asks first. */
+export function Form<Values extends FieldValues, Output, Result>({
+  form,
+  submitLabel,
+  submitVariant = 'accent',
+  confirmation,
+  onSubmit,
+  onSuccess,
+  secondaryAction,
+  children,
+}: FormProps<Values, Output, Result>) {
+  const { t } = useTranslation();
+  const { dialogs } = useDevice();
+  const { isDirty } = useFormState({ control: form.control });
+  const [saved, setSaved] = useState<{ result: Result }>();
+  const submission = useFormSubmit(form, async (values) => {
+    if (!confirmation || (await dialogs.confirmAction(confirmation))) {
+      setSaved({ result: await onSubmit(values) });
+    }
+  });
+  useUnsavedChangesGuard(isDirty && !saved);
+
+  const notifySuccess = useEffectEvent(onSuccess);
+  useEffect(() => {
+    if (saved) {
+      notifySuccess(saved.result);
+    }
+  }, [saved]);
+
+  return (
+    <FormLayout
+      footer={
+        <>
+          {!!submission.errorMessage && <Notice tone="danger" message={submission.errorMessage} />}
+          <Row>
+            {secondaryAction}
+            <Button
+              grow
+              variant={submitVariant}
+              label={submission.isRetryable ? t('common.retry') : submitLabel}
+              isBusy={submission.isSubmitting || !!saved}
+              onPress={submission.submitForm}
+            />
+          </Row>
+        </>
+      }
+    >
+      {children}
+    </FormLayout>
+  );
+}

@@ -1,0 +1,10 @@
+export { ChoiceField } from './ChoiceField';
+export { DateTimeField } from './DateTimeField';
+export { FieldFrame, type FieldProps } from './FieldFrame';
+export { Form } from './Form';
+export { FormLayout } from './FormLayout';
+export { ReasonForm } from './ReasonForm';
+export { SegmentedField } from './SegmentedField';
+export { SelectField } from './SelectField';
+export { SwitchField } from './SwitchField';
+export { TextField } from './TextField';

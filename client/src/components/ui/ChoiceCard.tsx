@@ -1,0 +1,77 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactNode } from 'react';
+
+import { createThemedStyles } from '@/constants/theme';
+import { radius, sizes, spacing } from '@/constants/tokens';
+
+import { Icon } from './Icon';
+import { RowText } from './RowText';
+import { Touchable } from './Touchable';
+
+const ICONS = {
+  radio: { selected: CircleCheck, unselected: Circle },
+  checkbox: { selected: SquareCheck, unselected: Square },
+};
+
+interface ChoiceCardProps {
+  title: string;
+  subtitle?: string;
+  isSelected: boolean;
+  onPress: () => void;
+  role?: 'radio' | 'checkbox';
+  isDisabled?: boolean;
+  trailing?: ReactNode;
+}
+
+export function ChoiceCard({
+  title,
+  subtitle,
+  isSelected,
+  onPress,
+  role = 'radio',
+  isDisabled,
+  trailing,
+}: ChoiceCardProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role={role}
+      aria-checked={isSelected}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.card, isSelected && styles.selected, isDisabled && styles.disabled]}
+    >
+      <Icon
+        icon={ICONS[role][isSelected ? 'selected' : 'unselected']}
+        color={isSelected ? 'primary' : 'textSecondary'}
+      />
+      <RowText title={title} subtitle={subtitle} />
+      {trailing}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    minHeight: sizes.largeControl,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  selected: {
+    borderWidth: 2,
+    borderColor: colors.primary,
+    paddingHorizontal: spacing.lg - 1,
+    paddingVertical: spacing.md - 1,
+  },
+  disabled: { opacity: 0.5 },
+}));

@@ -1,0 +1,60 @@
+import { useRoute } from 'expo-router';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/tokens';
+import { goBack, isSheetRoute } from '@/shared/navigation';
+
+import { AppText } from './AppText';
+import { Column, Row } from './Flex';
+import { IconButton } from './IconButton';
+
+interface ScreenProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  /** Controls at the end of the header. */
+  actions?: ReactNode;
+  hasBackButton?: boolean;
+}
+
+/** The frame of a pushed screen or a sheet: a header above `children`. */
+export function Screen({ title, subtitle, actions, hasBackButton = true, children }: ScreenProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isSheet = isSheetRoute(useRoute().name);
+  const isBackButtonShown = hasBackButton && !isSheet;
+  return (
+    <View collapsable={false} style={[styles.screen, isSheet && styles.sheet]}>
+      <Row gap="xs" style={[styles.header, isBackButtonShown && styles.headerWithBackButton]}>
+        {isBackButtonShown && (
+          <IconButton isPlain icon={ArrowLeft} label={t('common.back')} onPress={goBack} />
+        )}
+        <Column grow justify="center" style={styles.titles}>
+          <AppText role="heading" variant="heading" numberOfLines={3}>
+            {title}
+          </AppText>
+          {!!subtitle && (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </Column>
+        {actions}
+        {isSheet && <IconButton icon={X} label={t('common.close')} onPress={goBack} />}
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  sheet: { paddingTop: spacing.md, backgroundColor: colors.surface },
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  headerWithBackButton: { paddingLeft: spacing.xs },
+  titles: { minHeight: sizes.touchTarget },
+}));

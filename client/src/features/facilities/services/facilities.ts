@@ -1,0 +1,26 @@
+import { useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import type { Schemas } from '@/shared/api/types';
+
+const INVITE_POLL_INTERVAL_MS = 5000;
+
+export function useFacilities({ isPolling }: { isPolling: boolean }) {
+  return useApiList<Schemas['Facility']>({
+    queryKey: ['facilities'],
+    url: '/facilities',
+    staleTime: 0,
+    refetchInterval: isPolling && INVITE_POLL_INTERVAL_MS,
+  });
+}
+
+export function useFacilityDetail(facilityId: string) {
+  return useApiQuery<Schemas['Facility']>({
+    queryKey: ['facility'],
+    url: `/facilities/${facilityId}`,
+  });
+}
+
+export function useCreateFacility() {
+  return useApiMutation((api, body: Schemas['CreateFacilityRequest']) =>
+    api.post<Schemas['Facility']>('/facilities', body),
+  );
+}

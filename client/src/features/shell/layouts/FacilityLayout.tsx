@@ -1,0 +1,44 @@
+import { Redirect, router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, QueryContent, ScreenFooter } from '@/components/ui';
+import { useFacilityDetail } from '@/features/facilities/services/facilities';
+import { FacilityQueryProvider } from '@/features/offline/components/FacilityQueryProvider';
+import { FacilityContext } from '@/shared/session/FacilityContext';
+import { useSession } from '@/shared/session/SessionProvider';
+
+import { FacilityStack } from './FacilityStack';
+
+/** Provides the chosen facility and its cache to every screen inside it. */
+export function FacilityLayout() {
+  const { session } = useSession();
+  if (!session?.facilityId) {
+    return <Redirect href="/facilities" />;
+  }
+  return (
+    <FacilityQueryProvider key={`${session.userId}:${session.facilityId}`}>
+      <FacilityLoader facilityId={session.facilityId} />
+    </FacilityQueryProvider>
+  );
+}
+
+function FacilityLoader({ facilityId }: { facilityId: string }) {
+  const { t } = useTranslation();
+  const facilityQuery = useFacilityDetail(facilityId);
+  return (
+    <>
+      <QueryContent query={facilityQuery}>
+        {(facility) => (
+          <FacilityContext value={facility}>
+            <FacilityStack />
+          </FacilityContext>
+        )}
+      </QueryContent>
+      {facilityQuery.isLoadingError && (
+        <ScreenFooter>
+          <Button label={t('shell.chooseFacility')} onPress={() => router.push('/facilities')} />
+        </ScreenFooter>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { BedTag, Card, Row, RowText } from '@/components/ui';
+import type { Schemas } from '@/shared/api/types';
+import { formatPatientIdentity } from '@/shared/formatting/patient';
+
+interface PatientBannerProps {
+  visit: Pick<Schemas['Visit'], 'patient' | 'bed_label'>;
+  trailing?: ReactNode;
+}
+
+/** Identifies the patient at the top of every form that acts on one. */
+export function PatientBanner({ visit, trailing }: PatientBannerProps) {
+  return (
+    <Card>
+      <Row gap="md">
+        <BedTag label={visit.bed_label} />
+        <RowText title={visit.patient.name} subtitle={formatPatientIdentity(visit.patient)} />
+        {trailing}
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,9 @@
+/** Joins the parts that are present: `Ward A · Day 3`. */
+export function joinDetails(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** `98765 43210` */
+export function formatMobile(mobile: string): string {
+  return mobile.replace(/^(\d{5})(\d{5})$/, '$1 $2');
+}

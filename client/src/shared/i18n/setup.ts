@@ -1,0 +1,30 @@
+// Hermes lacks Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { formatCurrency } from '@/shared/formatting/currency';
+import { formatDateTime, formatDuration, formatTime } from '@/shared/formatting/time';
+
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+void i18next.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React Native renders strings as text, never as markup.
+  interpolation: { escapeValue: false },
+});
+
+// Formats for the parameters of API errors, used as `{{total_amount, rupees}}`.
+i18next.services.formatter?.add('rupees', formatCurrency);
+i18next.services.formatter?.add('timestamp', formatDateTime);
+i18next.services.formatter?.add('time', formatTime);
+i18next.services.formatter?.add('duration', (seconds) => formatDuration(Math.ceil(seconds / 60)));

@@ -1,0 +1,29 @@
+from decimal import Decimal
+
+from django.db import transaction
+
+from wardbook.audit.services import record_audit_event
+from wardbook.billing.models import PriceItem
+from wardbook.core.errors import ApiError, InvalidFieldError, map_constraint_errors
+from wardbook.facilities.models import StaffProfile
+
+
+@transaction.atomic
+def create_price_item(
+    actor: StaffProfile, *, code: str, name: str, amount: Decimal, category: str
+) -> PriceItem:
+    with map_constraint_errors(build_price_item_errors()):
+        price_item = PriceItem.objects.create(
+            facility=actor.facility, code=code, name=name, amount=amount, category=category
+        )
+    record_audit_event(actor, "price_item.created", price_item, name=name, amount=amount)
+    return price_item
+
+
+def build_price_item_errors() -> dict[str, ApiError]:
+    return {
+        "price_item_unique_code": InvalidFieldError("code", "code_in_use", "code is in use."),
+        "price_item_one_active_admission": InvalidFieldError(
+            "category", "admission_item_exists", "An active item of category admission exists."
+        ),
+    }

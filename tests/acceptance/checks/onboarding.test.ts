@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+
+import { fetchLatestCode, generateMobile } from '../../support/hospital';
+import { pressButton, pressControl, selectOption, typeText } from '../support/actions';
+import { launchApp } from '../support/app';
+
+test('check 1: a new mobile signs in, creates a facility and is its admin', async () => {
+  const mobile = generateMobile();
+  await launchApp();
+
+  await typeText('Mobile number', mobile);
+  await pressButton('Send code');
+  await screen.findByText('Enter the code');
+  await typeText('6-digit code', await fetchLatestCode(mobile));
+  expect(await screen.findByText('No facility yet')).toBeOnTheScreen();
+
+  await pressButton('Create facility');
+  await typeText('Full name', 'Asha Nair');
+  await selectOption('Role', 'Nurse');
+  await pressButton('Save profile');
+  await typeText('Facility name', 'Sunrise Hospital');
+  await typeText('Type', 'Nursing home');
+  await typeText('City', 'Kochi');
+  await typeText('State', 'Kerala');
+  await typeText('Licence number', 'KL-77');
+  await pressButton('Create facility');
+  await pressControl('tab', 'More');
+
+  expect(await screen.findByText('Sunrise Hospital, Kochi')).toBeOnTheScreen();
+  expect(screen.getByText('Admin')).toBeOnTheScreen();
+});

@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+
+import { AppProviders } from '@/AppProviders';
+import { writeSession } from '@/shared/session/sessionStorage';
+
+import { createFakeAdapters } from '../../../dev/fakes/createFakeAdapters';
+import type { Account } from '../../support/hospital';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// The garbage collection timers of react-query would keep the Jest process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(async () => {
+  // Responses of the real server arrive outside act(), as they do on a phone.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  await AsyncStorage.clear();
+});
+
+interface LaunchOptions {
+  /** Stores this account's session first. Without it, the app starts with what `device` holds. */
+  account?: Pick<Account, 'session'>;
+  initialUrl?: string;
+  /** Pass the device of an earlier launch to restart the app on the same phone. */
+  device?: ReturnType<typeof createFakeAdapters>;
+  apiUrl?: string;
+}
+
+/** Renders the app's real routes against the test server. */
+export async function launchApp({
+  account,
+  initialUrl = '/',
+  device = createFakeAdapters(),
+  apiUrl = process.env.TEST_API_URL!,
+}: LaunchOptions = {}) {
+  if (account) {
+    await writeSession(device.secureStore, account.session);
+  }
+  const { unmount } = renderRouter('client/src/app', {
+    initialUrl,
+    wrapper: ({ children }) => (
+      <AppProviders apiUrl={apiUrl} deviceAdapters={device}>
+        {children}
+      </AppProviders>
+    ),
+  });
+  // renderRouter installs fake timers, under which real requests never complete.
+  jest.useRealTimers();
+  return { device, terminateApp: unmount };
+}

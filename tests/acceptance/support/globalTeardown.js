@@ -1,0 +1,3 @@
+module.exports = function tearDownTestServer() {
+  return globalThis.stopTestServer();
+};
