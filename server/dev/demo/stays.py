@@ -60,7 +60,7 @@ def plan_current_state(hospital: DemoHospital, bed: Bed) -> datetime:
 
 def plan_past_stays(hospital: DemoHospital, bed: Bed, next_stay_at: datetime) -> None:
     while True:
-        discharged_at = next_stay_at - timedelta(hours=hospital.random.uniform(2, 90))
+        discharged_at = next_stay_at - timedelta(hours=hospital.random.uniform(2, 700))
         next_stay_at = discharged_at - timedelta(days=hospital.random.uniform(2, 9))
         if next_stay_at < hospital.now - HISTORY_DURATION:
             return
