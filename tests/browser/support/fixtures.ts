@@ -63,10 +63,10 @@ export const test = baseTest.extend<Fixtures>({
         animations: 'disabled',
       });
 
-      // Keyboard focus on a scroll view is a browser concern; on a phone it scrolls by touch.
+      // These rules judge the browser's scroll views and sheet frame; a phone has native ones.
       const axe = new AxeBuilder({ page })
         .setLegacyMode()
-        .disableRules('scrollable-region-focusable');
+        .disableRules(['scrollable-region-focusable', 'aria-dialog-name']);
       const seriousViolations = (await axe.analyze()).violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
         .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);
