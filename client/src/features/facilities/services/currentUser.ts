@@ -2,7 +2,8 @@ import { useApiMutation, useApiQuery } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 export function useCurrentUser() {
-  return useApiQuery<Schemas['User']>({ queryKey: ['me'], url: '/me' });
+  // The profile form is outside the facility's cache, so saving it invalidates no entry there.
+  return useApiQuery<Schemas['User']>({ queryKey: ['me'], url: '/me', staleTime: 0 });
 }
 
 export function useUpdateCurrentUser() {
