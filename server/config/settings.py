@@ -8,10 +8,11 @@ ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 DATABASES = build_database_settings(env.str("DATABASE_URL"))
 REDIS_URL = env.str("REDIS_URL")
 
+# Pub/sub groups live in the server process, so they neither expire nor vanish when Redis restarts.
 CHANNEL_LAYERS = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL]},
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "health_check_interval": 15}]},
     }
 }
 

@@ -16,7 +16,7 @@ DATABASES = build_database_settings(DATABASE_URL)
 # The process id lets several checkouts run their tests against one PostgreSQL server.
 DATABASES["default"]["TEST"] = {"NAME": f"test_wardbook_{os.getpid()}"}
 
-CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+CHANNEL_LAYERS = {"default": {"BACKEND": "dev.channel_layer.ThreadSafeInMemoryChannelLayer"}}
 
 CELERY_TASK_ALWAYS_EAGER = True
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
