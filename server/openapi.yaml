@@ -143,6 +143,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /charges/{id}/void:
+    post:
+      operationId: charges_void_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - charges
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChargeLine'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /facilities:
     get:
       operationId: facilities_list
@@ -508,6 +547,82 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /visits/{id}/charges:
+    get:
+      operationId: visits_charges_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitCharges'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: visits_charges_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddChargeRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChargeLine'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChargeLine'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /visits/{id}/discharge:
     post:
       operationId: visits_discharge_create
@@ -540,6 +655,51 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits/{id}/discounts:
+    post:
+      operationId: visits_discounts_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddDiscountRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChargeLine'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChargeLine'
           description: ''
         default:
           description: Error
@@ -667,6 +827,49 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AddChargeRequest:
+      type: object
+      description: Base of a create request that the client can retry under the same
+        `id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        price_item_id:
+          type: string
+          format: uuid
+          nullable: true
+        description:
+          type: string
+          minLength: 1
+          maxLength: 200
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        quantity:
+          type: integer
+          maximum: 999
+          minimum: 1
+    AddDiscountRequest:
+      type: object
+      description: Base of a create request that the client can retry under the same
+        `id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - amount
+      - reason
     AdmitPatientRequest:
       type: object
       description: Base of a create request that the client can retry under the same
@@ -792,6 +995,96 @@ components:
       - name
       - role
       - staff_id
+    ChargeLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        visit_id:
+          type: string
+          format: uuid
+          readOnly: true
+        source:
+          enum:
+          - admission
+          - bed_day
+          - ot
+          - manual
+          type: string
+          readOnly: true
+        price_item_id:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        ot_case_id:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        description:
+          type: string
+          readOnly: true
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+          readOnly: true
+        quantity:
+          type: integer
+          readOnly: true
+        total_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        is_discount:
+          type: boolean
+          readOnly: true
+        service_date:
+          type: string
+          format: date
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        author_id:
+          type: string
+          format: uuid
+          readOnly: true
+        author_name:
+          type: string
+        voided_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        voided_by_name:
+          type: string
+          nullable: true
+        void_reason:
+          type: string
+          readOnly: true
+      required:
+      - amount
+      - author_id
+      - author_name
+      - created_at
+      - description
+      - id
+      - is_discount
+      - ot_case_id
+      - price_item_id
+      - quantity
+      - service_date
+      - source
+      - total_amount
+      - visit_id
+      - void_reason
+      - voided_at
+      - voided_by_name
     CreateBedRequest:
       type: object
       properties:
@@ -1237,6 +1530,15 @@ components:
       - code
       - id
       - name
+    ReasonRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - reason
     RegisterPatientRequest:
       type: object
       description: Base of a create request that the client can retry under the same
@@ -1523,6 +1825,26 @@ components:
       - status
       - ward_id
       - ward_name
+    VisitCharges:
+      type: object
+      description: All lines of a visit, so `next` is always null.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChargeLine'
+        next:
+          type: string
+          format: uri
+          nullable: true
+        total_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+      required:
+      - next
+      - results
+      - total_amount
     Ward:
       type: object
       properties:

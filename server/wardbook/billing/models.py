@@ -82,3 +82,7 @@ class ChargeLine(AuthoredModel):
     @property
     def total_amount(self) -> Decimal:
         return self.amount * self.quantity
+
+    @property
+    def is_discount(self) -> bool:
+        return self.amount < 0

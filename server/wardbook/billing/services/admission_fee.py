@@ -2,7 +2,8 @@ from decimal import Decimal
 
 from django.utils import timezone
 
-from wardbook.billing.models import ChargeLine, ChargeSource, PriceCategory, PriceItem
+from wardbook.billing.models import ChargeSource, PriceCategory, PriceItem
+from wardbook.billing.services.charges import create_charge_line
 from wardbook.visits.models import Visit
 
 
@@ -15,15 +16,12 @@ def post_admission_fee(visit: Visit, fee_override: Decimal | None) -> None:
     amount = listed_fee if fee_override is None else fee_override
     if amount is None:
         return
-    ChargeLine.objects.create(
-        facility_id=visit.facility_id,
-        author_id=visit.author_id,
-        visit=visit,
+    create_charge_line(
+        visit.author,
+        visit,
         source=ChargeSource.ADMISSION,
         price_item=price_item,
         description=price_item.name if price_item else "Admission fee",
         amount=amount,
         service_date=timezone.localdate(visit.admitted_at),
-        ward_id=visit.ward_id,
-        primary_doctor_id=visit.primary_doctor_id,
     )

@@ -10,6 +10,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from wardbook.billing.models import ChargeLine, ChargeSource
+from wardbook.billing.services.charges import reduce_excess_discounts
 from wardbook.core.models import update_row
 from wardbook.visits.dates import get_day_start, list_calendar_dates
 from wardbook.visits.models import BedAssignment, Visit, VisitStatus
@@ -27,6 +28,7 @@ def reconcile_bed_day_charges(visit: Visit) -> None:
     """Add the missing lines of the locked `visit` and void those that no longer apply."""
     expected_charges = calculate_bed_day_charges(visit)
     settled_dates = set()
+    has_voided_line = False
     for line in visit.charge_lines.filter(source=ChargeSource.BED_DAY):
         expected_charge = expected_charges.get(line.service_date)
         if line.voided_by_id:
@@ -37,6 +39,7 @@ def reconcile_bed_day_charges(visit: Visit) -> None:
             settled_dates.add(line.service_date)
         else:
             update_row(line, voided_at=timezone.now())
+            has_voided_line = True
 
     ChargeLine.objects.bulk_create(
         build_bed_day_line(visit, service_date, charge)
@@ -44,6 +47,8 @@ def reconcile_bed_day_charges(visit: Visit) -> None:
         if service_date not in settled_dates
     )
     update_row(visit, charges_posted_through=max(expected_charges, default=None))
+    if has_voided_line:
+        reduce_excess_discounts(visit)
 
 
 def post_due_bed_day_charges(visits: QuerySet[Visit]) -> None:

@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import BadgePercent from 'lucide-react-native/icons/badge-percent';
+import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, Column, IconButton, Notice, QueryContent, Row, ScreenList } from '@/components/ui';
+import { spacing } from '@/constants/tokens';
+import type { Schemas } from '@/shared/api/types';
+import { usePermission } from '@/shared/session/FacilityContext';
+
+import { groupLinesByDate } from '../services/chargeDays';
+import { useCharges, type ChargeLine } from '../services/charges';
+import { ChargeDaySection } from './ChargeDaySection';
+import { TotalPanel } from './TotalPanel';
+
+type BilledVisit = Pick<Schemas['Visit'], 'id' | 'status' | 'day_count'>;
+
+export function ChargesTab({ visit }: { visit: BilledVisit }) {
+  const chargesQuery = useCharges(visit.id);
+  const canVoid = usePermission('override_charges') && visit.status !== 'cancelled';
+
+  function openVoidSheet(line: ChargeLine) {
+    router.push(`/visits/${visit.id}/void-charge?lineId=${line.id}`);
+  }
+
+  return (
+    <QueryContent query={chargesQuery}>
+      {(charges) => (
+        <ScreenList
+          data={groupLinesByDate(charges.results).reverse()}
+          keyExtractor={(day) => day.date}
+          onRefresh={chargesQuery.refetch}
+          ListHeaderComponent={<ChargesHeader visit={visit} totalAmount={charges.total_amount} />}
+          renderItem={({ item: day }) => (
+            <Column style={styles.day}>
+              <ChargeDaySection day={day} onPressLine={canVoid ? openVoidSheet : undefined} />
+            </Column>
+          )}
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+function ChargesHeader({ visit, totalAmount }: { visit: BilledVisit; totalAmount: string }) {
+  const { t } = useTranslation();
+  const canOverride = usePermission('override_charges');
+  const canAdd = usePermission('add_charges') && (visit.status === 'active' || canOverride);
+  const openDocuments = () => router.push(`/visits/${visit.id}/documents`);
+
+  if (visit.status === 'cancelled') {
+    return <Notice tone="neutral" message={t('charges.cancelledVisit')} />;
+  }
+  return (
+    <Column gap="sm" style={styles.header}>
+      <TotalPanel
+        label={t(visit.status === 'active' ? 'charges.runningTotal' : 'charges.finalTotal')}
+        caption={t('charges.dayCount', { count: visit.day_count })}
+        amount={totalAmount}
+      />
+      {canAdd ? (
+        <Row wrap>
+          <Button
+            grow
+            icon={Plus}
+            label={t('charges.add.title')}
+            onPress={() => router.push(`/visits/${visit.id}/add-charge`)}
+          />
+          {canOverride && (
+            <Button
+              grow
+              icon={BadgePercent}
+              label={t('charges.discount.label')}
+              onPress={() => router.push(`/visits/${visit.id}/add-discount`)}
+            />
+          )}
+          <IconButton icon={Printer} label={t('charges.printStatement')} onPress={openDocuments} />
+        </Row>
+      ) : (
+        <Button icon={Printer} label={t('charges.printStatement')} onPress={openDocuments} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+  day: { paddingTop: spacing.sm },
+});

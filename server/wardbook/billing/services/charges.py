@@ -1,0 +1,61 @@
+import uuid
+from datetime import date
+from decimal import Decimal
+
+from django.utils import timezone
+
+from wardbook.billing.models import ChargeLine, ChargeSource, PriceItem
+from wardbook.billing.selectors import calculate_total_amount
+from wardbook.core.models import update_row
+from wardbook.facilities.models import StaffProfile
+from wardbook.visits.models import Visit
+
+
+def create_charge_line(
+    author: StaffProfile,
+    visit: Visit,
+    *,
+    source: ChargeSource,
+    description: str,
+    amount: Decimal,
+    quantity: int = 1,
+    price_item: PriceItem | None = None,
+    ot_case_id: uuid.UUID | None = None,
+    service_date: date | None = None,
+    id: uuid.UUID | None = None,
+) -> ChargeLine:
+    """Bill the locked `visit`. `service_date` defaults to today, or to the date of discharge."""
+    return ChargeLine.objects.create(
+        id=id or uuid.uuid4(),
+        facility_id=visit.facility_id,
+        author=author,
+        visit=visit,
+        source=source,
+        price_item=price_item,
+        ot_case_id=ot_case_id,
+        description=description,
+        amount=amount,
+        quantity=quantity,
+        service_date=service_date or timezone.localdate(visit.discharged_at or timezone.now()),
+        ward_id=visit.ward_id,
+        primary_doctor_id=visit.primary_doctor_id,
+    )
+
+
+def reduce_excess_discounts(visit: Visit) -> None:
+    """Reduce the latest discounts of the locked `visit` until its total is not negative."""
+    lines = list(visit.charge_lines.filter(voided_at=None).order_by("-created_at"))
+    total_amount = calculate_total_amount(lines)
+    for discount in (line for line in lines if line.is_discount):
+        if total_amount >= 0:
+            return
+        update_row(discount, voided_at=timezone.now())
+        total_amount -= discount.total_amount
+        if total_amount > 0:
+            create_charge_line(
+                discount.author,
+                visit,
+                source=ChargeSource.MANUAL,
+                description=discount.description,
+                amount=-total_amount,
+            )
