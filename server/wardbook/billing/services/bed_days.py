@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import date, datetime
 from decimal import Decimal
+from itertools import zip_longest
 from uuid import UUID
 
 from django.db import transaction
@@ -63,7 +64,7 @@ def post_due_bed_day_charges(visits: QuerySet[Visit]) -> None:
 
 def calculate_bed_day_charges(visit: Visit) -> dict[date, BedDayCharge]:
     """Price each date at the highest rate among the beds held on it."""
-    assignments = (
+    assignments = list(
         visit.bed_assignments.filter(is_cancelled=False)
         .select_related("bed__ward", "ward_type")
         .prefetch_related("ward_type__rates")
@@ -71,9 +72,10 @@ def calculate_bed_day_charges(visit: Visit) -> dict[date, BedDayCharge]:
     )
     charges: dict[date, BedDayCharge] = {}
     priced_bed_dates: set[tuple[UUID, date]] = set()
-    for assignment in assignments:
-        ended_at = assignment.ended_at or timezone.now()
-        for service_date in list_calendar_dates(assignment.started_at, ended_at):
+    for assignment, next_assignment in zip_longest(assignments, assignments[1:]):
+        # Reopening a discharge into another bed leaves a gap, which is billed to the earlier bed.
+        ended_at = next_assignment.started_at if next_assignment else assignment.ended_at
+        for service_date in list_calendar_dates(assignment.started_at, ended_at or timezone.now()):
             # A return to the same bed on the same date keeps the rate of the first assignment.
             if (assignment.bed_id, service_date) in priced_bed_dates:
                 continue
