@@ -475,6 +475,298 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /transfers:
+    get:
+      operationId: transfers_list
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      - in: query
+        name: requested_by_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            type: string
+            enum:
+            - accepted
+            - cancelled
+            - handed_off
+            - pending
+            - rejected
+        explode: true
+        style: form
+      - in: query
+        name: target_kind
+        schema:
+          type: string
+          enum:
+          - dialysis
+          - icu
+          - ot
+          - ventilator
+          - ward
+      - in: query
+        name: target_ward_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - transfers
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTransferList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: transfers_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transfers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateTransferRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transfers/{id}:
+    get:
+      operationId: transfers_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transfers
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transfers/{id}/accept:
+    post:
+      operationId: transfers_accept_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transfers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AcceptTransferRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transfers/{id}/approve:
+    post:
+      operationId: transfers_approve_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transfers
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transfers/{id}/cancel:
+    post:
+      operationId: transfers_cancel_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transfers
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /transfers/{id}/reject:
+    post:
+      operationId: transfers_reject_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - transfers
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Transfer'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /visits:
     post:
       operationId: visits_create
@@ -532,6 +824,78 @@ paths:
         required: true
       tags:
       - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits/{id}/advise-discharge:
+    post:
+      operationId: visits_advise_discharge_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits/{id}/cancel:
+    post:
+      operationId: visits_cancel_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
       security:
       - jwtAuth: []
       responses:
@@ -623,6 +987,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /visits/{id}/correct-discharge-type:
+    post:
+      operationId: visits_correct_discharge_type_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CorrectDischargeTypeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /visits/{id}/discharge:
     post:
       operationId: visits_discharge_create
@@ -700,6 +1103,78 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ChargeLine'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits/{id}/reopen:
+    post:
+      operationId: visits_reopen_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReopenDischargeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits/{id}/withdraw-discharge-advice:
+    post:
+      operationId: visits_withdraw_discharge_advice_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
           description: ''
         default:
           description: Error
@@ -827,6 +1302,13 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AcceptTransferRequest:
+      type: object
+      properties:
+        bed_id:
+          type: string
+          format: uuid
+          nullable: true
     AddChargeRequest:
       type: object
       description: Base of a create request that the client can retry under the same
@@ -1085,6 +1567,23 @@ components:
       - void_reason
       - voided_at
       - voided_by_name
+    CorrectDischargeTypeRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        discharge_type:
+          enum:
+          - routine
+          - against_advice
+          - referred
+          - death
+          type: string
+      required:
+      - discharge_type
+      - reason
     CreateBedRequest:
       type: object
       properties:
@@ -1154,6 +1653,46 @@ components:
       - category
       - code
       - name
+    CreateTransferRequest:
+      type: object
+      description: With `bed_id`, a doctor or admin requests and accepts the transfer
+        in one step.
+      properties:
+        id:
+          type: string
+          format: uuid
+        bed_id:
+          type: string
+          format: uuid
+          nullable: true
+        visit_id:
+          type: string
+          format: uuid
+        target_kind:
+          enum:
+          - icu
+          - ventilator
+          - ot
+          - dialysis
+          - ward
+          type: string
+        target_ward_id:
+          type: string
+          format: uuid
+          nullable: true
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        urgency:
+          enum:
+          - routine
+          - urgent
+          type: string
+      required:
+      - reason
+      - target_kind
+      - visit_id
     CreateWardRequest:
       type: object
       properties:
@@ -1421,6 +1960,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedTransferList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Transfer'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedWardList:
       type: object
       required:
@@ -1576,6 +2129,20 @@ components:
       required:
       - name
       - sex
+    ReopenDischargeRequest:
+      type: object
+      description: '`bed_id` is used only when the previous bed cannot be restored.'
+      properties:
+        reason:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        bed_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - reason
     SaveWardTypeRequest:
       type: object
       properties:
@@ -1666,6 +2233,117 @@ components:
           type: string
       required:
       - token
+    Transfer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        visit_id:
+          type: string
+          format: uuid
+          readOnly: true
+        patient:
+          $ref: '#/components/schemas/PatientSummary'
+        from_ward_id:
+          type: string
+          format: uuid
+          readOnly: true
+        from_ward_name:
+          type: string
+        from_bed_label:
+          type: string
+        target_kind:
+          enum:
+          - icu
+          - ventilator
+          - ot
+          - dialysis
+          - ward
+          type: string
+          readOnly: true
+        target_ward_id:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        target_ward_name:
+          type: string
+          nullable: true
+        target_bed_label:
+          type: string
+          nullable: true
+        reason:
+          type: string
+          readOnly: true
+        urgency:
+          enum:
+          - routine
+          - urgent
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - pending
+          - accepted
+          - rejected
+          - cancelled
+          - handed_off
+          type: string
+          readOnly: true
+        requested_by_id:
+          type: string
+          format: uuid
+        requested_by_name:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        approved_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        decided_by_id:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        decided_by_name:
+          type: string
+          nullable: true
+        decided_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        decision_reason:
+          type: string
+          readOnly: true
+      required:
+      - approved_at
+      - created_at
+      - decided_at
+      - decided_by_id
+      - decided_by_name
+      - decision_reason
+      - from_bed_label
+      - from_ward_id
+      - from_ward_name
+      - id
+      - patient
+      - reason
+      - requested_by_id
+      - requested_by_name
+      - status
+      - target_bed_label
+      - target_kind
+      - target_ward_id
+      - target_ward_name
+      - urgency
+      - visit_id
     User:
       type: object
       properties:

@@ -1,0 +1,21 @@
+from django.db.models import Case, F, Q, QuerySet, When
+
+from wardbook.adt.models import TransferRequest, TransferStatus, TransferUrgency
+
+
+def list_transfers() -> QuerySet[TransferRequest]:
+    """Pending transfers first (urgent, then longest waiting), then the latest decisions."""
+    is_urgent = Q(status=TransferStatus.PENDING, urgency=TransferUrgency.URGENT)
+    return TransferRequest.objects.select_related(
+        "visit__patient",
+        "from_ward",
+        "from_bed",
+        "target_ward",
+        "target_bed",
+        "author",
+        "decided_by",
+    ).order_by(
+        F("decided_at").desc(nulls_first=True),
+        Case(When(is_urgent, then=0), default=1),
+        "created_at",
+    )
