@@ -85,6 +85,7 @@ paths:
         name: active
         schema:
           type: boolean
+        description: Whether both the bed and its ward are active.
       - in: query
         name: status
         schema:
@@ -94,6 +95,19 @@ paths:
           - cleaning
           - free
           - occupied
+      - in: query
+        name: ward_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: ward_kind
+        schema:
+          type: string
+          enum:
+          - general
+          - icu
+          - ventilator
       tags:
       - beds
       security:
@@ -136,6 +150,214 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Bed'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /beds/{id}:
+    get:
+      operationId: beds_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - beds
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bed'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: beds_partial_update
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - beds
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateBedRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bed'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /beds/{id}/block:
+    post:
+      operationId: beds_block_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - beds
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bed'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /beds/{id}/mark-free:
+    post:
+      operationId: beds_mark_free_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - beds
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bed'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /beds/{id}/unblock:
+    post:
+      operationId: beds_unblock_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - beds
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bed'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /beds/range:
+    post:
+      operationId: beds_range_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - beds
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateBedRangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBedList'
           description: ''
         default:
           description: Error
@@ -215,6 +437,12 @@ paths:
       security:
       - jwtAuth: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Facility'
+          description: ''
         '201':
           content:
             application/json:
@@ -253,6 +481,76 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Facility'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: facilities_partial_update
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - facilities
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateFacilityRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Facility'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /facilities/{id}/setup-summary:
+    get:
+      operationId: facilities_setup_summary_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - facilities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SetupSummary'
           description: ''
         default:
           description: Error
@@ -416,6 +714,76 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /price-items/{id}:
+    get:
+      operationId: price_items_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - price-items
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceItem'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: price_items_partial_update
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - price-items
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdatePriceItemRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceItem'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /staff:
     get:
       operationId: staff_list
@@ -464,6 +832,76 @@ paths:
       - jwtAuth: []
       responses:
         '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Staff'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /staff/{id}:
+    get:
+      operationId: staff_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Staff'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: staff_partial_update
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - staff
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateStaffRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
           content:
             application/json:
               schema:
@@ -1241,6 +1679,76 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /ward-types/{id}:
+    get:
+      operationId: ward_types_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ward-types
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WardTypeDetail'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: ward_types_partial_update
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ward-types
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedSaveWardTypeRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WardType'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /wards:
     get:
       operationId: wards_list
@@ -1289,6 +1797,76 @@ paths:
       - jwtAuth: []
       responses:
         '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ward'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /wards/{id}:
+    get:
+      operationId: wards_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - wards
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ward'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: wards_partial_update
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - wards
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateWardRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
           content:
             application/json:
               schema:
@@ -1417,14 +1995,19 @@ components:
         id:
           type: string
           format: uuid
-          readOnly: true
         ward_id:
           type: string
           format: uuid
-          readOnly: true
+        ward_name:
+          type: string
+        ward_kind:
+          enum:
+          - general
+          - icu
+          - ventilator
+          type: string
         label:
           type: string
-          readOnly: true
         status:
           enum:
           - free
@@ -1432,25 +2015,56 @@ components:
           - cleaning
           - blocked
           type: string
-          readOnly: true
         status_changed_at:
           type: string
           format: date-time
-          readOnly: true
         block_reason:
           type: string
-          readOnly: true
         active:
           type: boolean
-          readOnly: true
+        visit_id:
+          type: string
+          format: uuid
+          nullable: true
+        occupant:
+          allOf:
+          - $ref: '#/components/schemas/BedOccupant'
+          nullable: true
       required:
       - active
       - block_reason
       - id
       - label
+      - occupant
       - status
       - status_changed_at
+      - visit_id
       - ward_id
+      - ward_kind
+      - ward_name
+    BedOccupant:
+      type: object
+      properties:
+        name:
+          type: string
+        sex:
+          enum:
+          - male
+          - female
+          - other
+          type: string
+        age:
+          $ref: '#/components/schemas/Age'
+        day_count:
+          type: integer
+        has_red_flag:
+          type: boolean
+          description: Omitted for a caller without the read_chart permission.
+      required:
+      - age
+      - day_count
+      - name
+      - sex
     CareTeamMember:
       type: object
       properties:
@@ -1584,6 +2198,21 @@ components:
       required:
       - discharge_type
       - reason
+    CreateBedRangeRequest:
+      type: object
+      properties:
+        ward_id:
+          type: string
+          format: uuid
+        labels:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 50
+      required:
+      - labels
+      - ward_id
     CreateBedRequest:
       type: object
       properties:
@@ -1599,7 +2228,12 @@ components:
       - ward_id
     CreateFacilityRequest:
       type: object
+      description: A retry under the same `id` returns the facility that the first
+        request created.
       properties:
+        id:
+          type: string
+          format: uuid
         name:
           type: string
           minLength: 1
@@ -1775,6 +2409,9 @@ components:
           type: string
         licence_no:
           type: string
+        created_by_id:
+          type: string
+          format: uuid
         settings:
           $ref: '#/components/schemas/FacilitySettings'
         staff_id:
@@ -1819,6 +2456,7 @@ components:
           readOnly: true
       required:
       - city
+      - created_by_id
       - id
       - licence_no
       - name
@@ -1848,6 +2486,9 @@ components:
           type: string
           readOnly: true
           default: INR
+        summary_email:
+          type: string
+          description: Omitted for a caller without the manage_setup permission.
       required:
       - currency
       - session_timeout_hours
@@ -1874,9 +2515,6 @@ components:
     InviteStaffRequest:
       type: object
       properties:
-        mobile:
-          type: string
-          minLength: 1
         name:
           type: string
           minLength: 1
@@ -1893,6 +2531,9 @@ components:
           maxLength: 50
         is_clinician:
           type: boolean
+        mobile:
+          type: string
+          minLength: 1
       required:
       - mobile
       - name
@@ -2002,6 +2643,107 @@ components:
           type: string
           format: uri
           nullable: true
+    PatchedSaveWardTypeRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        kind:
+          enum:
+          - general
+          - icu
+          - ventilator
+          type: string
+        daily_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        vitals_interval_hours:
+          type: integer
+          maximum: 24
+          minimum: 1
+          nullable: true
+    PatchedUpdateBedRequest:
+      type: object
+      properties:
+        label:
+          type: string
+          minLength: 1
+          maxLength: 50
+        active:
+          type: boolean
+    PatchedUpdateFacilityRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        type:
+          type: string
+          minLength: 1
+          maxLength: 200
+        city:
+          type: string
+          minLength: 1
+          maxLength: 200
+        state:
+          type: string
+          minLength: 1
+          maxLength: 200
+        licence_no:
+          type: string
+          minLength: 1
+          maxLength: 50
+        settings:
+          $ref: '#/components/schemas/UpdateFacilitySettingsRequest'
+    PatchedUpdatePriceItemRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 50
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        category:
+          enum:
+          - admission
+          - bed
+          - procedure
+          - other
+          type: string
+        active:
+          type: boolean
+    PatchedUpdateStaffRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        role:
+          enum:
+          - admin
+          - doctor
+          - nurse
+          - staff
+          type: string
+        registration_no:
+          type: string
+          maxLength: 50
+        is_clinician:
+          type: boolean
+        active:
+          type: boolean
     PatchedUpdateUserRequest:
       type: object
       properties:
@@ -2019,6 +2761,18 @@ components:
         registration_no:
           type: string
           maxLength: 50
+    PatchedUpdateWardRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        ward_type_id:
+          type: string
+          format: uuid
+        active:
+          type: boolean
     PatientSummary:
       type: object
       properties:
@@ -2054,6 +2808,10 @@ components:
           type: string
           format: uuid
           readOnly: true
+        facility_id:
+          type: string
+          format: uuid
+          readOnly: true
         code:
           type: string
           readOnly: true
@@ -2081,6 +2839,7 @@ components:
       - amount
       - category
       - code
+      - facility_id
       - id
       - name
     ReasonRequest:
@@ -2177,10 +2936,43 @@ components:
           minLength: 1
       required:
       - mobile
+    SetupSummary:
+      type: object
+      properties:
+        ward_type_count:
+          type: integer
+        ward_count:
+          type: integer
+        bed_count:
+          type: integer
+        ot_room_count:
+          type: integer
+        price_item_count:
+          type: integer
+        staff_count:
+          type: integer
+        doctor_count:
+          type: integer
+      required:
+      - bed_count
+      - doctor_count
+      - ot_room_count
+      - price_item_count
+      - staff_count
+      - ward_count
+      - ward_type_count
     Staff:
       type: object
       properties:
         id:
+          type: string
+          format: uuid
+          readOnly: true
+        user_id:
+          type: string
+          format: uuid
+          readOnly: true
+        facility_id:
           type: string
           format: uuid
           readOnly: true
@@ -2218,6 +3010,7 @@ components:
           nullable: true
       required:
       - active
+      - facility_id
       - id
       - is_clinician
       - is_treating_doctor
@@ -2226,6 +3019,7 @@ components:
       - name
       - registration_no
       - role
+      - user_id
     Token:
       type: object
       properties:
@@ -2344,6 +3138,29 @@ components:
       - target_ward_name
       - urgency
       - visit_id
+    UpdateFacilitySettingsRequest:
+      type: object
+      properties:
+        vitals_interval_hours:
+          type: integer
+          maximum: 24
+          minimum: 1
+        session_timeout_hours:
+          type: integer
+          maximum: 24
+          minimum: 1
+        temperature_unit:
+          enum:
+          - celsius
+          - fahrenheit
+          type: string
+        summary_email:
+          oneOf:
+          - type: string
+            format: email
+            maxLength: 254
+          - type: string
+            maxLength: 0
     User:
       type: object
       properties:
@@ -2530,6 +3347,10 @@ components:
           type: string
           format: uuid
           readOnly: true
+        facility_id:
+          type: string
+          format: uuid
+          readOnly: true
         name:
           type: string
           readOnly: true
@@ -2544,6 +3365,7 @@ components:
           readOnly: true
       required:
       - active
+      - facility_id
       - id
       - name
       - ward_type
@@ -2552,6 +3374,10 @@ components:
       type: object
       properties:
         id:
+          type: string
+          format: uuid
+          readOnly: true
+        facility_id:
           type: string
           format: uuid
           readOnly: true
@@ -2576,10 +3402,69 @@ components:
           nullable: true
       required:
       - daily_rate
+      - facility_id
       - id
       - kind
       - name
       - vitals_interval_hours
+    WardTypeDetail:
+      type: object
+      description: A ward type with its rate history, oldest first.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        facility_id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        kind:
+          enum:
+          - general
+          - icu
+          - ventilator
+          type: string
+          readOnly: true
+        daily_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+          readOnly: true
+        vitals_interval_hours:
+          type: integer
+          readOnly: true
+          nullable: true
+        rates:
+          type: array
+          items:
+            $ref: '#/components/schemas/WardTypeRate'
+      required:
+      - daily_rate
+      - facility_id
+      - id
+      - kind
+      - name
+      - rates
+      - vitals_interval_hours
+    WardTypeRate:
+      type: object
+      properties:
+        daily_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+          readOnly: true
+        effective_from:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - daily_rate
+      - effective_from
   securitySchemes:
     jwtAuth:
       type: http

@@ -1,4 +1,6 @@
 import uuid
+from collections.abc import Mapping
+from typing import TypeVar
 
 from django.contrib.postgres.fields import DateTimeRangeField
 from django.db import models
@@ -6,6 +8,8 @@ from django.utils import timezone
 
 # An ICU collation that sorts "A-2" before "A-10".
 NUMERIC_COLLATION = "numeric_order"
+
+Row = TypeVar("Row", bound=models.Model)
 
 
 class BaseModel(models.Model):
@@ -28,3 +32,12 @@ def update_row(row: models.Model, **values: object) -> None:
     for field_name, value in values.items():
         setattr(row, field_name, value)
     row.save(update_fields=values)
+
+
+def lock_row(row: Row) -> Row:
+    """Lock `row` until the transaction ends and return a current copy of it."""
+    return type(row)._default_manager.select_for_update(no_key=True).get(pk=row.pk)
+
+
+def get_changed_values(row: models.Model, values: Mapping[str, object]) -> dict[str, object]:
+    return {name: value for name, value in values.items() if getattr(row, name) != value}

@@ -3,13 +3,38 @@ from rest_framework import serializers
 from wardbook.core.fields import MoneyField, NameField
 from wardbook.core.limits import MAX_IDENTIFIER_LENGTH
 from wardbook.facilities.scoping import FacilityRelatedField
-from wardbook.wards.models import Bed, Ward, WardKind, WardType
+from wardbook.patients.models import Sex
+from wardbook.patients.serializers import AgeSerializer
+from wardbook.wards.models import BedStatus, Ward, WardKind, WardType, WardTypeRate
 
 
 class WardTypeSerializer(serializers.ModelSerializer):
     class Meta:
         model = WardType
-        fields = read_only_fields = ("id", "name", "kind", "daily_rate", "vitals_interval_hours")
+        fields = read_only_fields = (
+            "id",
+            "facility_id",
+            "name",
+            "kind",
+            "daily_rate",
+            "vitals_interval_hours",
+        )
+
+
+class WardTypeRateSerializer(serializers.ModelSerializer):
+    class Meta:
+        model = WardTypeRate
+        fields = read_only_fields = ("daily_rate", "effective_from")
+
+
+class WardTypeDetailSerializer(serializers.ModelSerializer):
+    """A ward type with its rate history, oldest first."""
+
+    rates = WardTypeRateSerializer(many=True)
+
+    class Meta:
+        model = WardType
+        fields = read_only_fields = (*WardTypeSerializer.Meta.fields, "rates")
 
 
 class SaveWardTypeSerializer(serializers.Serializer):
@@ -26,7 +51,14 @@ class WardSerializer(serializers.ModelSerializer):
 
     class Meta:
         model = Ward
-        fields = read_only_fields = ("id", "name", "ward_type_id", "ward_type", "active")
+        fields = read_only_fields = (
+            "id",
+            "facility_id",
+            "name",
+            "ward_type_id",
+            "ward_type",
+            "active",
+        )
 
 
 class CreateWardSerializer(serializers.Serializer):
@@ -34,20 +66,46 @@ class CreateWardSerializer(serializers.Serializer):
     ward_type_id = FacilityRelatedField(source="ward_type", queryset=WardType.objects.all())
 
 
-class BedSerializer(serializers.ModelSerializer):
-    class Meta:
-        model = Bed
-        fields = read_only_fields = (
-            "id",
-            "ward_id",
-            "label",
-            "status",
-            "status_changed_at",
-            "block_reason",
-            "active",
-        )
+class UpdateWardSerializer(CreateWardSerializer):
+    active = serializers.BooleanField()
+
+
+class BedOccupantSerializer(serializers.Serializer):
+    name = serializers.CharField()
+    sex = serializers.ChoiceField(Sex.choices)
+    age = AgeSerializer()
+    day_count = serializers.IntegerField()
+    has_red_flag = serializers.BooleanField(
+        required=False, help_text="Omitted for a caller without the read_chart permission."
+    )
+
+
+class BedSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    ward_id = serializers.UUIDField()
+    ward_name = serializers.CharField()
+    ward_kind = serializers.ChoiceField(WardKind.choices)
+    label = serializers.CharField()  # type: ignore[assignment]
+    status = serializers.ChoiceField(BedStatus.choices)
+    status_changed_at = serializers.DateTimeField()
+    block_reason = serializers.CharField()
+    active = serializers.BooleanField()
+    visit_id = serializers.UUIDField(allow_null=True)
+    occupant = BedOccupantSerializer(allow_null=True)
 
 
 class CreateBedSerializer(serializers.Serializer):
     ward_id = FacilityRelatedField(source="ward", queryset=Ward.objects.all())
     label = NameField(max_length=MAX_IDENTIFIER_LENGTH)  # type: ignore[assignment]
+
+
+class CreateBedRangeSerializer(serializers.Serializer):
+    ward_id = FacilityRelatedField(source="ward", queryset=Ward.objects.all())
+    labels = serializers.ListField(
+        child=NameField(max_length=MAX_IDENTIFIER_LENGTH), allow_empty=False
+    )
+
+
+class UpdateBedSerializer(serializers.Serializer):
+    label = NameField(max_length=MAX_IDENTIFIER_LENGTH)  # type: ignore[assignment]
+    active = serializers.BooleanField()

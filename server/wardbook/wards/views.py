@@ -1,24 +1,48 @@
+from uuid import UUID
+
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.mixins import ListModelMixin
+from rest_framework.decorators import action
+from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from wardbook.core.pagination import SinglePagePagination
+from wardbook.core.serializers import ReasonSerializer
+from wardbook.dashboard.bed_grid import list_bed_rows
 from wardbook.facilities.roles import Permission
 from wardbook.facilities.scoping import FacilityViewSet
+from wardbook.wards.filters import BedFilterSet
 from wardbook.wards.models import Bed, Ward, WardType
 from wardbook.wards.serializers import (
     BedSerializer,
+    CreateBedRangeSerializer,
     CreateBedSerializer,
     CreateWardSerializer,
     SaveWardTypeSerializer,
+    UpdateBedSerializer,
+    UpdateWardSerializer,
     WardSerializer,
+    WardTypeDetailSerializer,
     WardTypeSerializer,
 )
-from wardbook.wards.services.setup import create_beds, create_ward, create_ward_type
+from wardbook.wards.services.bed_status import block_bed, mark_bed_free, unblock_bed
+from wardbook.wards.services.setup import (
+    create_bed_range,
+    create_beds,
+    create_ward,
+    create_ward_type,
+    update_bed,
+    update_ward,
+    update_ward_type,
+)
 
-SETUP_PERMISSIONS = {"list": Permission.VIEW_FACILITY, "create": Permission.MANAGE_SETUP}
+SETUP_PERMISSIONS = {
+    "list": Permission.VIEW_FACILITY,
+    "retrieve": Permission.VIEW_FACILITY,
+    "create": Permission.MANAGE_SETUP,
+    "partial_update": Permission.MANAGE_SETUP,
+}
 
 
 class WardTypeViewSet(ListModelMixin, FacilityViewSet):
@@ -32,8 +56,19 @@ class WardTypeViewSet(ListModelMixin, FacilityViewSet):
         ward_type = create_ward_type(self.actor, **self.parse_body(SaveWardTypeSerializer))
         return self.build_response(ward_type, status.HTTP_201_CREATED)
 
+    @extend_schema(responses=WardTypeDetailSerializer)
+    def retrieve(self, request: Request, pk: UUID) -> Response:
+        return Response(WardTypeDetailSerializer(self.get_object()).data)
 
-class WardViewSet(ListModelMixin, FacilityViewSet):
+    @extend_schema(request=SaveWardTypeSerializer)
+    def partial_update(self, request: Request, pk: UUID) -> Response:
+        ward_type = update_ward_type(
+            self.actor, self.get_object(), **self.parse_body(SaveWardTypeSerializer)
+        )
+        return self.build_response(ward_type)
+
+
+class WardViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):
     queryset = Ward.objects.select_related("ward_type").order_by("ward_type__kind", "name")
     serializer_class = WardSerializer
     pagination_class = SinglePagePagination
@@ -44,16 +79,70 @@ class WardViewSet(ListModelMixin, FacilityViewSet):
         ward = create_ward(self.actor, **self.parse_body(CreateWardSerializer))
         return self.build_response(ward, status.HTTP_201_CREATED)
 
+    @extend_schema(request=UpdateWardSerializer)
+    def partial_update(self, request: Request, pk: UUID) -> Response:
+        ward = update_ward(self.actor, self.get_object(), **self.parse_body(UpdateWardSerializer))
+        return self.build_response(ward)
 
-class BedViewSet(ListModelMixin, FacilityViewSet):
+
+class BedViewSet(FacilityViewSet):
     queryset = Bed.objects.order_by("ward__name", "label")
     serializer_class = BedSerializer
     pagination_class = SinglePagePagination
-    filterset_fields = ("status", "active")
-    required_permissions = SETUP_PERMISSIONS
+    filterset_class = BedFilterSet
+    required_permissions = {
+        **SETUP_PERMISSIONS,
+        "create_range": Permission.MANAGE_SETUP,
+        "mark_free": Permission.CHANGE_BED_STATUS,
+        "block": Permission.CHANGE_BED_STATUS,
+        "unblock": Permission.CHANGE_BED_STATUS,
+    }
+
+    def list(self, request: Request) -> Response:
+        beds = self.filter_queryset(self.get_queryset())
+        return self.get_paginated_response(list_bed_rows(self.actor, beds))
+
+    def retrieve(self, request: Request, pk: UUID) -> Response:
+        return self.build_bed_response(self.get_object())
 
     @extend_schema(request=CreateBedSerializer)
     def create(self, request: Request) -> Response:
         body = self.parse_body(CreateBedSerializer)
         [bed] = create_beds(self.actor, ward=body["ward"], labels=[body["label"]])
-        return self.build_response(bed, status.HTTP_201_CREATED)
+        return self.build_bed_response(bed, status.HTTP_201_CREATED)
+
+    @extend_schema(
+        request=CreateBedRangeSerializer, responses={201: BedSerializer(many=True)}, filters=False
+    )
+    @action(detail=False, methods=["post"], url_path="range")
+    def create_range(self, request: Request) -> Response:
+        new_beds = create_bed_range(self.actor, **self.parse_body(CreateBedRangeSerializer))
+        beds = self.get_queryset().filter(id__in=[bed.id for bed in new_beds])
+        response = self.get_paginated_response(list_bed_rows(self.actor, beds))
+        response.status_code = status.HTTP_201_CREATED
+        return response
+
+    @extend_schema(request=UpdateBedSerializer)
+    def partial_update(self, request: Request, pk: UUID) -> Response:
+        bed = update_bed(self.actor, self.get_object(), **self.parse_body(UpdateBedSerializer))
+        return self.build_bed_response(bed)
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"], url_path="mark-free")
+    def mark_free(self, request: Request, pk: UUID) -> Response:
+        return self.build_bed_response(mark_bed_free(self.actor, self.get_object()))
+
+    @extend_schema(request=ReasonSerializer)
+    @action(detail=True, methods=["post"])
+    def block(self, request: Request, pk: UUID) -> Response:
+        bed = block_bed(self.actor, self.get_object(), **self.parse_body(ReasonSerializer))
+        return self.build_bed_response(bed)
+
+    @extend_schema(request=None)
+    @action(detail=True, methods=["post"])
+    def unblock(self, request: Request, pk: UUID) -> Response:
+        return self.build_bed_response(unblock_bed(self.actor, self.get_object()))
+
+    def build_bed_response(self, bed: Bed, status_code: int = status.HTTP_200_OK) -> Response:
+        [row] = list_bed_rows(self.actor, self.get_queryset().filter(id=bed.id))
+        return Response(row, status=status_code)

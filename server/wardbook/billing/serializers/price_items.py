@@ -8,7 +8,15 @@ from wardbook.core.limits import MAX_IDENTIFIER_LENGTH
 class PriceItemSerializer(serializers.ModelSerializer):
     class Meta:
         model = PriceItem
-        fields = read_only_fields = ("id", "code", "name", "amount", "category", "active")
+        fields = read_only_fields = (
+            "id",
+            "facility_id",
+            "code",
+            "name",
+            "amount",
+            "category",
+            "active",
+        )
 
 
 class CreatePriceItemSerializer(serializers.Serializer):
@@ -16,3 +24,7 @@ class CreatePriceItemSerializer(serializers.Serializer):
     name = NameField()
     amount = MoneyField()
     category = serializers.ChoiceField(PriceCategory.choices)
+
+
+class UpdatePriceItemSerializer(CreatePriceItemSerializer):
+    active = serializers.BooleanField()

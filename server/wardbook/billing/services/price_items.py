@@ -5,6 +5,7 @@ from django.db import transaction
 from wardbook.audit.services import record_audit_event
 from wardbook.billing.models import PriceItem
 from wardbook.core.errors import ApiError, InvalidFieldError, map_constraint_errors
+from wardbook.core.models import get_changed_values, lock_row, update_row
 from wardbook.facilities.models import StaffProfile
 
 
@@ -18,6 +19,23 @@ def create_price_item(
         )
     record_audit_event(actor, "price_item.created", price_item, name=name, amount=amount)
     return price_item
+
+
+@transaction.atomic
+def update_price_item(actor: StaffProfile, item: PriceItem, **values: object) -> PriceItem:
+    """Edit `item`. Charge lines keep the description and amount with which they were posted."""
+    item = lock_row(item)
+    changes = get_changed_values(item, values)
+    with map_constraint_errors(build_price_item_errors()):
+        update_row(item, **changes)
+
+    if changes.keys() - {"active"}:
+        record_audit_event(actor, "price_item.updated", item, name=item.name, amount=item.amount)
+    if changes.get("active") is True:
+        record_audit_event(actor, "price_item.reactivated", item, name=item.name)
+    if changes.get("active") is False:
+        record_audit_event(actor, "price_item.deactivated", item, name=item.name)
+    return item
 
 
 def build_price_item_errors() -> dict[str, ApiError]:

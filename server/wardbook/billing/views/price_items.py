@@ -1,24 +1,37 @@
+from uuid import UUID
+
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
-from rest_framework.mixins import ListModelMixin
+from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from wardbook.billing.models import PriceItem
-from wardbook.billing.serializers.price_items import CreatePriceItemSerializer, PriceItemSerializer
-from wardbook.billing.services.price_items import create_price_item
+from wardbook.billing.serializers.price_items import (
+    CreatePriceItemSerializer,
+    PriceItemSerializer,
+    UpdatePriceItemSerializer,
+)
+from wardbook.billing.services.price_items import create_price_item, update_price_item
 from wardbook.core.pagination import SinglePagePagination
-from wardbook.facilities.roles import Permission
 from wardbook.facilities.scoping import FacilityViewSet
+from wardbook.wards.views import SETUP_PERMISSIONS
 
 
-class PriceItemViewSet(ListModelMixin, FacilityViewSet):
+class PriceItemViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):
     queryset = PriceItem.objects.order_by("name")
     serializer_class = PriceItemSerializer
     pagination_class = SinglePagePagination
-    required_permissions = {"list": Permission.VIEW_FACILITY, "create": Permission.MANAGE_SETUP}
+    required_permissions = SETUP_PERMISSIONS
 
     @extend_schema(request=CreatePriceItemSerializer)
     def create(self, request: Request) -> Response:
         price_item = create_price_item(self.actor, **self.parse_body(CreatePriceItemSerializer))
         return self.build_response(price_item, status.HTTP_201_CREATED)
+
+    @extend_schema(request=UpdatePriceItemSerializer)
+    def partial_update(self, request: Request, pk: UUID) -> Response:
+        price_item = update_price_item(
+            self.actor, self.get_object(), **self.parse_body(UpdatePriceItemSerializer)
+        )
+        return self.build_response(price_item)

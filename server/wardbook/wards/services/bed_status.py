@@ -15,7 +15,8 @@ from wardbook.wards.models import Bed, BedStatus
 def mark_bed_free(actor: StaffProfile, bed: Bed) -> Bed:
     bed = lock_bed_in_status(bed.id, BedStatus.CLEANING)
     set_bed_status(bed, BedStatus.FREE)
-    report_bed_change(actor, "bed.marked_free", bed)
+    record_audit_event(actor, "bed.marked_free", bed, bed_label=bed.label)
+    publish_bed_change(actor)
     return bed
 
 
@@ -23,7 +24,8 @@ def mark_bed_free(actor: StaffProfile, bed: Bed) -> Bed:
 def block_bed(actor: StaffProfile, bed: Bed, *, reason: str) -> Bed:
     bed = lock_bed_in_status(bed.id, BedStatus.FREE, BedStatus.CLEANING)
     set_bed_status(bed, BedStatus.BLOCKED, block_reason=reason, last_blocked_at=timezone.now())
-    report_bed_change(actor, "bed.blocked", bed, reason=reason)
+    record_audit_event(actor, "bed.blocked", bed, bed_label=bed.label, reason=reason)
+    publish_bed_change(actor)
     return bed
 
 
@@ -31,7 +33,8 @@ def block_bed(actor: StaffProfile, bed: Bed, *, reason: str) -> Bed:
 def unblock_bed(actor: StaffProfile, bed: Bed) -> Bed:
     bed = lock_bed_in_status(bed.id, BedStatus.BLOCKED)
     set_bed_status(bed, BedStatus.FREE, block_reason="")
-    report_bed_change(actor, "bed.unblocked", bed)
+    record_audit_event(actor, "bed.unblocked", bed, bed_label=bed.label)
+    publish_bed_change(actor)
     return bed
 
 
@@ -61,6 +64,5 @@ def set_bed_status(bed: Bed, status: BedStatus, **other_values: object) -> None:
     update_row(bed, status=status, status_changed_at=timezone.now(), **other_values)
 
 
-def report_bed_change(actor: StaffProfile, action: str, bed: Bed, reason: str = "") -> None:
-    record_audit_event(actor, action, bed, bed_label=bed.label, reason=reason)
+def publish_bed_change(actor: StaffProfile) -> None:
     publish_change(actor.facility_id, [Resource.DASHBOARD, Resource.BEDS])
