@@ -1,8 +1,12 @@
+from datetime import datetime, timedelta
+
 from django.db import models
 
 from wardbook.core.models import BaseModel
 from wardbook.facilities.models import AuthoredModel, StaffProfile
 from wardbook.visits.models import Visit
+
+NOTE_EDIT_WINDOW = timedelta(minutes=30)
 
 
 class ConsciousnessLevel(models.TextChoices):
@@ -38,6 +42,9 @@ class Measurements(models.Model):
 
     class Meta:
         abstract = True
+
+
+MEASUREMENT_FIELDS = tuple(field.name for field in Measurements._meta.fields)
 
 
 class Vitals(AuthoredModel, Measurements):
@@ -94,6 +101,10 @@ class ClinicalNote(AuthoredModel):
     written_at = models.DateTimeField()
     edited_at = models.DateTimeField(null=True)
     corrects_note = models.ForeignKey("self", models.PROTECT, null=True, related_name="corrections")
+
+    @property
+    def editable_until(self) -> datetime:
+        return self.written_at + NOTE_EDIT_WINDOW
 
 
 class NoteRevision(BaseModel):

@@ -1,12 +1,19 @@
 from typing import Any
 
-from drf_spectacular.utils import extend_schema_field
+from django.db.models import prefetch_related_objects
 from rest_framework import serializers
 
 from wardbook.accounts.models import Role
-from wardbook.facilities.scoping import ChartFieldsMixin
+from wardbook.adt.models import TransferRequest
+from wardbook.clinical.serializers.vitals import VITALS_STATUS_FIELDS, VitalsStatusMixin
+from wardbook.core.fields import NameField
+from wardbook.core.limits import MAX_REASON_LENGTH
+from wardbook.dashboard.chart_headers import list_header_prefetches
+from wardbook.ot_cases.models import OtCase
+from wardbook.patients.models import Patient
 from wardbook.patients.serializers import PatientSummarySerializer
-from wardbook.visits.models import Visit
+from wardbook.visits.models import Spo2Scale, Visit
+from wardbook.wards.models import WardKind
 
 VISIT_SUMMARY_FIELDS = (
     "id",
@@ -46,13 +53,51 @@ class CareTeamMemberSerializer(serializers.Serializer):
     active = serializers.BooleanField()
 
 
-class VisitSerializer(ChartFieldsMixin, VisitSummarySerializer):
-    """A visit with its care team and discharge details."""
+class VisitPatientSerializer(PatientSummarySerializer):
+    is_incomplete = serializers.SerializerMethodField()
 
-    chart_fields = ("diagnosis", "discharge_notes", "discharge_advice")
+    class Meta:
+        model = Patient
+        fields = read_only_fields = (
+            *PatientSummarySerializer.Meta.fields,
+            "mobile",
+            "abha",
+            "allergies",
+            "is_incomplete",
+        )
 
-    care_team = serializers.SerializerMethodField()
+    def get_is_incomplete(self, patient: Patient) -> bool:
+        return patient.mobile is None
+
+
+class VisitTransferSerializer(serializers.ModelSerializer):
+    class Meta:
+        model = TransferRequest
+        fields = read_only_fields = ("id", "target_kind", "urgency", "approved_at")
+
+
+class VisitOtCaseSerializer(serializers.ModelSerializer):
+    class Meta:
+        model = OtCase
+        fields = read_only_fields = ("id", "procedure", "status", "scheduled_at")
+
+
+class VisitSerializer(VitalsStatusMixin, VisitSummarySerializer):
+    """The header of a patient's chart."""
+
+    chart_fields = (
+        *VitalsStatusMixin.chart_fields,
+        "diagnosis",
+        "discharge_notes",
+        "discharge_advice",
+    )
+
+    patient = VisitPatientSerializer()
+    ward_kind = serializers.ChoiceField(WardKind.choices, source="ward.ward_type.kind")
+    care_team = CareTeamMemberSerializer(many=True)
     diagnosis = serializers.CharField(required=False)
+    pending_transfers = VisitTransferSerializer(many=True)
+    open_ot_cases = VisitOtCaseSerializer(many=True)
     discharge_notes = serializers.CharField(required=False)
     discharge_advice = serializers.CharField(required=False)
 
@@ -60,19 +105,34 @@ class VisitSerializer(ChartFieldsMixin, VisitSummarySerializer):
         model = Visit
         fields = read_only_fields = (
             *VISIT_SUMMARY_FIELDS,
+            *VITALS_STATUS_FIELDS,
+            "facility_id",
+            "ward_kind",
             "care_team",
+            "needs_doctor",
             "diagnosis",
             "is_mlc",
+            "pending_transfers",
+            "open_ot_cases",
             "discharge_advised_at",
             "discharge_recorded_at",
             "discharge_type",
             "discharge_notes",
             "discharge_advice",
             "follow_up_date",
+            "cancelled_at",
             "cancel_reason",
         )
 
-    @extend_schema_field(CareTeamMemberSerializer(many=True))
-    def get_care_team(self, visit: Visit) -> Any:
-        members = [visit.primary_doctor, *visit.nurses.select_related("user").order_by("name")]
-        return CareTeamMemberSerializer(members, many=True).data
+    def to_representation(self, visit: Visit) -> dict[str, Any]:
+        # A visit that a service returns has not passed through `select_chart_headers`.
+        if not hasattr(visit, "pending_transfers"):
+            prefetch_related_objects([visit], *list_header_prefetches())
+        return super().to_representation(visit)
+
+
+class UpdateClinicalDetailsSerializer(serializers.Serializer):
+    diagnosis = NameField(max_length=MAX_REASON_LENGTH, allow_blank=True)
+    is_mlc = serializers.BooleanField()
+    spo2_scale = serializers.ChoiceField(Spo2Scale.choices)
+    is_news2_excluded = serializers.BooleanField()

@@ -1,0 +1,39 @@
+from datetime import datetime, timedelta
+
+from django.db.models import Prefetch, QuerySet
+
+from wardbook.clinical.models import ClinicalNote, Complaint, NoteRevision, Vitals
+from wardbook.visits.models import Visit, VisitStatus
+
+
+def list_vitals() -> QuerySet[Vitals]:
+    entries = Vitals.objects.select_related("author", "entered_in_error_by")
+    return entries.order_by("-taken_at", "-created_at")
+
+
+def list_complaints() -> QuerySet[Complaint]:
+    return Complaint.objects.select_related("author").order_by("-created_at")
+
+
+def list_notes() -> QuerySet[ClinicalNote]:
+    return (
+        ClinicalNote.objects.select_related("author", "corrects_note")
+        .prefetch_related(Prefetch("revisions", NoteRevision.objects.order_by("-created_at")))
+        .order_by("-written_at", "-created_at")
+    )
+
+
+def get_vitals_interval_hours(visit: Visit) -> int:
+    return visit.ward.ward_type.vitals_interval_hours or visit.facility.vitals_interval_hours
+
+
+def get_last_vitals_at(visit: Visit) -> datetime | None:
+    return visit.latest_vitals.taken_at if hasattr(visit, "latest_vitals") else None
+
+
+def get_vitals_due_at(visit: Visit) -> datetime | None:
+    """Return the time after which vitals are overdue, or None for a visit that has ended."""
+    if visit.status != VisitStatus.ACTIVE:
+        return None
+    counted_from = get_last_vitals_at(visit) or visit.admitted_at
+    return counted_from + timedelta(hours=get_vitals_interval_hours(visit))
