@@ -1277,6 +1277,43 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    patch:
+      operationId: visits_partial_update
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateClinicalDetailsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /visits/{id}/advise-discharge:
     post:
       operationId: visits_advise_discharge_create
@@ -1620,6 +1657,364 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /visits/{visit_id}/complaints:
+    get:
+      operationId: visits_complaints_list
+      description: List the visit's entries, newest first.
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      - in: path
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedComplaintList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: visits_complaints_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddComplaintRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Complaint'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Complaint'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits/{visit_id}/notes:
+    get:
+      operationId: visits_notes_list
+      description: List the visit's entries, newest first.
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      - in: path
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedClinicalNoteList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: visits_notes_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AddNoteRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClinicalNote'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClinicalNote'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits/{visit_id}/notes/{id}:
+    patch:
+      operationId: visits_notes_partial_update
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedEditNoteRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ClinicalNote'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits/{visit_id}/vitals:
+    get:
+      operationId: visits_vitals_list
+      description: List the visit's entries, newest first.
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      - in: path
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVitalsList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: visits_vitals_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordVitalsRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vitals'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vitals'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits/{visit_id}/vitals/{id}/mark-in-error:
+    post:
+      operationId: visits_vitals_mark_in_error_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Vitals'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /ward-types:
     get:
       operationId: ward_types_list
@@ -1911,6 +2306,24 @@ components:
           type: integer
           maximum: 999
           minimum: 1
+    AddComplaintRequest:
+      type: object
+      description: Base of a create request that the client can retry under the same
+        `id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        onset:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - text
     AddDiscountRequest:
       type: object
       description: Base of a create request that the client can retry under the same
@@ -1930,6 +2343,35 @@ components:
       required:
       - amount
       - reason
+    AddNoteRequest:
+      type: object
+      description: Base of a create request that the client can retry under the same
+        `id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        text:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        kind:
+          enum:
+          - progress
+          - procedure
+          - transfer
+          - discharge
+          type: string
+        written_at:
+          type: string
+          format: date-time
+          nullable: true
+        corrects_note_id:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - text
     AdmitPatientRequest:
       type: object
       description: Base of a create request that the client can retry under the same
@@ -2181,6 +2623,114 @@ components:
       - void_reason
       - voided_at
       - voided_by_name
+    ClinicalNote:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        visit_id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          enum:
+          - progress
+          - procedure
+          - transfer
+          - discharge
+          type: string
+          readOnly: true
+        text:
+          type: string
+          readOnly: true
+        author_id:
+          type: string
+          format: uuid
+          readOnly: true
+        author_name:
+          type: string
+        written_at:
+          type: string
+          format: date-time
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        editable_until:
+          type: string
+          format: date-time
+          readOnly: true
+        edited_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        revisions:
+          type: array
+          items:
+            $ref: '#/components/schemas/NoteRevision'
+        corrects_note_id:
+          type: string
+          format: uuid
+          nullable: true
+        corrects_note_written_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - author_id
+      - author_name
+      - corrects_note_id
+      - corrects_note_written_at
+      - created_at
+      - editable_until
+      - edited_at
+      - id
+      - kind
+      - revisions
+      - text
+      - visit_id
+      - written_at
+    Complaint:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        visit_id:
+          type: string
+          format: uuid
+          readOnly: true
+        text:
+          type: string
+          readOnly: true
+        onset:
+          type: string
+          format: date
+          readOnly: true
+          nullable: true
+        author_id:
+          type: string
+          format: uuid
+          readOnly: true
+        author_name:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - author_id
+      - author_name
+      - created_at
+      - id
+      - onset
+      - text
+      - visit_id
     CorrectDischargeTypeRequest:
       type: object
       properties:
@@ -2454,6 +3004,10 @@ components:
             - view_audit_log
             type: string
           readOnly: true
+        vitals_rules:
+          allOf:
+          - $ref: '#/components/schemas/VitalsRules'
+          readOnly: true
       required:
       - city
       - created_by_id
@@ -2467,6 +3021,7 @@ components:
       - staff_name
       - state
       - type
+      - vitals_rules
     FacilitySettings:
       type: object
       properties:
@@ -2538,6 +3093,129 @@ components:
       - mobile
       - name
       - role
+    LatestVitals:
+      type: object
+      description: The latest value of each measurement, and the score of the latest
+        complete entry.
+      properties:
+        taken_at:
+          type: string
+          format: date-time
+          readOnly: true
+        pulse:
+          type: integer
+          readOnly: true
+          nullable: true
+        sys_bp:
+          type: integer
+          readOnly: true
+          nullable: true
+        dia_bp:
+          type: integer
+          readOnly: true
+          nullable: true
+        temp_c:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,2}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        spo2:
+          type: integer
+          readOnly: true
+          nullable: true
+        resp_rate:
+          type: integer
+          readOnly: true
+          nullable: true
+        is_on_oxygen:
+          type: boolean
+          readOnly: true
+          nullable: true
+        consciousness_level:
+          enum:
+          - alert
+          - confused
+          - voice
+          - pain
+          - unresponsive
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        flags:
+          type: object
+          additionalProperties:
+            enum:
+            - red
+            - amber
+            type: string
+        flag:
+          enum:
+          - red
+          - amber
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        news2_score:
+          type: integer
+          readOnly: true
+          nullable: true
+        news2_risk:
+          enum:
+          - low
+          - low_medium
+          - medium
+          - high
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        news2_taken_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        previous_news2_score:
+          type: integer
+          readOnly: true
+          nullable: true
+      required:
+      - consciousness_level
+      - dia_bp
+      - flag
+      - flags
+      - is_on_oxygen
+      - news2_risk
+      - news2_score
+      - news2_taken_at
+      - previous_news2_score
+      - pulse
+      - resp_rate
+      - spo2
+      - sys_bp
+      - taken_at
+      - temp_c
+    NoteRevision:
+      type: object
+      description: The text that a note had until the edit at `created_at`.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        text:
+          type: string
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - created_at
+      - id
+      - text
     OtpSent:
       type: object
       properties:
@@ -2555,6 +3233,34 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Bed'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedClinicalNoteList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClinicalNote'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedComplaintList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Complaint'
         next:
           type: string
           format: uri
@@ -2615,6 +3321,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedVitalsList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Vitals'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedWardList:
       type: object
       required:
@@ -2643,6 +3363,13 @@ components:
           type: string
           format: uri
           nullable: true
+    PatchedEditNoteRequest:
+      type: object
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 10000
     PatchedSaveWardTypeRequest:
       type: object
       properties:
@@ -2673,6 +3400,21 @@ components:
           minLength: 1
           maxLength: 50
         active:
+          type: boolean
+    PatchedUpdateClinicalDetailsRequest:
+      type: object
+      properties:
+        diagnosis:
+          type: string
+          maxLength: 1000
+        is_mlc:
+          type: boolean
+        spo2_scale:
+          enum:
+          - 1
+          - 2
+          type: integer
+        is_news2_excluded:
           type: boolean
     PatchedUpdateFacilityRequest:
       type: object
@@ -2851,6 +3593,60 @@ components:
           maxLength: 1000
       required:
       - reason
+    RecordVitalsRequest:
+      type: object
+      description: Base of a create request that the client can retry under the same
+        `id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        taken_at:
+          type: string
+          format: date-time
+          nullable: true
+        pulse:
+          type: integer
+          maximum: 250
+          minimum: 20
+          nullable: true
+        sys_bp:
+          type: integer
+          maximum: 260
+          minimum: 50
+          nullable: true
+        dia_bp:
+          type: integer
+          maximum: 160
+          minimum: 20
+          nullable: true
+        temp_c:
+          type: string
+          format: decimal
+          nullable: true
+        spo2:
+          type: integer
+          maximum: 100
+          minimum: 50
+          nullable: true
+        resp_rate:
+          type: integer
+          maximum: 60
+          minimum: 4
+          nullable: true
+        is_on_oxygen:
+          type: boolean
+          nullable: true
+        consciousness_level:
+          enum:
+          - alert
+          - confused
+          - voice
+          - pain
+          - unresponsive
+          - null
+          type: string
+          nullable: true
     RegisterPatientRequest:
       type: object
       description: Base of a create request that the client can retry under the same
@@ -2928,6 +3724,57 @@ components:
       - daily_rate
       - kind
       - name
+    ScoreBand:
+      type: object
+      description: Applies from `min_value` up to the `min_value` of the next band.
+      properties:
+        min_value:
+          type: number
+          format: double
+        score:
+          type: integer
+      required:
+      - min_value
+      - score
+    ScoreBands:
+      type: object
+      properties:
+        resp_rate:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoreBand'
+        spo2_scale_1:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoreBand'
+        spo2_scale_2_on_air:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoreBand'
+        spo2_scale_2_on_oxygen:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoreBand'
+        sys_bp:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoreBand'
+        pulse:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoreBand'
+        temp_c:
+          type: array
+          items:
+            $ref: '#/components/schemas/ScoreBand'
+      required:
+      - pulse
+      - resp_rate
+      - spo2_scale_1
+      - spo2_scale_2_on_air
+      - spo2_scale_2_on_oxygen
+      - sys_bp
+      - temp_c
     SendOtpRequest:
       type: object
       properties:
@@ -3206,7 +4053,7 @@ components:
       - mobile
     Visit:
       type: object
-      description: A visit with its care team and discharge details.
+      description: The header of a patient's chart.
       properties:
         id:
           type: string
@@ -3225,7 +4072,7 @@ components:
           format: uuid
           readOnly: true
         patient:
-          $ref: '#/components/schemas/PatientSummary'
+          $ref: '#/components/schemas/VisitPatient'
         bed_id:
           type: string
           format: uuid
@@ -3257,16 +4104,62 @@ components:
           type: integer
           description: 'The number of calendar dates of the stay: "Day N" on screen.'
           readOnly: true
+        last_vitals_at:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        vitals_due_at:
+          type: string
+          format: date-time
+          nullable: true
+          readOnly: true
+        vitals_interval_hours:
+          type: integer
+          readOnly: true
+        latest_vitals:
+          allOf:
+          - $ref: '#/components/schemas/LatestVitals'
+          nullable: true
+        spo2_scale:
+          enum:
+          - 1
+          - 2
+          type: integer
+        is_news2_excluded:
+          type: boolean
+        facility_id:
+          type: string
+          format: uuid
+          readOnly: true
+        ward_kind:
+          enum:
+          - general
+          - icu
+          - ventilator
+          type: string
         care_team:
           type: array
           items:
             $ref: '#/components/schemas/CareTeamMember'
+        needs_doctor:
+          type: boolean
+          description: Whether the primary doctor of an active visit was deactivated
+            or given another role.
           readOnly: true
         diagnosis:
           type: string
         is_mlc:
           type: boolean
           readOnly: true
+        pending_transfers:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitTransfer'
+        open_ot_cases:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitOtCase'
         discharge_advised_at:
           type: string
           format: date-time
@@ -3296,6 +4189,11 @@ components:
           format: date
           readOnly: true
           nullable: true
+        cancelled_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
         cancel_reason:
           type: string
           readOnly: true
@@ -3304,21 +4202,30 @@ components:
       - bed_id
       - bed_label
       - cancel_reason
+      - cancelled_at
       - care_team
       - day_count
       - discharge_advised_at
       - discharge_recorded_at
       - discharge_type
       - discharged_at
+      - facility_id
       - follow_up_date
       - id
       - is_mlc
+      - last_vitals_at
+      - needs_doctor
+      - open_ot_cases
       - patient
       - patient_id
+      - pending_transfers
       - primary_doctor_id
       - primary_doctor_name
       - status
+      - vitals_due_at
+      - vitals_interval_hours
       - ward_id
+      - ward_kind
       - ward_name
     VisitCharges:
       type: object
@@ -3340,6 +4247,323 @@ components:
       - next
       - results
       - total_amount
+    VisitOtCase:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        procedure:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - requested
+          - scheduled
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          readOnly: true
+        scheduled_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - id
+      - procedure
+      - scheduled_at
+      - status
+    VisitPatient:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        sex:
+          enum:
+          - male
+          - female
+          - other
+          type: string
+          readOnly: true
+        age:
+          $ref: '#/components/schemas/Age'
+        org_patient_id:
+          type: string
+          readOnly: true
+        mobile:
+          type: string
+          readOnly: true
+          nullable: true
+        abha:
+          type: string
+          readOnly: true
+          nullable: true
+        allergies:
+          type: string
+          readOnly: true
+        is_incomplete:
+          type: boolean
+          readOnly: true
+      required:
+      - abha
+      - age
+      - allergies
+      - id
+      - is_incomplete
+      - mobile
+      - name
+      - org_patient_id
+      - sex
+    VisitTransfer:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        target_kind:
+          enum:
+          - icu
+          - ventilator
+          - ot
+          - dialysis
+          - ward
+          type: string
+          readOnly: true
+        urgency:
+          enum:
+          - routine
+          - urgent
+          type: string
+          readOnly: true
+        approved_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - approved_at
+      - id
+      - target_kind
+      - urgency
+    Vitals:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        visit_id:
+          type: string
+          format: uuid
+          readOnly: true
+        taken_at:
+          type: string
+          format: date-time
+          readOnly: true
+        pulse:
+          type: integer
+          readOnly: true
+          nullable: true
+        sys_bp:
+          type: integer
+          readOnly: true
+          nullable: true
+        dia_bp:
+          type: integer
+          readOnly: true
+          nullable: true
+        temp_c:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,2}(?:\.\d{0,2})?$
+          readOnly: true
+          nullable: true
+        spo2:
+          type: integer
+          readOnly: true
+          nullable: true
+        resp_rate:
+          type: integer
+          readOnly: true
+          nullable: true
+        is_on_oxygen:
+          type: boolean
+          readOnly: true
+          nullable: true
+        consciousness_level:
+          enum:
+          - alert
+          - confused
+          - voice
+          - pain
+          - unresponsive
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        flags:
+          type: object
+          additionalProperties:
+            enum:
+            - red
+            - amber
+            type: string
+          readOnly: true
+        news2_score:
+          type: integer
+          nullable: true
+          readOnly: true
+        news2_risk:
+          enum:
+          - low
+          - low_medium
+          - medium
+          - high
+          - null
+          type: string
+          nullable: true
+          readOnly: true
+        news2_missing:
+          type: array
+          items:
+            enum:
+            - pulse
+            - spo2
+            - sys_bp
+            - temp_c
+            - resp_rate
+            - is_on_oxygen
+            - consciousness_level
+            type: string
+          readOnly: true
+        author_id:
+          type: string
+          format: uuid
+          readOnly: true
+        author_name:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        entered_in_error_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        entered_in_error_by_name:
+          type: string
+          nullable: true
+        entered_in_error_reason:
+          type: string
+          readOnly: true
+      required:
+      - author_id
+      - author_name
+      - consciousness_level
+      - created_at
+      - dia_bp
+      - entered_in_error_at
+      - entered_in_error_by_name
+      - entered_in_error_reason
+      - flags
+      - id
+      - is_on_oxygen
+      - news2_missing
+      - news2_risk
+      - news2_score
+      - pulse
+      - resp_rate
+      - spo2
+      - sys_bp
+      - taken_at
+      - temp_c
+      - visit_id
+    VitalsLimit:
+      type: object
+      properties:
+        min_value:
+          type: integer
+        max_value:
+          type: integer
+      required:
+      - max_value
+      - min_value
+    VitalsLimits:
+      type: object
+      properties:
+        pulse:
+          $ref: '#/components/schemas/VitalsLimit'
+        sys_bp:
+          $ref: '#/components/schemas/VitalsLimit'
+        dia_bp:
+          $ref: '#/components/schemas/VitalsLimit'
+        temp_c:
+          $ref: '#/components/schemas/VitalsLimit'
+        spo2:
+          $ref: '#/components/schemas/VitalsLimit'
+        resp_rate:
+          $ref: '#/components/schemas/VitalsLimit'
+      required:
+      - dia_bp
+      - pulse
+      - resp_rate
+      - spo2
+      - sys_bp
+      - temp_c
+    VitalsRules:
+      type: object
+      description: What the app needs to validate, flag and score vitals with no network.
+      properties:
+        limits:
+          $ref: '#/components/schemas/VitalsLimits'
+        score_bands:
+          $ref: '#/components/schemas/ScoreBands'
+        oxygen_score:
+          type: integer
+        altered_consciousness_score:
+          type: integer
+        min_scored_age_years:
+          type: integer
+        red_spo2_below:
+          type: integer
+        red_pulse_above:
+          type: integer
+        red_score:
+          type: integer
+        amber_score:
+          type: integer
+        medium_risk_score:
+          type: integer
+        high_risk_score:
+          type: integer
+        max_hours_before_admission:
+          type: integer
+        max_minutes_ahead:
+          type: integer
+      required:
+      - altered_consciousness_score
+      - amber_score
+      - high_risk_score
+      - limits
+      - max_hours_before_admission
+      - max_minutes_ahead
+      - medium_risk_score
+      - min_scored_age_years
+      - oxygen_score
+      - red_pulse_above
+      - red_score
+      - red_spo2_below
+      - score_bands
     Ward:
       type: object
       properties:

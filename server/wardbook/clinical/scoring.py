@@ -55,6 +55,13 @@ def calculate_news2(entry: Vitals) -> News2 | None:
     return News2(total_score, News2Risk.LOW)
 
 
+def is_critical(entry: Vitals) -> bool:
+    """Whether `entry` has a red flag or a high NEWS2 risk."""
+    news2 = calculate_news2(entry)
+    is_high_risk = news2 is not None and news2.risk == News2Risk.HIGH
+    return is_high_risk or Flag.RED in calculate_flags(entry).values()
+
+
 def list_missing_parameters(entry: Vitals) -> list[str]:
     """Return what `entry` lacks for a score; nothing where NEWS2 does not apply."""
     if not is_news2_applicable(entry):

@@ -4,6 +4,8 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from wardbook.accounts.models import Role
+from wardbook.clinical.rules import VITALS_RULES
+from wardbook.clinical.serializers.rules import VitalsRulesSerializer
 from wardbook.core.fields import MobileField, NameField
 from wardbook.core.limits import MAX_IDENTIFIER_LENGTH
 from wardbook.core.serializers import ClientIdSerializer
@@ -78,6 +80,7 @@ class FacilitySerializer(serializers.Serializer):
     staff_name = serializers.CharField(source="name")
     role = serializers.ChoiceField(Role.choices)
     permissions = serializers.SerializerMethodField()
+    vitals_rules = serializers.SerializerMethodField()
 
     @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(Permission.choices)))
     def get_permissions(self, staff: StaffProfile) -> list[Permission]:
@@ -88,6 +91,10 @@ class FacilitySerializer(serializers.Serializer):
         if not has_permission(staff, Permission.MANAGE_SETUP):
             del data["settings"]["summary_email"]
         return data
+
+    @extend_schema_field(VitalsRulesSerializer)
+    def get_vitals_rules(self, staff: StaffProfile) -> dict[str, object]:
+        return VitalsRulesSerializer(VITALS_RULES).data
 
 
 class FacilityDetailsSerializer(serializers.Serializer):

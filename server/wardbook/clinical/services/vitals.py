@@ -8,10 +8,11 @@ from django.utils import timezone
 
 from wardbook.audit.services import record_audit_event
 from wardbook.clinical.models import Vitals
+from wardbook.clinical.scoring import is_critical
 from wardbook.clinical.services.entries import lock_chart, resolve_entry_time
 from wardbook.clinical.services.latest_vitals import rebuild_latest_vitals, update_latest_vitals
 from wardbook.core.errors import ConflictError, InvalidFieldError
-from wardbook.core.events import Resource, publish_change
+from wardbook.core.events import AlertKind, Resource, publish_alert, publish_change
 from wardbook.core.models import update_row
 from wardbook.facilities.models import StaffProfile
 from wardbook.facilities.roles import Permission, require_permission
@@ -49,6 +50,14 @@ def record_vitals(
 
     record_audit_event(actor, "vitals.recorded", entry, patient_id=visit.patient_id)
     publish_change(actor.facility_id, [Resource.DASHBOARD, Resource.VISITS], visit_id=visit.id)
+    if visit.discharged_at is None and is_critical(entry):
+        publish_alert(
+            actor.facility_id,
+            AlertKind.RED_VITALS,
+            visit_id=visit.id,
+            author_id=actor.id,
+            recipient_ids=[visit.primary_doctor_id, *visit.nurses.values_list("id", flat=True)],
+        )
     return entry
 
 
