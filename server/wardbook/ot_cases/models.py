@@ -9,6 +9,9 @@ from wardbook.core.models import NUMERIC_COLLATION, TimestampRange
 from wardbook.facilities.models import AuthoredModel, FacilityModel, StaffProfile
 from wardbook.visits.models import Visit
 
+DEFAULT_DURATION_MINUTES = 60
+MAX_DURATION_MINUTES = 24 * 60
+
 
 class OtRoomStatus(models.TextChoices):
     FREE = "free"
@@ -37,6 +40,7 @@ class OtCaseStatus(models.TextChoices):
     CANCELLED = "cancelled"
 
 
+IS_OPEN = Q(status__in=["requested", "scheduled", "in_progress"])
 HOLDS_SLOT = Q(status__in=["scheduled", "in_progress"])
 SLOT_OVERLAPS = (TimestampRange("scheduled_at", "scheduled_end_at"), RangeOperators.OVERLAPS)
 
@@ -48,7 +52,7 @@ class OtCase(AuthoredModel):
     status = models.CharField(choices=OtCaseStatus, default=OtCaseStatus.REQUESTED)
     ot_room = models.ForeignKey(OtRoom, models.PROTECT, null=True, related_name="cases")
     scheduled_at = models.DateTimeField(null=True)
-    duration_minutes = models.PositiveSmallIntegerField(default=60)
+    duration_minutes = models.PositiveSmallIntegerField(default=DEFAULT_DURATION_MINUTES)
     # `scheduled_at` plus the duration, stored because an index cannot add to a timestamptz.
     scheduled_end_at = models.DateTimeField(null=True)
     started_at = models.DateTimeField(null=True)
@@ -88,4 +92,9 @@ class OtCase(AuthoredModel):
                     scheduled_end_at__isnull=False,
                 ),
             ),
+        ]
+        indexes = [
+            models.Index(name="ot_case_open", fields=["facility", "status"], condition=IS_OPEN),
+            models.Index(name="ot_case_scheduled_at", fields=["facility", "scheduled_at"]),
+            models.Index(name="ot_case_ended_at", fields=["facility", "ended_at"]),
         ]

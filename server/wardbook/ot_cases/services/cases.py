@@ -1,0 +1,49 @@
+"""Steps that the operations on an OT case share."""
+
+from typing import Any, cast
+from uuid import UUID
+
+from wardbook.audit.services import record_audit_event
+from wardbook.core.errors import ConflictError
+from wardbook.core.events import Resource, publish_change
+from wardbook.facilities.models import StaffProfile
+from wardbook.ot_cases.models import OtCase, OtCaseStatus, OtRoom
+from wardbook.ot_cases.services.rooms import lock_ot_room
+from wardbook.visits.services import lock_visit
+
+UNSTARTED_STATUSES = (OtCaseStatus.REQUESTED, OtCaseStatus.SCHEDULED)
+OPEN_STATUSES = (*UNSTARTED_STATUSES, OtCaseStatus.IN_PROGRESS)
+
+
+def lock_case_in_status(ot_case: OtCase, *expected_statuses: OtCaseStatus) -> OtCase:
+    """Lock the visit, which guards its cases, and return the case as it is under that lock."""
+    visit = lock_visit(ot_case.facility_id, ot_case.visit_id)
+    ot_case = visit.ot_cases.get(id=ot_case.id)
+    if ot_case.status not in expected_statuses:
+        raise ConflictError(
+            "invalid_state",
+            f"OT case {ot_case.id} has status {ot_case.status}.",
+            status=ot_case.status,
+        )
+    return ot_case
+
+
+def lock_case_room(ot_case: OtCase) -> OtRoom:
+    """Lock the room of a case that is scheduled or in progress, which always has one."""
+    return lock_ot_room(cast(UUID, ot_case.ot_room_id))
+
+
+def report_case_change(actor: StaffProfile, action: str, ot_case: OtCase, **details: Any) -> None:
+    record_audit_event(
+        actor,
+        action,
+        ot_case,
+        patient_id=ot_case.visit.patient_id,
+        procedure=ot_case.procedure,
+        **details,
+    )
+    publish_change(
+        actor.facility_id,
+        [Resource.DASHBOARD, Resource.VISITS, Resource.OT_CASES],
+        visit_id=ot_case.visit_id,
+    )
