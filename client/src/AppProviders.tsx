@@ -6,6 +6,7 @@ import { useState, type PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { OfflineProvider } from '@/features/offline/components/OfflineProvider';
 import { createQueryClient } from '@/shared/api/queryClient';
 import { DeviceContext, type DeviceAdapters } from '@/shared/device/DeviceContext';
 import { SessionProvider } from '@/shared/session/SessionProvider';
@@ -28,7 +29,9 @@ export function AppProviders({
       <KeyboardProvider>
         <DeviceContext value={deviceAdapters}>
           <QueryClientProvider client={accountQueryClient}>
-            <SessionProvider apiUrl={apiUrl}>{children}</SessionProvider>
+            <SessionProvider apiUrl={apiUrl}>
+              <OfflineProvider>{children}</OfflineProvider>
+            </SessionProvider>
           </QueryClientProvider>
         </DeviceContext>
       </KeyboardProvider>

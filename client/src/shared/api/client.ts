@@ -1,10 +1,18 @@
-import axios, { type AxiosInstance } from 'axios';
+import { onlineManager } from '@tanstack/react-query';
+import axios, { type AxiosError, type AxiosInstance, type AxiosResponse } from 'axios';
 
 import { updateServerOffset } from '@/shared/serverClock';
 
-import { convertAxiosError, type ApiError } from './errors';
+import { requestProbe } from './connectivity';
+import { ApiError, convertAxiosError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+
+declare module 'axios' {
+  interface InternalAxiosRequestConfig {
+    startTimeMs: number;
+  }
+}
 
 interface ApiClientOptions {
   apiUrl: string;
@@ -27,16 +35,44 @@ export function createApiClient({
     paramsSerializer: { indexes: null },
     headers: { Authorization: token && `Bearer ${token}`, 'X-Facility-Id': facilityId },
   });
+
+  function rejectRequest(error: ApiError): never {
+    if (error.isTransient) {
+      requestProbe();
+    }
+    onError?.(error);
+    throw error;
+  }
+
+  client.interceptors.request.use((config) => {
+    // On Wi-Fi that drops packets, the request would otherwise wait for its timeout.
+    if (!onlineManager.isOnline()) {
+      throw new ApiError(config.method === 'get' ? 'server_unreachable' : 'needs_connection');
+    }
+    return { ...config, startTimeMs: Date.now() };
+  });
   client.interceptors.response.use(
     (response) => {
-      updateServerOffset(response.headers.date);
+      if (isCaptivePortalResponse(response)) {
+        rejectRequest(new ApiError('server_unreachable'));
+      }
+      updateServerOffset(response.headers.date, Date.now() - response.config.startTimeMs);
       return response;
     },
-    (axiosError) => {
-      const error = convertAxiosError(axiosError);
-      onError?.(error);
-      throw error;
-    },
+    (error) => rejectRequest(error instanceof ApiError ? error : convertResponseError(error)),
   );
   return client;
+}
+
+function convertResponseError(error: AxiosError<object>): ApiError {
+  return error.response && isCaptivePortalResponse(error.response)
+    ? new ApiError('server_unreachable')
+    : convertAxiosError(error);
+}
+
+/** A Wi-Fi login page answers in the server's place, with any status and without JSON. */
+function isCaptivePortalResponse({ config, data, status }: AxiosResponse): boolean {
+  const isReverseProxyError = status === 413 || status >= 500;
+  const isJsonExpected = !config.responseType && status !== 204 && !isReverseProxyError;
+  return isJsonExpected && typeof data !== 'object';
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, QueryContent, ScreenFooter } from '@/components/ui';
 import { useFacilityDetail } from '@/features/facilities/services/facilities';
 import { FacilityQueryProvider } from '@/features/offline/components/FacilityQueryProvider';
+import { OfflineBanner } from '@/features/offline/components/OfflineBanner';
+import { useQueueSender } from '@/features/offline/services/useQueueSender';
 import { FacilityContext } from '@/shared/session/FacilityContext';
 import { useSession } from '@/shared/session/SessionProvider';
 
@@ -25,11 +27,13 @@ export function FacilityLayout() {
 function FacilityLoader({ facilityId }: { facilityId: string }) {
   const { t } = useTranslation();
   const facilityQuery = useFacilityDetail(facilityId);
+  const { hasFailures } = useQueueSender();
   return (
     <>
       <QueryContent query={facilityQuery}>
         {(facility) => (
           <FacilityContext value={facility}>
+            <OfflineBanner hasSendFailures={hasFailures} />
             <FacilityStack />
           </FacilityContext>
         )}

@@ -1,0 +1,79 @@
+import { router, usePathname } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Column, Icon, Row, Touchable } from '@/components/ui';
+import { useColors } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/tokens';
+import { useIsOnline } from '@/shared/api/connectivity';
+import { formatRecentTime } from '@/shared/formatting/time';
+import { useServerNow } from '@/shared/serverClock';
+
+import { useQueuedEntries } from '../services/useQueuedEntries';
+import { useScreenDataTime } from '../services/useScreenDataTime';
+
+const SYNC_QUEUE_PATH = '/sync-queue';
+
+/** Shown above every screen while the server is unreachable or an entry could not be sent. */
+export function OfflineBanner({ hasSendFailures }: { hasSendFailures: boolean }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isOnline = useIsOnline();
+  const isQueueOpen = usePathname().startsWith(SYNC_QUEUE_PATH);
+  const entries = useQueuedEntries();
+  const queuedCount = entries.filter(({ status }) => status === 'queued').length;
+  const refusedCount = entries.filter(({ status }) => status === 'refused').length;
+  const isRetrying = hasSendFailures && queuedCount > 0;
+  if (isOnline && refusedCount === 0 && !isRetrying) {
+    return null;
+  }
+
+  const tone = isOnline && refusedCount > 0 ? 'danger' : 'warning';
+  const onlineMessage =
+    refusedCount > 0
+      ? t('offline.banner.refused', { count: refusedCount })
+      : t('offline.banner.retrying');
+  const isLink = queuedCount + refusedCount > 0 && !isQueueOpen;
+  const content = (
+    <Row style={styles.content}>
+      <Icon icon={isOnline ? CloudAlert : CloudOff} size={16} color={tone} />
+      <Column grow>
+        <AppText variant="bodyStrong" color={tone}>
+          {isOnline ? onlineMessage : <OfflineMessage />}
+        </AppText>
+      </Column>
+      {queuedCount > 0 && (
+        <AppText variant="bodyStrong" color={tone}>
+          {t('offline.banner.queued', { count: queuedCount })}
+        </AppText>
+      )}
+      {isLink && <Icon icon={ChevronRight} size={16} color={tone} />}
+    </Row>
+  );
+  return (
+    <View aria-live="polite" style={{ backgroundColor: colors[`${tone}Tint`] }}>
+      {isLink ? (
+        <Touchable onPress={() => router.push(SYNC_QUEUE_PATH)}>{content}</Touchable>
+      ) : (
+        content
+      )}
+    </View>
+  );
+}
+
+function OfflineMessage() {
+  const { t } = useTranslation();
+  const now = useServerNow();
+  return t('offline.banner.offline', { time: formatRecentTime(useScreenDataTime(), now) });
+}
+
+const styles = StyleSheet.create({
+  content: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+});

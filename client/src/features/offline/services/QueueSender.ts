@@ -1,0 +1,121 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+
+import { ApiError } from '@/shared/api/errors';
+
+import type { QueuedEntry } from './queuedEntry';
+import type { SyncQueue } from './SyncQueue';
+
+const REFUSAL_STATUSES = [400, 404, 409, 413];
+// These concern the author, so the facility's other entries would get the same answer.
+const FACILITY_WIDE_STATUSES = [401, 403, 429];
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+interface QueueSenderOptions {
+  /** Resolves only if the server has stored `entry`. */
+  postEntry: (entry: QueuedEntry) => Promise<void>;
+  onFlushEnd: (result: { hasFailures: boolean }) => void;
+}
+
+/** Sends queued entries one at a time, oldest first, and retries with exponential backoff. */
+export class QueueSender {
+  private isActive = false;
+  private isFlushing = false;
+  private retryDelayMs = FIRST_RETRY_DELAY_MS;
+  private retryTimer?: ReturnType<typeof setTimeout>;
+  /** The entries that wait for the next retry. */
+  private readonly failedIds = new Set<string>();
+
+  constructor(
+    private readonly syncQueue: SyncQueue,
+    private readonly options: QueueSenderOptions,
+  ) {}
+
+  /** Flushes now, on each new entry, on reconnect and on foreground. Returns the stop function. */
+  startSending(): () => void {
+    this.isActive = true;
+    const unsubscribeFunctions = [
+      this.syncQueue.subscribe(() => void this.flushQueue()),
+      onlineManager.subscribe(() => void this.retryEntries()),
+      focusManager.subscribe(() => void this.retryEntries()),
+    ];
+    void this.retryEntries();
+    return () => {
+      this.isActive = false;
+      clearTimeout(this.retryTimer);
+      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    };
+  }
+
+  retryEntries(): Promise<void> {
+    this.failedIds.clear();
+    return this.flushQueue();
+  }
+
+  private async flushQueue(): Promise<void> {
+    if (this.isFlushing || !this.findNextEntry()) {
+      return;
+    }
+    this.isFlushing = true;
+    for (let entry = this.findNextEntry(); entry; entry = this.findNextEntry()) {
+      await this.sendEntry(entry).catch((error) => this.recordFailure(entry, error));
+    }
+    this.isFlushing = false;
+    if (this.isActive) {
+      this.scheduleRetry();
+      this.options.onFlushEnd({ hasFailures: this.failedIds.size > 0 });
+    }
+  }
+
+  private findNextEntry(): QueuedEntry | undefined {
+    if (!this.isActive || !onlineManager.isOnline()) {
+      return undefined;
+    }
+    const { entries } = this.syncQueue.getState();
+    return entries.find(({ id, status }) => status === 'queued' && !this.failedIds.has(id));
+  }
+
+  private async sendEntry(entry: QueuedEntry): Promise<void> {
+    try {
+      await this.options.postEntry(entry);
+      await this.syncQueue.confirmEntry(entry);
+    } catch (error) {
+      if (!hasStatus(error, REFUSAL_STATUSES)) {
+        throw error;
+      }
+      await this.syncQueue.saveEntry({ ...entry, status: 'refused', refusal: getRefusal(error) });
+    }
+  }
+
+  private recordFailure(failedEntry: QueuedEntry, error: unknown): void {
+    const affectedEntries = hasStatus(error, FACILITY_WIDE_STATUSES)
+      ? this.syncQueue
+          .getState()
+          .entries.filter((entry) => entry.facilityId === failedEntry.facilityId)
+      : [failedEntry];
+    affectedEntries.forEach(({ id }) => this.failedIds.add(id));
+  }
+
+  private scheduleRetry(): void {
+    clearTimeout(this.retryTimer);
+    if (this.failedIds.size === 0) {
+      this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+      return;
+    }
+    this.retryTimer = setTimeout(() => void this.retryEntries(), this.retryDelayMs);
+    this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+  }
+}
+
+function hasStatus(error: unknown, statuses: number[]): error is ApiError {
+  return error instanceof ApiError && statuses.some((status) => status === error.status);
+}
+
+function getRefusal(error: ApiError): QueuedEntry['refusal'] {
+  // A reverse proxy's 413 has no error code.
+  if (error.status === 413) {
+    return { code: 'body_too_large', params: error.params };
+  }
+  const { code, params } = error.fieldErrors[0] ?? error;
+  return { code, params };
+}

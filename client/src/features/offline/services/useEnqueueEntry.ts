@@ -1,0 +1,54 @@
+import { ApiError } from '@/shared/api/errors';
+import { useDevice } from '@/shared/device/DeviceContext';
+import { getServerNow } from '@/shared/serverClock';
+import { useFacility } from '@/shared/session/FacilityContext';
+import { useSession } from '@/shared/session/SessionProvider';
+
+import { useOfflineContext } from './OfflineContext';
+import type { EntryRequest, EntryVisit, NoteBody, QueuedEntry, VitalsBody } from './queuedEntry';
+
+export type EntryDraft = { visit: EntryVisit } & (
+  { kind: 'vitals'; body: VitalsBody } | { kind: 'note'; body: NoteBody }
+);
+
+/** Saves vitals or a note. The promise resolves once the entry is stored on the phone. */
+export function useEnqueueEntry() {
+  const { generateUuid } = useDevice();
+  const { syncQueue } = useOfflineContext();
+  const { session } = useSession();
+  const facility = useFacility();
+
+  return async function enqueueEntry(draft: EntryDraft): Promise<QueuedEntry> {
+    if (!session) {
+      throw new Error('enqueueEntry requires a session.');
+    }
+    const id = generateUuid();
+    const queuedAt = getServerNow().toISOString();
+    const entry: QueuedEntry = {
+      ...buildRequest(draft, id, queuedAt),
+      id,
+      userId: session.userId,
+      facilityId: facility.id,
+      facilityName: facility.name,
+      visit: pickEntryVisit(draft.visit),
+      queuedAt,
+      status: 'queued',
+    };
+    try {
+      await syncQueue.saveEntry(entry);
+    } catch {
+      throw new ApiError('storage_write_failed');
+    }
+    return entry;
+  };
+}
+
+function buildRequest({ kind, body }: EntryDraft, id: string, queuedAt: string): EntryRequest {
+  return kind === 'vitals'
+    ? { kind, body: { ...body, id, taken_at: body.taken_at ?? queuedAt } }
+    : { kind, body: { ...body, id, written_at: body.written_at ?? queuedAt } };
+}
+
+function pickEntryVisit({ id, ward_id, bed_label, patient }: EntryVisit): EntryVisit {
+  return { id, ward_id, bed_label, patient };
+}
