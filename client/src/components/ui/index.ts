@@ -24,6 +24,7 @@ export { RowText } from './RowText';
 export { Screen } from './Screen';
 export { ScreenBody, ScreenList } from './ScreenBody';
 export { ScreenFooter } from './ScreenFooter';
+export { SearchInput } from './SearchInput';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { SkeletonList } from './SkeletonList';

@@ -7,3 +7,8 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 export function formatMobile(mobile: string): string {
   return mobile.replace(/^(\d{5})(\d{5})$/, '$1 $2');
 }
+
+/** Replaces the Devanagari digits of a Hindi keyboard with ASCII digits. */
+export function normalizeDigits(text: string): string {
+  return text.replace(/[०-९]/g, (digit) => String('०१२३४५६७८९'.indexOf(digit)));
+}
