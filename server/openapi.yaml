@@ -525,6 +525,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /facilities/{id}/dashboard:
+    get:
+      operationId: facilities_dashboard_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - facilities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /facilities/{id}/setup-summary:
     get:
       operationId: facilities_setup_summary_retrieve
@@ -1206,6 +1239,114 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
   /visits:
+    get:
+      operationId: visits_list
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: abnormal
+        schema:
+          type: boolean
+        description: A red flag, or a NEWS2 score of 5 or more.
+      - in: query
+        name: admitted_today
+        schema:
+          type: boolean
+      - in: query
+        name: discharged_today
+        schema:
+          type: boolean
+      - in: query
+        name: doctor_id
+        schema:
+          type: string
+          format: uuid
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: my_patients
+        schema:
+          type: boolean
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      - in: query
+        name: ordering
+        schema:
+          enum:
+          - bed
+          - risk
+          type: string
+          default: bed
+          minLength: 1
+      - in: query
+        name: patient_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          enum:
+          - active
+          - discharge_advised
+          - discharged
+          type: string
+          minLength: 1
+        description: Defaults to active, unless admitted_today or discharged_today
+          is set.
+      - in: query
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: vitals_overdue
+        schema:
+          type: boolean
+      - in: query
+        name: ward_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: ward_kind
+        schema:
+          enum:
+          - general
+          - icu
+          - ventilator
+          type: string
+          minLength: 1
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedVisitRowList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
     post:
       operationId: visits_create
       parameters:
@@ -2890,6 +3031,49 @@ components:
       required:
       - name
       - ward_type_id
+    Dashboard:
+      type: object
+      properties:
+        occupancy:
+          $ref: '#/components/schemas/Occupancy'
+        units:
+          $ref: '#/components/schemas/UnitOccupancies'
+        active_visit_count:
+          type: integer
+        admitted_today_count:
+          type: integer
+        discharged_today_count:
+          type: integer
+        discharge_advised_count:
+          type: integer
+        pending_transfer_count:
+          type: integer
+        urgent_transfer_count:
+          type: integer
+        overdue_count:
+          type: integer
+        earliest_vitals_due_at:
+          type: string
+          format: date-time
+          nullable: true
+        abnormal_count:
+          type: integer
+        abnormal_bed_labels:
+          type: array
+          items:
+            type: string
+          description: The first few, in risk order.
+      required:
+      - active_visit_count
+      - admitted_today_count
+      - discharge_advised_count
+      - discharged_today_count
+      - earliest_vitals_due_at
+      - occupancy
+      - overdue_count
+      - pending_transfer_count
+      - units
+      - urgent_transfer_count
     DischargePatientRequest:
       type: object
       properties:
@@ -3216,6 +3400,28 @@ components:
       - created_at
       - id
       - text
+    Occupancy:
+      type: object
+      properties:
+        total_count:
+          type: integer
+        usable_count:
+          type: integer
+          description: Beds or rooms that are not blocked.
+        occupied_count:
+          type: integer
+        free_count:
+          type: integer
+        percent:
+          type: integer
+          nullable: true
+          description: Null if usable_count is 0.
+      required:
+      - free_count
+      - occupied_count
+      - percent
+      - total_count
+      - usable_count
     OtpSent:
       type: object
       properties:
@@ -3321,6 +3527,27 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedVisitRowList:
+      type: object
+      required:
+      - results
+      - next
+      - total_count
+      - overdue_count
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/VisitRow'
+        next:
+          type: string
+          format: uri
+          nullable: true
+        total_count:
+          type: integer
+          nullable: true
+        overdue_count:
+          type: integer
     PaginatedVitalsList:
       type: object
       required:
@@ -3698,6 +3925,111 @@ components:
           nullable: true
       required:
       - reason
+    RowOtCase:
+      type: object
+      properties:
+        status:
+          enum:
+          - requested
+          - scheduled
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+        scheduled_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - scheduled_at
+      - status
+    RowPatient:
+      type: object
+      properties:
+        name:
+          type: string
+        sex:
+          enum:
+          - male
+          - female
+          - other
+          type: string
+        age:
+          $ref: '#/components/schemas/Age'
+      required:
+      - age
+      - name
+      - sex
+    RowTransfer:
+      type: object
+      properties:
+        target_kind:
+          enum:
+          - icu
+          - ventilator
+          - ot
+          - dialysis
+          - ward
+          type: string
+        urgency:
+          enum:
+          - routine
+          - urgent
+          type: string
+      required:
+      - target_kind
+      - urgency
+    RowVitals:
+      type: object
+      description: Omits null and false values, which keeps a page of 30 rows under
+        25 KB.
+      properties:
+        pulse:
+          type: integer
+        sys_bp:
+          type: integer
+        dia_bp:
+          type: integer
+        temp_c:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,2}(?:\.\d{0,2})?$
+        spo2:
+          type: integer
+        resp_rate:
+          type: integer
+        is_on_oxygen:
+          type: boolean
+        consciousness_level:
+          enum:
+          - alert
+          - confused
+          - voice
+          - pain
+          - unresponsive
+          type: string
+        flags:
+          type: object
+          additionalProperties:
+            enum:
+            - red
+            - amber
+            type: string
+        news2_score:
+          type: integer
+        news2_risk:
+          enum:
+          - low
+          - low_medium
+          - medium
+          - high
+          type: string
+        news2_taken_at:
+          type: string
+          format: date-time
+          description: Present if the score is older than last_vitals_at.
+      required:
+      - flags
     SaveWardTypeRequest:
       type: object
       properties:
@@ -3985,6 +4317,22 @@ components:
       - target_ward_name
       - urgency
       - visit_id
+    UnitOccupancies:
+      type: object
+      properties:
+        general:
+          $ref: '#/components/schemas/Occupancy'
+        icu:
+          $ref: '#/components/schemas/Occupancy'
+        ventilator:
+          $ref: '#/components/schemas/Occupancy'
+        ot:
+          $ref: '#/components/schemas/Occupancy'
+      required:
+      - general
+      - icu
+      - ot
+      - ventilator
     UpdateFacilitySettingsRequest:
       type: object
       properties:
@@ -4322,6 +4670,93 @@ components:
       - name
       - org_patient_id
       - sex
+    VisitRow:
+      type: object
+      description: A row of the ward list. Null and false values are omitted.
+      properties:
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - active
+          - discharged
+          - cancelled
+          type: string
+        patient_id:
+          type: string
+          format: uuid
+        patient:
+          $ref: '#/components/schemas/RowPatient'
+        bed_id:
+          type: string
+          format: uuid
+        bed_label:
+          type: string
+        ward_id:
+          type: string
+          format: uuid
+        ward_name:
+          type: string
+        primary_doctor_id:
+          type: string
+          format: uuid
+        primary_doctor_name:
+          type: string
+        needs_doctor:
+          type: boolean
+        is_my_patient:
+          type: boolean
+        admitted_at:
+          type: string
+          format: date-time
+        day_count:
+          type: integer
+        discharge_advised_at:
+          type: string
+          format: date-time
+        discharged_at:
+          type: string
+          format: date-time
+        discharge_type:
+          enum:
+          - routine
+          - against_advice
+          - referred
+          - death
+          type: string
+        last_vitals_at:
+          type: string
+          format: date-time
+        vitals_due_at:
+          type: string
+          format: date-time
+        latest_vitals:
+          $ref: '#/components/schemas/RowVitals'
+        spo2_scale:
+          enum:
+          - 1
+          - 2
+          type: integer
+        is_news2_excluded:
+          type: boolean
+        pending_transfer:
+          $ref: '#/components/schemas/RowTransfer'
+        open_ot_case:
+          $ref: '#/components/schemas/RowOtCase'
+      required:
+      - admitted_at
+      - bed_id
+      - bed_label
+      - day_count
+      - id
+      - patient
+      - patient_id
+      - primary_doctor_id
+      - primary_doctor_name
+      - status
+      - ward_id
+      - ward_name
     VisitTransfer:
       type: object
       properties:

@@ -9,16 +9,18 @@ from wardbook.adt.services.admissions import admit_patient
 from wardbook.audit.services import record_read_event
 from wardbook.clinical.services.clinical_details import update_clinical_details
 from wardbook.dashboard.chart_headers import select_chart_headers
+from wardbook.dashboard.views.ward_list import WardListMixin
 from wardbook.facilities.roles import Permission
 from wardbook.facilities.scoping import FacilityViewSet
 from wardbook.visits.models import Visit
 from wardbook.visits.serializers import UpdateClinicalDetailsSerializer, VisitSerializer
 
 
-class VisitViewSet(FacilityViewSet):
+class VisitViewSet(WardListMixin, FacilityViewSet):
     queryset = select_chart_headers(Visit.objects.all())
     serializer_class = VisitSerializer
     required_permissions = {
+        "list": Permission.VIEW_FACILITY,
         "retrieve": Permission.VIEW_FACILITY,
         "create": Permission.ADMIT_PATIENTS,
         "partial_update": Permission.SET_DIAGNOSIS,

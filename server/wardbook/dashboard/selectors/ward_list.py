@@ -1,0 +1,169 @@
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from django.db import models
+from django.db.models import Case, Count, Exists, F, OuterRef, Q, QuerySet, Subquery, When
+from django.db.models.functions import Coalesce, JSONObject
+from django.utils import timezone
+
+from wardbook.adt.models import TransferRequest, TransferStatus, TransferUrgency
+from wardbook.clinical.models import Flag, News2Risk
+from wardbook.facilities.models import StaffProfile
+from wardbook.facilities.roles import Permission, require_permission
+from wardbook.ot_cases.models import OtCase, OtCaseStatus
+from wardbook.visits.dates import get_day_start
+from wardbook.visits.models import Visit, VisitStatus
+
+
+class StatusFilter(models.TextChoices):
+    ACTIVE = "active"
+    DISCHARGE_ADVISED = "discharge_advised"
+    DISCHARGED = "discharged"
+
+
+class Ordering(models.TextChoices):
+    BED = "bed"
+    RISK = "risk"
+
+
+def sort_first(condition: Q) -> Case:
+    return Case(When(condition, then=0), default=1)
+
+
+IS_ACTIVE = Q(status=VisitStatus.ACTIVE)
+IS_ABNORMAL = IS_ACTIVE & (
+    Q(latest_vitals__flag=Flag.RED)
+    | Q(latest_vitals__news2_risk__in=[News2Risk.MEDIUM, News2Risk.HIGH])
+)
+CONDITION_BY_STATUS: dict[str, Q] = {
+    StatusFilter.ACTIVE: IS_ACTIVE,
+    StatusFilter.DISCHARGE_ADVISED: IS_ACTIVE & Q(discharge_advised_at__isnull=False),
+    StatusFilter.DISCHARGED: Q(status=VisitStatus.DISCHARGED, discharged_at__isnull=False),
+}
+
+BED_ORDER = ("ward__name", "bed__label", "admitted_at")
+RISK_ORDER = (
+    sort_first(Q(latest_vitals__news2_risk=News2Risk.HIGH)),
+    sort_first(Q(latest_vitals__flag=Flag.RED)),
+    F("latest_vitals__news2_score").desc(nulls_last=True),
+    *BED_ORDER,
+)
+
+PENDING_TRANSFERS = (
+    TransferRequest.objects.filter(visit=OuterRef("id"), status=TransferStatus.PENDING)
+    .order_by(sort_first(Q(urgency=TransferUrgency.URGENT)), "created_at")
+    .values(json=JSONObject(target_kind="target_kind", urgency="urgency"))
+)
+OPEN_OT_CASES = (
+    OtCase.objects.filter(visit=OuterRef("id"))
+    .exclude(status__in=[OtCaseStatus.COMPLETED, OtCaseStatus.CANCELLED])
+    .order_by(sort_first(Q(status=OtCaseStatus.IN_PROGRESS)), "scheduled_at")
+    .values(json=JSONObject(status="status", scheduled_at="scheduled_at"))
+)
+VISIT_ROWS = Visit.objects.select_related(
+    "patient", "bed", "ward", "primary_doctor", "latest_vitals"
+).annotate(
+    pending_transfer=Subquery(PENDING_TRANSFERS[:1]), open_ot_case=Subquery(OPEN_OT_CASES[:1])
+)
+
+
+def annotate_vitals_due_at(visits: QuerySet, actor: StaffProfile) -> QuerySet:
+    """The SQL form of `clinical.selectors.get_vitals_due_at`, for filters and counts."""
+    interval_hours = Coalesce(
+        "ward__ward_type__vitals_interval_hours", actor.facility.vitals_interval_hours
+    )
+    counted_from = Coalesce("latest_vitals__taken_at", "admitted_at")
+    due_at = When(IS_ACTIVE, then=counted_from + interval_hours * timedelta(hours=1))
+    visits = visits.annotate(vitals_due_at=Case(due_at, output_field=models.DateTimeField()))
+    return visits
+
+
+def build_overdue_condition() -> Q:
+    """The queryset needs `annotate_vitals_due_at`."""
+    return Q(vitals_due_at__lt=timezone.now())
+
+
+def build_admitted_today_condition() -> Q:
+    day_start = get_day_start(timezone.localdate())
+    return Q(admitted_at__gte=day_start) & ~Q(status=VisitStatus.CANCELLED)
+
+
+def build_discharged_today_condition() -> Q:
+    day_start = get_day_start(timezone.localdate())
+    return Q(discharged_at__gte=day_start, status=VisitStatus.DISCHARGED)
+
+
+def build_care_team_condition(staff: StaffProfile) -> Q:
+    nursed_visits = Visit.nurses.through.objects.filter(visit=OuterRef("id"), staffprofile=staff)
+    return Q(primary_doctor=staff) | Q(Exists(nursed_visits))
+
+
+def build_filter_condition(
+    actor: StaffProfile,
+    *,
+    status: str | None = None,
+    visit_id: UUID | None = None,
+    patient_id: UUID | None = None,
+    ward_id: UUID | None = None,
+    ward_kind: str | None = None,
+    doctor_id: UUID | None = None,
+    admitted_today: bool = False,
+    discharged_today: bool = False,
+    vitals_overdue: bool = False,
+    abnormal: bool = False,
+    my_patients: bool = False,
+) -> Q:
+    """Without `status`, `admitted_today` and `discharged_today`, match active visits only."""
+    value_by_lookup = {
+        "facility_id": actor.facility_id,
+        "id": visit_id,
+        "patient_id": patient_id,
+        "ward_id": ward_id,
+        "ward__ward_type__kind": ward_kind,
+        "primary_doctor_id": doctor_id,
+    }
+    condition = Q(**{lookup: value for lookup, value in value_by_lookup.items() if value})
+    if status or not (admitted_today or discharged_today):
+        condition &= CONDITION_BY_STATUS[status or StatusFilter.ACTIVE]
+    if admitted_today:
+        condition &= build_admitted_today_condition()
+    if discharged_today:
+        condition &= build_discharged_today_condition()
+    if vitals_overdue:
+        condition &= build_overdue_condition()
+    if abnormal:
+        require_permission(actor, Permission.READ_CHART)
+        condition &= IS_ABNORMAL
+    if my_patients:
+        condition &= build_care_team_condition(actor)
+    return condition
+
+
+def list_ward_rows(
+    actor: StaffProfile, *, ordering: str = Ordering.BED, **filters: Any
+) -> QuerySet:
+    """See `build_filter_condition` for `filters`. Discharged visits come latest first."""
+    if ordering == Ordering.RISK:
+        require_permission(actor, Permission.READ_CHART)
+    rows: QuerySet = (
+        annotate_vitals_due_at(VISIT_ROWS, actor)
+        .annotate(is_my_patient=build_care_team_condition(actor))
+        .filter(build_filter_condition(actor, **filters))
+    )
+    if filters.get("status") == StatusFilter.DISCHARGED or filters.get("discharged_today"):
+        return rows.order_by("-discharged_at", "id")
+    return rows.order_by(*(RISK_ORDER if ordering == Ordering.RISK else BED_ORDER))
+
+
+def count_ward_rows(actor: StaffProfile, **filters: Any) -> dict[str, int | None]:
+    """`total_count` is None for all discharged visits, whose count would scan the history."""
+    if filters.get("status") == StatusFilter.DISCHARGED:
+        return {"total_count": None, "overdue_count": 0}
+    return (
+        annotate_vitals_due_at(Visit.objects.all(), actor)
+        .filter(build_filter_condition(actor, **filters))
+        .aggregate(
+            total_count=Count("id"), overdue_count=Count("id", filter=build_overdue_condition())
+        )
+    )

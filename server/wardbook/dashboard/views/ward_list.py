@@ -1,0 +1,35 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from wardbook.core.pagination import OffsetPagination
+from wardbook.dashboard.selectors.ward_list import count_ward_rows, list_ward_rows
+from wardbook.dashboard.serializers.ward_list import VisitFilterSerializer, VisitRowSerializer
+from wardbook.facilities.scoping import FacilityViewSet
+
+
+class WardListPagination(OffsetPagination):
+    def get_paginated_response_schema(self, schema: dict[str, Any]) -> dict[str, Any]:
+        page_schema = super().get_paginated_response_schema(schema)
+        page_schema["required"] += ["total_count", "overdue_count"]
+        page_schema["properties"] |= {
+            "total_count": {"type": "integer", "nullable": True},
+            "overdue_count": {"type": "integer"},
+        }
+        return page_schema
+
+
+class WardListMixin(FacilityViewSet):
+    pagination_class = WardListPagination
+
+    @extend_schema(parameters=[VisitFilterSerializer], responses=VisitRowSerializer(many=True))
+    def list(self, request: Request) -> Response:
+        filters = self.parse_query(VisitFilterSerializer)
+        ordering = filters.pop("ordering")
+        rows = self.paginate_queryset(list_ward_rows(self.actor, ordering=ordering, **filters))
+        serializer = VisitRowSerializer(rows, many=True, context=self.get_serializer_context())
+        response = self.get_paginated_response(serializer.data)
+        response.data |= count_ward_rows(self.actor, **filters)
+        return response
