@@ -30,6 +30,9 @@ def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response 
         error = PayloadTooLargeError(
             "body_too_large", f"The request body exceeds {max_bytes} bytes.", max_bytes=max_bytes
         )
+    elif isinstance(error, OverflowError):
+        # DRF's DateTimeField lets this escape for a time in the year 1 that has no UTC offset.
+        error = ApiError("invalid", "A value in the request is out of range.")
     response = exception_handler(error, context)
     if response is not None and isinstance(error, exceptions.APIException):
         response.data = serialize_exception(error)
