@@ -655,6 +655,580 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /ot-cases:
+    get:
+      operationId: ot_cases_list
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: date
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: is_open
+        schema:
+          type: boolean
+        description: Whether the status is requested, scheduled or in_progress.
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      - in: query
+        name: ot_room_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: status
+        schema:
+          enum:
+          - requested
+          - scheduled
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          minLength: 1
+      - in: query
+        name: visit_id
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - ot-cases
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOtCaseList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: ot_cases_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ot-cases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BookOtCaseRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtCase'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtCase'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ot-cases/{id}:
+    get:
+      operationId: ot_cases_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ot-cases
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtCase'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: ot_cases_partial_update
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ot-cases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateOtCaseRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtCase'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ot-cases/{id}/cancel:
+    post:
+      operationId: ot_cases_cancel_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ot-cases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtCase'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ot-cases/{id}/complete:
+    post:
+      operationId: ot_cases_complete_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ot-cases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CompleteOtCaseRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtCase'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ot-cases/{id}/room-charge:
+    get:
+      operationId: ot_cases_room_charge_retrieve
+      description: The room charge that `complete` bills for the same `started_at`
+        and `ended_at`.
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: ended_at
+        schema:
+          type: string
+          format: date-time
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: started_at
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - ot-cases
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtRoomCharge'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ot-cases/{id}/schedule:
+    post:
+      operationId: ot_cases_schedule_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ot-cases
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ScheduleOtCaseRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtCase'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ot-cases/{id}/start:
+    post:
+      operationId: ot_cases_start_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ot-cases
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtCase'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ot-rooms:
+    get:
+      operationId: ot_rooms_list
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ot-rooms
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOtRoomList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: ot_rooms_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ot-rooms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateOtRoomRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtRoom'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ot-rooms/{id}:
+    get:
+      operationId: ot_rooms_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ot-rooms
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtRoom'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: ot_rooms_partial_update
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ot-rooms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateOtRoomRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtRoom'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ot-rooms/{id}/block:
+    post:
+      operationId: ot_rooms_block_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ot-rooms
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReasonRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtRoom'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /ot-rooms/{id}/unblock:
+    post:
+      operationId: ot_rooms_unblock_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - ot-rooms
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtRoom'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /patients:
     post:
       operationId: patients_create
@@ -2648,6 +3222,39 @@ components:
       - day_count
       - name
       - sex
+    BookOtCaseRequest:
+      type: object
+      description: Without `ot_room_id` and `scheduled_at`, the case is `requested`
+        and waits for a slot.
+      properties:
+        id:
+          type: string
+          format: uuid
+        procedure:
+          type: string
+          minLength: 1
+          maxLength: 200
+        surgeon_id:
+          type: string
+          format: uuid
+        ot_room_id:
+          type: string
+          format: uuid
+          nullable: true
+        scheduled_at:
+          type: string
+          format: date-time
+          nullable: true
+        duration_minutes:
+          type: integer
+          maximum: 1440
+          minimum: 1
+        visit_id:
+          type: string
+          format: uuid
+      required:
+      - procedure
+      - visit_id
     CareTeamMember:
       type: object
       properties:
@@ -2872,6 +3479,30 @@ components:
       - onset
       - text
       - visit_id
+    CompleteOtCaseRequest:
+      type: object
+      properties:
+        started_at:
+          type: string
+          format: date-time
+        ended_at:
+          type: string
+          format: date-time
+        notes:
+          type: string
+          minLength: 1
+          maxLength: 10000
+        room_charge_override:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+          nullable: true
+        charge_items:
+          type: array
+          items:
+            $ref: '#/components/schemas/OtChargeItemRequest'
+      required:
+      - notes
     CorrectDischargeTypeRequest:
       type: object
       properties:
@@ -2951,6 +3582,20 @@ components:
       - name
       - state
       - type
+    CreateOtRoomRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        hourly_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+      required:
+      - hourly_rate
+      - name
     CreatePriceItemRequest:
       type: object
       properties:
@@ -3422,6 +4067,205 @@ components:
       - percent
       - total_count
       - usable_count
+    OtCase:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        visit_id:
+          type: string
+          format: uuid
+          readOnly: true
+        visit:
+          $ref: '#/components/schemas/VisitSummary'
+        procedure:
+          type: string
+          readOnly: true
+        surgeon_id:
+          type: string
+          format: uuid
+          readOnly: true
+        surgeon_name:
+          type: string
+        status:
+          enum:
+          - requested
+          - scheduled
+          - in_progress
+          - completed
+          - cancelled
+          type: string
+          readOnly: true
+          default: requested
+        ot_room_id:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        ot_room:
+          allOf:
+          - $ref: '#/components/schemas/OtRoom'
+          nullable: true
+        scheduled_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        duration_minutes:
+          type: integer
+          readOnly: true
+        scheduled_end_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        started_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        ended_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        notes:
+          type: string
+        charge_items:
+          type: array
+          items:
+            $ref: '#/components/schemas/ChargeLine'
+        total_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+          readOnly: true
+        cancelled_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        cancel_reason:
+          type: string
+          readOnly: true
+        author_id:
+          type: string
+          format: uuid
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - author_id
+      - cancel_reason
+      - cancelled_at
+      - charge_items
+      - created_at
+      - duration_minutes
+      - ended_at
+      - id
+      - ot_room
+      - ot_room_id
+      - procedure
+      - scheduled_at
+      - scheduled_end_at
+      - started_at
+      - status
+      - surgeon_id
+      - surgeon_name
+      - total_amount
+      - visit
+      - visit_id
+    OtChargeItemRequest:
+      type: object
+      description: Either `price_item_id`, billed as listed, or a typed `description`
+        and `amount`.
+      properties:
+        price_item_id:
+          type: string
+          format: uuid
+          nullable: true
+        description:
+          type: string
+          minLength: 1
+          maxLength: 200
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        quantity:
+          type: integer
+          maximum: 999
+          minimum: 1
+          default: 1
+    OtRoom:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        facility_id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        status:
+          enum:
+          - free
+          - in_use
+          - blocked
+          type: string
+          readOnly: true
+        block_reason:
+          type: string
+          readOnly: true
+        hourly_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,7}(?:\.\d{0,2})?$
+          readOnly: true
+        active:
+          type: boolean
+          readOnly: true
+      required:
+      - active
+      - block_reason
+      - facility_id
+      - hourly_rate
+      - id
+      - name
+      - status
+    OtRoomCharge:
+      type: object
+      properties:
+        started_at:
+          type: string
+          format: date-time
+        ended_at:
+          type: string
+          format: date-time
+        duration_minutes:
+          type: integer
+        hourly_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+      required:
+      - amount
+      - duration_minutes
+      - ended_at
+      - hourly_rate
+      - started_at
     OtpSent:
       type: object
       properties:
@@ -3481,6 +4325,34 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Facility'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedOtCaseList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OtCase'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedOtRoomList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OtRoom'
         next:
           type: string
           format: uri
@@ -3668,6 +4540,29 @@ components:
           maxLength: 50
         settings:
           $ref: '#/components/schemas/UpdateFacilitySettingsRequest'
+    PatchedUpdateOtCaseRequest:
+      type: object
+      properties:
+        procedure:
+          type: string
+          minLength: 1
+          maxLength: 200
+        surgeon_id:
+          type: string
+          format: uuid
+    PatchedUpdateOtRoomRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        hourly_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        active:
+          type: boolean
     PatchedUpdatePriceItemRequest:
       type: object
       properties:
@@ -4056,6 +4951,22 @@ components:
       - daily_rate
       - kind
       - name
+    ScheduleOtCaseRequest:
+      type: object
+      properties:
+        ot_room_id:
+          type: string
+          format: uuid
+        scheduled_at:
+          type: string
+          format: date-time
+        duration_minutes:
+          type: integer
+          maximum: 1440
+          minimum: 1
+      required:
+      - ot_room_id
+      - scheduled_at
     ScoreBand:
       type: object
       description: Applies from `min_value` up to the `min_value` of the next band.
@@ -4749,6 +5660,73 @@ components:
       - bed_id
       - bed_label
       - day_count
+      - id
+      - patient
+      - patient_id
+      - primary_doctor_id
+      - primary_doctor_name
+      - status
+      - ward_id
+      - ward_name
+    VisitSummary:
+      type: object
+      description: Identifies a visit in a list. Every role may read it.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          enum:
+          - active
+          - discharged
+          - cancelled
+          type: string
+          readOnly: true
+          default: active
+        patient_id:
+          type: string
+          format: uuid
+          readOnly: true
+        patient:
+          $ref: '#/components/schemas/PatientSummary'
+        bed_id:
+          type: string
+          format: uuid
+          readOnly: true
+        bed_label:
+          type: string
+        ward_id:
+          type: string
+          format: uuid
+          readOnly: true
+        ward_name:
+          type: string
+        primary_doctor_id:
+          type: string
+          format: uuid
+          readOnly: true
+        primary_doctor_name:
+          type: string
+        admitted_at:
+          type: string
+          format: date-time
+          readOnly: true
+        discharged_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        day_count:
+          type: integer
+          description: 'The number of calendar dates of the stay: "Day N" on screen.'
+          readOnly: true
+      required:
+      - admitted_at
+      - bed_id
+      - bed_label
+      - day_count
+      - discharged_at
       - id
       - patient
       - patient_id

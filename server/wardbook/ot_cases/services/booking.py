@@ -7,7 +7,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from wardbook.core.errors import ConflictError, InvalidFieldError
-from wardbook.core.models import update_row
+from wardbook.core.models import lock_row, update_row
 from wardbook.facilities.models import StaffProfile
 from wardbook.ot_cases.models import (
     DEFAULT_DURATION_MINUTES,
@@ -22,7 +22,6 @@ from wardbook.ot_cases.services.cases import (
     lock_case_in_status,
     report_case_change,
 )
-from wardbook.ot_cases.services.rooms import lock_ot_room
 from wardbook.visits.services import lock_active_visit
 
 # An emergency case is often entered after it has begun.
@@ -104,7 +103,7 @@ def assign_slot(
 ) -> None:
     """Lock `ot_room` and book it. The caller holds the lock of the case's visit."""
     validate_slot_start(scheduled_at)
-    ot_room = lock_ot_room(ot_room.id)
+    ot_room = lock_row(ot_room)
     if not ot_room.active:
         raise InvalidFieldError(
             "ot_room_id", "ot_room_inactive", "ot_room_id must name an active room."

@@ -1,14 +1,13 @@
 """Steps that the operations on an OT case share."""
 
 from typing import Any, cast
-from uuid import UUID
 
 from wardbook.audit.services import record_audit_event
 from wardbook.core.errors import ConflictError
 from wardbook.core.events import Resource, publish_change
+from wardbook.core.models import lock_row
 from wardbook.facilities.models import StaffProfile
 from wardbook.ot_cases.models import OtCase, OtCaseStatus, OtRoom
-from wardbook.ot_cases.services.rooms import lock_ot_room
 from wardbook.visits.services import lock_visit
 
 UNSTARTED_STATUSES = (OtCaseStatus.REQUESTED, OtCaseStatus.SCHEDULED)
@@ -30,7 +29,8 @@ def lock_case_in_status(ot_case: OtCase, *expected_statuses: OtCaseStatus) -> Ot
 
 def lock_case_room(ot_case: OtCase) -> OtRoom:
     """Lock the room of a case that is scheduled or in progress, which always has one."""
-    return lock_ot_room(cast(UUID, ot_case.ot_room_id))
+    ot_case.ot_room = lock_row(cast(OtRoom, ot_case.ot_room))
+    return ot_case.ot_room
 
 
 def report_case_change(actor: StaffProfile, action: str, ot_case: OtCase, **details: Any) -> None:

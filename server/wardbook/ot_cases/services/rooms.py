@@ -1,13 +1,12 @@
 from decimal import Decimal
 from typing import Any
-from uuid import UUID
 
 from django.db import transaction
 
 from wardbook.audit.services import record_audit_event
 from wardbook.core.errors import ApiError, ConflictError, InvalidFieldError, map_constraint_errors
 from wardbook.core.events import Resource, publish_change
-from wardbook.core.models import update_row
+from wardbook.core.models import lock_row, update_row
 from wardbook.facilities.models import StaffProfile
 from wardbook.ot_cases.models import HOLDS_SLOT, OtRoom, OtRoomStatus
 
@@ -23,7 +22,7 @@ def create_ot_room(actor: StaffProfile, *, name: str, hourly_rate: Decimal) -> O
 @transaction.atomic
 def update_ot_room(actor: StaffProfile, ot_room: OtRoom, **changes: Any) -> OtRoom:
     """Change `name`, `hourly_rate` or `active`."""
-    ot_room = lock_ot_room(ot_room.id)
+    ot_room = lock_row(ot_room)
     was_active = ot_room.active
     with map_constraint_errors(build_name_errors()):
         update_row(ot_room, **changes)
@@ -39,7 +38,7 @@ def update_ot_room(actor: StaffProfile, ot_room: OtRoom, **changes: Any) -> OtRo
 
 @transaction.atomic
 def block_ot_room(actor: StaffProfile, ot_room: OtRoom, *, reason: str) -> OtRoom:
-    ot_room = lock_ot_room_in_status(ot_room.id, OtRoomStatus.FREE)
+    ot_room = lock_ot_room_in_status(ot_room, OtRoomStatus.FREE)
     update_row(ot_room, status=OtRoomStatus.BLOCKED, block_reason=reason)
     report_room_change(actor, "ot_room.blocked", ot_room, reason=reason)
     return ot_room
@@ -47,18 +46,14 @@ def block_ot_room(actor: StaffProfile, ot_room: OtRoom, *, reason: str) -> OtRoo
 
 @transaction.atomic
 def unblock_ot_room(actor: StaffProfile, ot_room: OtRoom) -> OtRoom:
-    ot_room = lock_ot_room_in_status(ot_room.id, OtRoomStatus.BLOCKED)
+    ot_room = lock_ot_room_in_status(ot_room, OtRoomStatus.BLOCKED)
     update_row(ot_room, status=OtRoomStatus.FREE, block_reason="")
     report_room_change(actor, "ot_room.unblocked", ot_room)
     return ot_room
 
 
-def lock_ot_room(ot_room_id: UUID) -> OtRoom:
-    return OtRoom.objects.select_for_update(no_key=True).get(id=ot_room_id)
-
-
-def lock_ot_room_in_status(ot_room_id: UUID, expected_status: OtRoomStatus) -> OtRoom:
-    ot_room = lock_ot_room(ot_room_id)
+def lock_ot_room_in_status(ot_room: OtRoom, expected_status: OtRoomStatus) -> OtRoom:
+    ot_room = lock_row(ot_room)
     if ot_room.status != expected_status:
         raise ConflictError(
             "invalid_state",
