@@ -60,6 +60,18 @@ CORS_EXPOSE_HEADERS = ["date"]
 
 OTP_HOURLY_SEND_LIMIT_PER_MOBILE = 10
 OTP_HOURLY_SEND_LIMIT_PER_ADDRESS = 600
+SSO_HOURLY_START_LIMIT_PER_ADDRESS = 600
+
+# An empty SMS_GATEWAY or OIDC_ISSUER turns that way of signing in off.
+SMS_GATEWAY = ""
+SMS_GATEWAY_OPTIONS: dict[str, str] = {}
+OIDC_ISSUER = ""
+OIDC_RP_SIGN_ALGO = env.str("OIDC_SIGNING_ALGORITHM", default="RS256")
+OIDC_TOKEN_USE_BASIC_AUTH = env.bool("OIDC_USE_BASIC_AUTH", default=False)
+OIDC_TIMEOUT = 5
+# mozilla-django-oidc requires this setting. Wardbook reads its claims from the ID token.
+OIDC_OP_USER_ENDPOINT = None
+SSO_RETURN_URL_PATTERNS = ["wardbook://sign-in"]
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": [

@@ -20,7 +20,7 @@ class SessionTokenAuthentication(JWTStatelessUserAuthentication):
         try:
             session = sessions.get(id=credentials[1].get(SESSION_ID_CLAIM), revoked_at=None)
         except Session.DoesNotExist:
-            raise AuthenticationFailed("The session is revoked.", "session_expired") from None
+            raise AuthenticationFailed("The session is revoked.", "session_revoked") from None
         return session.user, session
 
 

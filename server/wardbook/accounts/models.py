@@ -58,3 +58,20 @@ class OtpSend(BaseModel):
 
     mobile = models.CharField(max_length=10, db_index=True)
     client_address = models.TextField(db_index=True)
+
+
+class SsoAttempt(BaseModel):
+    """One single sign-on, from its start in the app until the app exchanges the deep-link code."""
+
+    client_address = models.TextField()
+    return_url = models.TextField()
+    # Binds the deep-link code to the app that started the attempt.
+    app_code_challenge = models.TextField()
+    # Null after the provider's callback, which is accepted once.
+    state = models.TextField(unique=True, null=True)
+    nonce = models.TextField()
+    provider_code_verifier = models.TextField()
+    # The remaining fields are set when the provider has identified the user.
+    user = models.ForeignKey(User, models.CASCADE, null=True, related_name="+")
+    code_hash = models.CharField(max_length=64, unique=True, null=True)
+    code_expires_at = models.DateTimeField(null=True)

@@ -1,5 +1,6 @@
 import re
 
+from django.conf import settings
 from rest_framework import serializers
 
 from wardbook.accounts.models import Role, User
@@ -27,6 +28,32 @@ class VerifyOtpSerializer(serializers.Serializer):
         return code
 
 
+class StartSsoSerializer(serializers.Serializer):
+    code_challenge = serializers.RegexField(
+        r"^[A-Za-z0-9_-]{43}$", help_text="The S256 challenge of `code_verifier` (RFC 7636)."
+    )
+    return_url = serializers.CharField(max_length=200)
+
+    def validate_return_url(self, value: str) -> str:
+        if not any(re.fullmatch(pattern, value) for pattern in settings.SSO_RETURN_URL_PATTERNS):
+            raise serializers.ValidationError("Not in SSO_RETURN_URL_PATTERNS.", "sso_return_url")
+        return value
+
+
+class SsoStartedSerializer(serializers.Serializer):
+    authorization_url = serializers.URLField()
+
+
+class SsoCallbackSerializer(serializers.Serializer):
+    state = serializers.CharField()
+    code = serializers.CharField(default="", allow_blank=True, help_text="Absent after a refusal.")
+
+
+class ExchangeSsoCodeSerializer(serializers.Serializer):
+    code = serializers.CharField()
+    code_verifier = serializers.RegexField(r"^[A-Za-z0-9._~-]{43,128}$")
+
+
 class TokenSerializer(serializers.Serializer):
     token = serializers.CharField()
 
@@ -34,7 +61,15 @@ class TokenSerializer(serializers.Serializer):
 class UserSerializer(serializers.ModelSerializer):
     class Meta:
         model = User
-        fields = read_only_fields = ("id", "mobile", "name", "role", "registration_no")
+        fields = read_only_fields = (
+            "id",
+            "mobile",
+            "sso_subject",
+            "name",
+            "role",
+            "registration_no",
+            "created_at",
+        )
 
 
 class UpdateUserSerializer(serializers.Serializer):

@@ -1,3 +1,4 @@
+from contextlib import suppress
 from typing import Any
 
 from rest_framework.exceptions import MethodNotAllowed
@@ -5,8 +6,24 @@ from rest_framework.permissions import BasePermission
 from rest_framework.request import Request
 
 from wardbook.accounts.authentication import get_session
+from wardbook.core.errors import ForbiddenError
 from wardbook.facilities.roles import require_permission
 from wardbook.facilities.selectors import get_actor
+
+
+def get_facility_id(request: Request) -> str:
+    return request.headers.get("X-Facility-Id", "")
+
+
+class HasAccountAccess(BasePermission):
+    """Needs no staff profile, but applies the timeout of the facility that the request names."""
+
+    def has_permission(self, request: Request, view: Any) -> bool:
+        if request.auth is None:
+            return False
+        with suppress(ForbiddenError):
+            get_actor(get_session(request), get_facility_id(request))
+        return True
 
 
 class HasFacilityPermission(BasePermission):
@@ -20,6 +37,6 @@ class HasFacilityPermission(BasePermission):
         permission = getattr(view, "required_permissions", {}).get(getattr(view, "action", None))
         if permission is None:
             return False
-        view.actor = get_actor(get_session(request), request.headers.get("X-Facility-Id", ""))
+        view.actor = get_actor(get_session(request), get_facility_id(request))
         require_permission(view.actor, permission)
         return True

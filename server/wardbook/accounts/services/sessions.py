@@ -5,6 +5,7 @@ from rest_framework_simplejwt.tokens import AccessToken
 from wardbook.accounts.models import Session, User
 from wardbook.accounts.services.otp import verify_code
 from wardbook.audit.services import record_account_event
+from wardbook.core.events import publish_access_change
 from wardbook.core.models import update_row
 
 SESSION_ID_CLAIM = "session_id"
@@ -31,3 +32,9 @@ def start_session(user: User) -> str:
 def revoke_session(session: Session) -> None:
     update_row(session, revoked_at=timezone.now())
     record_account_event(session.user, "session.ended", session)
+    publish_access_change(session.user_id)
+
+
+def revoke_all_sessions(user: User) -> None:
+    user.sessions.filter(revoked_at=None).update(revoked_at=timezone.now())
+    publish_access_change(user.id)
