@@ -71,6 +71,113 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /auth/sso/callback:
+    get:
+      operationId: auth_sso_callback_retrieve
+      parameters:
+      - in: query
+        name: code
+        schema:
+          type: string
+          default: ''
+        description: Absent after a refusal.
+      - in: query
+        name: state
+        schema:
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - auth
+      security:
+      - {}
+      responses:
+        '302':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sso/exchange:
+    post:
+      operationId: auth_sso_exchange_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExchangeSsoCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Token'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sso/link-mobile:
+    post:
+      operationId: auth_sso_link_mobile_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyOtpRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Token'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sso/start:
+    post:
+      operationId: auth_sso_start_create
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StartSsoRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SsoStarted'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /beds:
     get:
       operationId: beds_list
@@ -3770,6 +3877,19 @@ components:
       - code
       - detail
       - params
+    ExchangeSsoCodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+        code_verifier:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9._~-]{43,128}$
+      required:
+      - code
+      - code_verifier
     Facility:
       type: object
       description: A facility together with the caller's staff profile and permissions
@@ -5051,6 +5171,14 @@ components:
       - staff_count
       - ward_count
       - ward_type_count
+    SsoStarted:
+      type: object
+      properties:
+        authorization_url:
+          type: string
+          format: uri
+      required:
+      - authorization_url
     Staff:
       type: object
       properties:
@@ -5110,6 +5238,21 @@ components:
       - registration_no
       - role
       - user_id
+    StartSsoRequest:
+      type: object
+      properties:
+        code_challenge:
+          type: string
+          minLength: 1
+          description: The S256 challenge of `code_verifier` (RFC 7636).
+          pattern: ^[A-Za-z0-9_-]{43}$
+        return_url:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - code_challenge
+      - return_url
     Token:
       type: object
       properties:
@@ -5278,6 +5421,9 @@ components:
           type: string
           readOnly: true
           nullable: true
+        sso_subject:
+          type: string
+          readOnly: true
         name:
           type: string
           readOnly: true
@@ -5292,12 +5438,18 @@ components:
         registration_no:
           type: string
           readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
       required:
+      - created_at
       - id
       - mobile
       - name
       - registration_no
       - role
+      - sso_subject
     VerifyOtpRequest:
       type: object
       properties:

@@ -12,6 +12,7 @@ from django.core.management import call_command
 
 from config.common_settings import build_database_settings, env
 from dev.database import create_database_if_missing, create_temporary_database
+from dev.identity_provider.process import run_identity_provider
 
 
 def prepare_database(*, with_demo_data: bool) -> None:
@@ -26,20 +27,21 @@ def prepare_database(*, with_demo_data: bool) -> None:
         print_test_logins()
 
 
-def serve_development_database(*, port: int, with_demo_data: bool) -> None:
+def serve_development_database(*, host: str, port: int, with_demo_data: bool) -> None:
     create_database_if_missing(settings.DATABASE_URL)
     prepare_database(with_demo_data=with_demo_data)
-    host = env.str("BIND_ADDRESS", default="0.0.0.0")
     uvicorn.run("config.asgi:application", host=host, port=port, lifespan="off", reload=True)
 
 
-def serve_temporary_database(*, port: int, with_demo_data: bool) -> None:
+def serve_temporary_database(*, host: str, port: int, with_demo_data: bool) -> None:
     # SystemExit unwinds the stack, so the database is also dropped on SIGTERM.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
     with create_temporary_database(settings.DATABASE_URL) as database_url:
         settings.DATABASES = build_database_settings(database_url)
         prepare_database(with_demo_data=with_demo_data)
-        uvicorn.run("config.asgi:application", port=port, lifespan="off", log_level="warning")
+        uvicorn.run(
+            "config.asgi:application", host=host, port=port, lifespan="off", log_level="warning"
+        )
 
 
 if __name__ == "__main__":
@@ -51,4 +53,7 @@ if __name__ == "__main__":
     arguments = parser.parse_args()
     os.environ["DJANGO_SETTINGS_MODULE"] = "dev.settings"
     serve = serve_temporary_database if arguments.temporary else serve_development_database
-    serve(port=env.int("PORT", default=8000), with_demo_data=not arguments.empty)
+    host = "127.0.0.1" if arguments.temporary else env.str("BIND_ADDRESS", default="0.0.0.0")
+    with run_identity_provider(host) as provider_port:
+        os.environ["IDENTITY_PROVIDER_PORT"] = str(provider_port)
+        serve(host=host, port=env.int("PORT", default=8000), with_demo_data=not arguments.empty)

@@ -4,6 +4,7 @@ from random import Random
 
 from django.db import transaction
 
+from dev.demo.accounts import add_demo_accounts
 from dev.demo.setup import DEMO_LICENCE_NO, create_demo_setup
 from dev.demo.stays import add_demo_stays
 from wardbook.facilities.models import Facility
@@ -18,4 +19,5 @@ def load_demo_hospital() -> None:
         return
     hospital = create_demo_setup(Random(RANDOM_SEED))
     add_demo_stays(hospital)
+    add_demo_accounts(hospital)
     hospital.run_events()

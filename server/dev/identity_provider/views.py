@@ -24,7 +24,9 @@ class LoginView(OAuthLibMixin, View):
             "first_name": username.replace(".", " ").title(),
             "email": request.POST.get("email", ""),
         }
-        request.user, _ = User.objects.get_or_create(username=username, defaults=profile)
+        user, _ = User.objects.get_or_create(username=username, defaults=profile)
+        # mypy types `request.user` as Wardbook's user model.
+        request.user = user  # type: ignore[assignment]
         try:
             callback_url, *_ = self.create_authorization_response(
                 request, " ".join(scopes), credentials, allow="refuse" not in request.POST

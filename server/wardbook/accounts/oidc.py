@@ -87,7 +87,7 @@ def fetch_verified_claims(
     }
     try:
         id_token = backend.get_token(token_request)["id_token"]
-        return backend.verify_token(id_token, nonce=attempt.nonce)
+        return dict(backend.verify_token(id_token, nonce=attempt.nonce))
     except (requests.ConnectionError, requests.Timeout) as error:
         logger.error("The request to the OpenID provider failed with %s.", type(error).__name__)
         raise ProviderUnreachableError from None

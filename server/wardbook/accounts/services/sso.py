@@ -1,4 +1,4 @@
-"""Single sign-on in three requests: the app's start, the provider's callback, the app's exchange."""
+"""Single sign-on: the app's start, the provider's callback, then the app's code exchange."""
 
 import secrets
 from datetime import timedelta
