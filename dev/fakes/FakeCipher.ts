@@ -8,25 +8,25 @@ export class FakeCipher implements Cipher {
     return encodeBase64(crypto.getRandomValues(new Uint8Array(32)));
   }
 
-  async encryptText(text: string, key: string): Promise<string> {
+  async encryptBytes(bytes: Uint8Array<ArrayBuffer>, key: string): Promise<string> {
     const nonce = crypto.getRandomValues(new Uint8Array(NONCE_BYTE_COUNT));
     const encrypted = await crypto.subtle.encrypt(
       { name: 'AES-GCM', iv: nonce },
       await importKey(key),
-      new TextEncoder().encode(text),
+      bytes,
     );
     // The nonce's length is a multiple of 3 bytes, so its base64 has no padding.
     return encodeBase64(nonce) + encodeBase64(new Uint8Array(encrypted));
   }
 
-  async decryptText(ciphertext: string, key: string): Promise<string> {
+  async decryptBytes(ciphertext: string, key: string): Promise<Uint8Array> {
     const bytes = decodeBase64(ciphertext);
     const decrypted = await crypto.subtle.decrypt(
       { name: 'AES-GCM', iv: bytes.slice(0, NONCE_BYTE_COUNT) },
       await importKey(key),
       bytes.slice(NONCE_BYTE_COUNT),
     );
-    return new TextDecoder().decode(new Uint8Array(decrypted));
+    return new Uint8Array(decrypted);
   }
 }
 

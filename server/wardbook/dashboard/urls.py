@@ -3,5 +3,9 @@ from wardbook.dashboard.views.dashboard import DashboardViewSet
 
 router = create_router()
 router.register("facilities", DashboardViewSet, basename="dashboard")
+from wardbook.dashboard.views.ward_charts import WardChartsViewSet
+
+router = create_router()
+router.register("wards", WardChartsViewSet, basename="ward-charts")
 
 urlpatterns = router.urls

@@ -14,19 +14,21 @@ import { useServerNow } from '@/shared/serverClock';
 
 import { useQueuedEntries } from '../services/useQueuedEntries';
 import { useScreenDataTime } from '../services/useScreenDataTime';
+import { useQueueSender } from './QueueSenderProvider';
 
 const SYNC_QUEUE_PATH = '/sync-queue';
 
 /** Shown above every screen while the server is unreachable or an entry could not be sent. */
-export function OfflineBanner({ hasSendFailures }: { hasSendFailures: boolean }) {
+export function OfflineBanner() {
   const { t } = useTranslation();
   const colors = useColors();
   const isOnline = useIsOnline();
   const isQueueOpen = usePathname().startsWith(SYNC_QUEUE_PATH);
+  const { hasFailures } = useQueueSender();
   const entries = useQueuedEntries();
   const queuedCount = entries.filter(({ status }) => status === 'queued').length;
   const refusedCount = entries.filter(({ status }) => status === 'refused').length;
-  const isRetrying = hasSendFailures && queuedCount > 0;
+  const isRetrying = hasFailures && queuedCount > 0;
   if (isOnline && refusedCount === 0 && !isRetrying) {
     return null;
   }

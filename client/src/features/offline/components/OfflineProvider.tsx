@@ -5,14 +5,16 @@ import { useDevice } from '@/shared/device/DeviceContext';
 import { useSession } from '@/shared/session/SessionProvider';
 
 import { OfflineContext } from '../services/OfflineContext';
+import { erasePersistedCaches } from '../services/PersistedCache';
 import { StorageCipher } from '../services/StorageCipher';
 import { SyncQueue } from '../services/SyncQueue';
 
-/** Opens the signed-in user's sync queue and monitors the connection. */
+/** Ties the sync queue, the persisted cache and the connection monitor to the session. */
 export function OfflineProvider({ children }: PropsWithChildren) {
   const device = useDevice();
   const { apiUrl, session } = useSession();
   const userId = session?.userId;
+  const hasFacility = !!session?.facilityId;
   const [storageCipher] = useState(() => new StorageCipher(device));
   const contextValue = useMemo(
     () => ({ storageCipher, syncQueue: new SyncQueue(storageCipher, userId) }),
@@ -24,6 +26,13 @@ export function OfflineProvider({ children }: PropsWithChildren) {
   }, [contextValue]);
 
   useEffect(() => (userId ? monitorConnectivity(apiUrl) : undefined), [apiUrl, userId]);
+
+  // Sign-out and expiry end the session; deactivation removes its facility.
+  useEffect(() => {
+    if (!hasFacility) {
+      void erasePersistedCaches();
+    }
+  }, [hasFacility]);
 
   return <OfflineContext value={contextValue}>{children}</OfflineContext>;
 }

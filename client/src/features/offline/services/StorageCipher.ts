@@ -1,19 +1,23 @@
+import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+
 import type { DeviceAdapters } from '@/shared/device/DeviceContext';
 
 export const STORAGE_KEY_NAME = 'wardbook.storageKey';
 
-/** Encrypts values for AsyncStorage with the phone's key, which sign-out does not delete. */
+/** Compresses and encrypts JSON for AsyncStorage. Sign-out does not delete the key. */
 export class StorageCipher {
   private keyPromise?: Promise<string>;
 
   constructor(private readonly device: Pick<DeviceAdapters, 'cipher' | 'secureStore'>) {}
 
   async encryptJson(value: unknown): Promise<string> {
-    return this.device.cipher.encryptText(JSON.stringify(value), await this.getKey());
+    const bytes = deflateSync(strToU8(JSON.stringify(value)), { level: 1 });
+    return this.device.cipher.encryptBytes(bytes, await this.getKey());
   }
 
   async decryptJson<Value>(ciphertext: string): Promise<Value> {
-    return JSON.parse(await this.device.cipher.decryptText(ciphertext, await this.getKey()));
+    const bytes = await this.device.cipher.decryptBytes(ciphertext, await this.getKey());
+    return JSON.parse(strFromU8(inflateSync(bytes)));
   }
 
   /** Concurrent callers share one promise, so that two keys are never generated. */

@@ -5,7 +5,7 @@ import { Button, QueryContent, ScreenFooter } from '@/components/ui';
 import { useFacilityDetail } from '@/features/facilities/services/facilities';
 import { FacilityQueryProvider } from '@/features/offline/components/FacilityQueryProvider';
 import { OfflineBanner } from '@/features/offline/components/OfflineBanner';
-import { useQueueSender } from '@/features/offline/services/useQueueSender';
+import { QueueSenderProvider } from '@/features/offline/components/QueueSenderProvider';
 import { FacilityContext } from '@/shared/session/FacilityContext';
 import { useSession } from '@/shared/session/SessionProvider';
 
@@ -17,9 +17,12 @@ export function FacilityLayout() {
   if (!session?.facilityId) {
     return <Redirect href="/facilities" />;
   }
+  const cacheId = `${session.userId}.${session.facilityId}`;
   return (
-    <FacilityQueryProvider key={`${session.userId}:${session.facilityId}`}>
-      <FacilityLoader facilityId={session.facilityId} />
+    <FacilityQueryProvider key={cacheId} cacheId={cacheId}>
+      <QueueSenderProvider>
+        <FacilityLoader facilityId={session.facilityId} />
+      </QueueSenderProvider>
     </FacilityQueryProvider>
   );
 }
@@ -27,13 +30,12 @@ export function FacilityLayout() {
 function FacilityLoader({ facilityId }: { facilityId: string }) {
   const { t } = useTranslation();
   const facilityQuery = useFacilityDetail(facilityId);
-  const { hasFailures } = useQueueSender();
   return (
     <>
       <QueryContent query={facilityQuery}>
         {(facility) => (
           <FacilityContext value={facility}>
-            <OfflineBanner hasSendFailures={hasFailures} />
+            <OfflineBanner />
             <FacilityStack />
           </FacilityContext>
         )}

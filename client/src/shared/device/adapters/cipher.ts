@@ -3,10 +3,10 @@ import { aesDecryptAsync, aesEncryptAsync, AESEncryptionKey, AESSealedData } fro
 /** AES-256-GCM. Keys and ciphertexts are base64. */
 export interface Cipher {
   generateKey(): Promise<string>;
-  /** Returns a random 12-byte nonce, the encrypted UTF-8 of `text` and the 16-byte tag. */
-  encryptText(text: string, key: string): Promise<string>;
+  /** Returns a random 12-byte nonce, the encrypted `bytes` and the 16-byte tag. */
+  encryptBytes(bytes: Uint8Array<ArrayBuffer>, key: string): Promise<string>;
   /** Rejects if `ciphertext` was changed or was encrypted with another key. */
-  decryptText(ciphertext: string, key: string): Promise<string>;
+  decryptBytes(ciphertext: string, key: string): Promise<Uint8Array>;
 }
 
 const NONCE_BASE64_LENGTH = 16;
@@ -14,18 +14,18 @@ const NONCE_BASE64_LENGTH = 16;
 export const cipher: Cipher = {
   generateKey: async () => (await AESEncryptionKey.generate()).encoded('base64'),
 
-  async encryptText(text, key) {
-    const sealedData = await aesEncryptAsync(new TextEncoder().encode(text), await importKey(key));
+  async encryptBytes(bytes, key) {
+    const sealedData = await aesEncryptAsync(bytes, await importKey(key));
     return sealedData.combined('base64');
   },
 
-  async decryptText(ciphertext, key) {
+  async decryptBytes(ciphertext, key) {
     // On Android, fromCombined accepts no base64, although its type allows it. fromParts does.
     const sealedData = AESSealedData.fromParts(
       ciphertext.slice(0, NONCE_BASE64_LENGTH),
       ciphertext.slice(NONCE_BASE64_LENGTH),
     );
-    return new TextDecoder().decode(await aesDecryptAsync(sealedData, await importKey(key)));
+    return aesDecryptAsync(sealedData, await importKey(key));
   },
 };
 

@@ -1,24 +1,38 @@
-import { matchQuery, useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
+import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 
 import { createApiClient } from '@/shared/api/client';
 import { useIsOnline } from '@/shared/api/connectivity';
 import { useSession } from '@/shared/session/SessionProvider';
+import { useRequiredContext } from '@/shared/useRequiredContext';
 
-import { useOfflineContext } from './OfflineContext';
-import { postEntry } from './postEntry';
-import type { QueuedEntry } from './queuedEntry';
-import { QueueSender } from './QueueSender';
+import { useOfflineContext } from '../services/OfflineContext';
+import { postEntry } from '../services/postEntry';
+import type { QueuedEntry } from '../services/queuedEntry';
+import { QueueSender } from '../services/QueueSender';
+import { getQueryWardId } from '../services/wardCharts';
 
-/** Sends the user's entries while a facility is open. Returns the result of the last flush. */
-export function useQueueSender(): { hasFailures: boolean } {
+interface QueueSenderContextValue {
+  queueSender: QueueSender;
+  /** Whether the last flush left an entry queued. */
+  hasFailures: boolean;
+}
+
+const QueueSenderContext = createContext<QueueSenderContextValue | null>(null);
+
+export function useQueueSender(): QueueSenderContextValue {
+  return useRequiredContext(QueueSenderContext, 'QueueSenderProvider');
+}
+
+/** Sends the user's entries of all facilities while one facility is open. */
+export function QueueSenderProvider({ children }: PropsWithChildren) {
   const { api, apiUrl, session } = useSession();
   const { syncQueue } = useOfflineContext();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const [lastFlush, setLastFlush] = useState({ hasFailures: false });
 
-  useEffect(() => {
+  const queueSender = useMemo(() => {
     // Another facility has its own client, so that its 401 or 403 does not end this session.
     function getApi(facilityId: string) {
       return facilityId === session?.facilityId
@@ -26,12 +40,13 @@ export function useQueueSender(): { hasFailures: boolean } {
         : createApiClient({ apiUrl, token: session?.token, facilityId });
     }
 
-    const queueSender = new QueueSender(syncQueue, {
+    return new QueueSender(syncQueue, {
       postEntry: (entry) => postEntry(getApi(entry.facilityId), entry),
       onFlushEnd: setLastFlush,
     });
-    return queueSender.startSending();
   }, [api, apiUrl, session, syncQueue]);
+
+  useEffect(() => queueSender.startSending(), [queueSender]);
 
   useEffect(() => {
     const entries = syncQueue.getState().entries.filter(({ status }) => status === 'confirmed');
@@ -44,19 +59,15 @@ export function useQueueSender(): { hasFailures: boolean } {
     }
   }, [isOnline, lastFlush, queryClient, syncQueue]);
 
-  return lastFlush;
+  return <QueueSenderContext value={{ queueSender, ...lastFlush }}>{children}</QueueSenderContext>;
 }
 
 /** Refetches the focused screen, and the entries' wards so that they are current offline. */
 async function refetchAffectedQueries(queryClient: QueryClient, entries: QueuedEntry[]) {
-  const wardIds = [...new Set(entries.map(({ visit }) => visit.ward_id))];
-  const wardKeys = wardIds.flatMap((wardId) => [
-    ['visits', { ward_id: wardId }],
-    ['ward_charts', wardId],
-  ]);
+  const wardIds = new Set<unknown>(entries.map(({ visit }) => visit.ward_id));
 
   function isAffected(query: Query): boolean {
-    const isWardQuery = wardKeys.some((queryKey) => matchQuery({ queryKey }, query));
+    const isWardQuery = wardIds.has(getQueryWardId(query.queryKey));
     // A query restored from storage has no queryFn until a screen uses it.
     return query.isActive() || (isWardQuery && query.options.queryFn !== undefined);
   }
