@@ -632,6 +632,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /facilities/{id}/dashboard:
+    get:
+      operationId: facilities_dashboard_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - facilities
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Dashboard'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /facilities/{id}/setup-summary:
     get:
       operationId: facilities_setup_summary_retrieve
@@ -3783,6 +3816,49 @@ components:
       required:
       - name
       - ward_type_id
+    Dashboard:
+      type: object
+      properties:
+        occupancy:
+          $ref: '#/components/schemas/Occupancy'
+        units:
+          $ref: '#/components/schemas/UnitOccupancies'
+        active_visit_count:
+          type: integer
+        admitted_today_count:
+          type: integer
+        discharged_today_count:
+          type: integer
+        discharge_advised_count:
+          type: integer
+        pending_transfer_count:
+          type: integer
+        urgent_transfer_count:
+          type: integer
+        overdue_count:
+          type: integer
+        earliest_vitals_due_at:
+          type: string
+          format: date-time
+          nullable: true
+        abnormal_count:
+          type: integer
+        abnormal_bed_labels:
+          type: array
+          items:
+            type: string
+          description: The first few, in risk order.
+      required:
+      - active_visit_count
+      - admitted_today_count
+      - discharge_advised_count
+      - discharged_today_count
+      - earliest_vitals_due_at
+      - occupancy
+      - overdue_count
+      - pending_transfer_count
+      - units
+      - urgent_transfer_count
     DischargePatientRequest:
       type: object
       properties:
@@ -4122,6 +4198,28 @@ components:
       - created_at
       - id
       - text
+    Occupancy:
+      type: object
+      properties:
+        total_count:
+          type: integer
+        usable_count:
+          type: integer
+          description: Beds or rooms that are not blocked.
+        occupied_count:
+          type: integer
+        free_count:
+          type: integer
+        percent:
+          type: integer
+          nullable: true
+          description: Null if usable_count is 0.
+      required:
+      - free_count
+      - occupied_count
+      - percent
+      - total_count
+      - usable_count
     OtCase:
       type: object
       properties:
@@ -5306,6 +5404,22 @@ components:
       - target_ward_name
       - urgency
       - visit_id
+    UnitOccupancies:
+      type: object
+      properties:
+        general:
+          $ref: '#/components/schemas/Occupancy'
+        icu:
+          $ref: '#/components/schemas/Occupancy'
+        ventilator:
+          $ref: '#/components/schemas/Occupancy'
+        ot:
+          $ref: '#/components/schemas/Occupancy'
+      required:
+      - general
+      - icu
+      - ot
+      - ventilator
     UpdateFacilitySettingsRequest:
       type: object
       properties:

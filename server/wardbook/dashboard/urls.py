@@ -1,11 +1,9 @@
 from wardbook.core.routers import create_router
 from wardbook.dashboard.views.dashboard import DashboardViewSet
-
-router = create_router()
-router.register("facilities", DashboardViewSet, basename="dashboard")
 from wardbook.dashboard.views.ward_charts import WardChartsViewSet
 
 router = create_router()
+router.register("facilities", DashboardViewSet, basename="dashboard")
 router.register("wards", WardChartsViewSet, basename="ward-charts")
 
 urlpatterns = router.urls
