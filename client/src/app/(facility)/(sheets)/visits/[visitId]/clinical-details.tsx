@@ -1,0 +1,4 @@
+import { ClinicalDetailsScreen } from '@/features/chart/screens/ClinicalDetailsScreen';
+import { withPermission } from '@/features/shell/components/withPermission';
+
+export default withPermission('set_diagnosis', ClinicalDetailsScreen);

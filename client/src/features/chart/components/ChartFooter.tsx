@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Row, ScreenFooter } from '@/components/ui';
+import type { Schemas } from '@/shared/api/types';
+import { useFacility } from '@/shared/session/FacilityContext';
+
+import { listAllowedActions, type ChartAction } from '../services/actions';
+
+const SHORTCUT_NAMES: Record<Schemas['Visit']['status'], ChartAction['name'][]> = {
+  active: ['addVitals', 'addNote'],
+  discharged: ['documents'],
+  cancelled: [],
+};
+
+/** The most frequent actions that the role may take, and the button that lists all of them. */
+export function ChartFooter({ visit }: { visit: Schemas['Visit'] }) {
+  const { t } = useTranslation();
+  const shortcuts = listAllowedActions(visit.status, useFacility().permissions).filter(({ name }) =>
+    SHORTCUT_NAMES[visit.status].includes(name),
+  );
+  return (
+    <ScreenFooter>
+      <Row align="stretch">
+        {shortcuts.map(({ name, icon, getPath }, index) => (
+          <Button
+            key={name}
+            grow
+            variant={index === 0 ? 'accent' : 'secondary'}
+            icon={icon}
+            label={t(`chart.actions.names.${name}`)}
+            onPress={() => router.push(getPath(visit))}
+          />
+        ))}
+        <Button
+          grow
+          variant={shortcuts.length === 0 ? 'primary' : 'secondary'}
+          label={t('chart.actions.title')}
+          onPress={() => router.push(`/visits/${visit.id}/actions`)}
+        />
+      </Row>
+    </ScreenFooter>
+  );
+}

@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { BedTag, Card, IconButton, Row, RowText, Touchable } from '@/components/ui';
+import { sizes, spacing } from '@/constants/tokens';
+import type { Schemas } from '@/shared/api/types';
+import { joinDetails } from '@/shared/formatting/text';
+
+import { HeaderBadges } from './HeaderBadges';
+
+// Past this share of the window the card scrolls, so that a long diagnosis leaves room for the tab.
+const MAX_HEIGHT_RATIO = 0.28;
+
+export function HeaderCard({ visit }: { visit: Schemas['Visit'] }) {
+  const { t } = useTranslation();
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const nurseCount = visit.care_team.filter(({ role }) => role === 'nurse').length;
+  const openCareTeam = () => router.push(`/visits/${visit.id}/care-team`);
+  return (
+    <Card style={{ maxHeight }}>
+      <ScrollView
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <Row gap="md">
+          <BedTag label={visit.bed_label} />
+          <Touchable onPress={openCareTeam} style={styles.summary}>
+            <RowText
+              title={joinDetails(visit.ward_name, t('common.dayOfStay', { day: visit.day_count }))}
+              subtitle={joinDetails(
+                visit.primary_doctor_name,
+                nurseCount > 0 && t('chart.header.nurseCount', { count: nurseCount }),
+                visit.diagnosis,
+              )}
+            />
+          </Touchable>
+          <IconButton icon={Phone} label={t('chart.header.callCareTeam')} onPress={openCareTeam} />
+        </Row>
+        <HeaderBadges visit={visit} />
+      </ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
+});

@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { PropsWithChildren } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+
+import { Form, SegmentedField, TextField } from '@/components/form';
+import { PatientBanner } from '@/features/visits/components/PatientBanner';
+import type { Schemas } from '@/shared/api/types';
+import { requiredText } from '@/shared/forms/schemas';
+
+import { NOTE_KINDS } from '../services/notes';
+
+type NoteBody = Schemas['AddNoteRequest'];
+
+// The server's limit, checked here because a note reaches the server after its form has closed.
+const MAX_NOTE_LENGTH = 10_000;
+const noteSchema = z.object({ kind: z.enum(NOTE_KINDS), text: requiredText.max(MAX_NOTE_LENGTH) });
+
+interface NoteFormProps<Result> extends PropsWithChildren {
+  visit: Pick<Schemas['Visit'], 'patient' | 'bed_label'>;
+  submitLabel: string;
+  /** Prefills the form. Its `written_at` and `corrects_note_id` pass through to `onSubmit`. */
+  initialBody?: Partial<NoteBody>;
+  isKindFixed?: boolean;
+  onSubmit: (body: NoteBody) => Promise<Result>;
+  onSuccess: (result: Result) => void;
+}
+
+/** `children` appear between the patient and the fields. */
+export function NoteForm<Result>({
+  visit,
+  initialBody = {},
+  isKindFixed,
+  onSubmit,
+  children,
+  ...formProps
+}: NoteFormProps<Result>) {
+  const { t } = useTranslation();
+  const { kind = 'progress', text = '', written_at, corrects_note_id } = initialBody;
+  const form = useForm({ resolver: zodResolver(noteSchema), defaultValues: { kind, text } });
+  return (
+    <Form
+      form={form}
+      onSubmit={(values) => onSubmit({ ...values, written_at, corrects_note_id })}
+      {...formProps}
+    >
+      <PatientBanner visit={visit} />
+      {children}
+      {!isKindFixed && (
+        <SegmentedField
+          form={form}
+          name="kind"
+          label={t('chart.notes.kind')}
+          options={NOTE_KINDS.map((value) => ({ value, label: t(`chart.notes.kinds.${value}`) }))}
+        />
+      )}
+      <TextField
+        form={form}
+        name="text"
+        label={t('chart.notes.text')}
+        multiline
+        style={styles.text}
+      />
+    </Form>
+  );
+}
+
+const styles = StyleSheet.create({ text: { minHeight: 160 } });

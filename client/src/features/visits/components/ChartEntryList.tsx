@@ -1,0 +1,68 @@
+import { useQueryClient, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ErrorState, ScreenList, SkeletonList } from '@/components/ui';
+import { spacing } from '@/constants/tokens';
+
+import { getVisitKey } from '../services/visit';
+
+interface ChartEntryListProps<Entry> {
+  visitId: string;
+  query: UseInfiniteQueryResult<unknown>;
+  /** The rows of `query`, with those that wait in the sync queue. */
+  entries: Entry[];
+  header?: ReactElement | null;
+  emptyState: ReactElement | null;
+  renderEntry: (entry: Entry) => ReactElement;
+}
+
+/** A paginated tab of the chart. Its header and queued entries stay visible when `query` fails. */
+export function ChartEntryList<Entry extends { id: string }>({
+  visitId,
+  query,
+  entries,
+  header,
+  emptyState,
+  renderEntry,
+}: ChartEntryListProps<Entry>) {
+  const queryClient = useQueryClient();
+
+  function renderFooter() {
+    if (query.isPending || query.isFetchingNextPage) {
+      return <SkeletonList isInline />;
+    }
+    if (query.isFetchNextPageError) {
+      return <ErrorState error={query.error} onRetry={query.fetchNextPage} />;
+    }
+    if (query.isLoadingError) {
+      return <ErrorState error={query.error} onRetry={query.refetch} />;
+    }
+    return entries.length === 0 ? emptyState : null;
+  }
+
+  function fetchNextPage() {
+    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
+      void query.fetchNextPage();
+    }
+  }
+
+  return (
+    <ScreenList
+      data={entries}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => renderEntry(item)}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={renderFooter()}
+      ListFooterComponentStyle={styles.footer}
+      onEndReached={fetchNextPage}
+      onRefresh={() => queryClient.invalidateQueries({ queryKey: getVisitKey(visitId) })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.sm },
+});
