@@ -1,6 +1,7 @@
 from datetime import date
 
 from dateutil.relativedelta import relativedelta
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.db.models import Q
 from django.db.models.functions import Upper
@@ -9,6 +10,8 @@ from django.utils import timezone
 from wardbook.core.limits import MAX_IDENTIFIER_LENGTH, MAX_NAME_LENGTH
 from wardbook.facilities.models import AuthoredModel, Facility
 from wardbook.patients.age import Age, calculate_age
+
+GENERATED_ID_LENGTH = 6
 
 
 class Sex(models.TextChoices):
@@ -41,7 +44,15 @@ class Patient(AuthoredModel):
                 condition=Q(abha__isnull=False),
             ),
         ]
-        indexes = [models.Index(name="patient_mobile", fields=["facility", "mobile"])]
+        indexes = [
+            models.Index(name="patient_mobile", fields=["facility", "mobile"]),
+            # Serves `name__icontains`, which Django compiles to UPPER(name) LIKE.
+            GinIndex(OpClass(Upper("name"), name="gin_trgm_ops"), name="patient_name_trigrams"),
+        ]
+
+    @property
+    def is_incomplete(self) -> bool:
+        return self.mobile is None
 
     @property
     def dob(self) -> date | None:

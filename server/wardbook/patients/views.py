@@ -1,23 +1,76 @@
+from uuid import UUID
+
+from django.db.models import Exists, OuterRef, Prefetch
+from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
+from rest_framework.decorators import action
+from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from wardbook.adt.services.patient_edits import edit_patient
 from wardbook.facilities.roles import Permission
 from wardbook.facilities.scoping import FacilityViewSet
 from wardbook.patients.models import Patient
-from wardbook.patients.serializers import PatientSummarySerializer, RegisterPatientSerializer
+from wardbook.patients.selectors import build_search_filter
+from wardbook.patients.serializers import (
+    PatientSerializer,
+    PatientVisitSerializer,
+    RegisterPatientSerializer,
+    SearchPatientsSerializer,
+    UpdatePatientSerializer,
+)
 from wardbook.patients.services import register_patient
+from wardbook.visits.models import DischargeType, Visit, VisitStatus
+
+VISITS = Visit.objects.select_related("bed", "ward", "primary_doctor")
+ACTIVE_VISITS = VISITS.filter(status=VisitStatus.ACTIVE)
+DEATH_VISITS = VISITS.filter(status=VisitStatus.DISCHARGED, discharge_type=DischargeType.DEATH)
 
 
-class PatientViewSet(FacilityViewSet):
-    queryset = Patient.objects.all()
-    serializer_class = PatientSummarySerializer
-    required_permissions = {"create": Permission.EDIT_PATIENTS}
+class PatientViewSet(RetrieveModelMixin, FacilityViewSet):
+    queryset = Patient.objects.annotate(
+        is_deceased=Exists(DEATH_VISITS.filter(patient=OuterRef("id")))
+    ).prefetch_related(Prefetch("visits", ACTIVE_VISITS, to_attr="active_visits"))
+    serializer_class = PatientSerializer
+    required_permissions = {
+        "retrieve": Permission.VIEW_FACILITY,
+        "search_patients": Permission.VIEW_FACILITY,
+        "list_visits": Permission.VIEW_FACILITY,
+        "create": Permission.EDIT_PATIENTS,
+        "partial_update": Permission.EDIT_PATIENTS,
+    }
 
-    @extend_schema(request=RegisterPatientSerializer)
+    @extend_schema(
+        request=RegisterPatientSerializer,
+        responses={200: PatientSerializer, 201: PatientSerializer},
+    )
     def create(self, request: Request) -> Response:
         patient, status_code = self.create_idempotently(
             Patient,
             lambda: register_patient(self.actor, **self.parse_body(RegisterPatientSerializer)),
         )
-        return self.build_response(patient, status_code)
+        return self.build_response(self.get_queryset().get(id=patient.id), status_code)
+
+    @extend_schema(request=UpdatePatientSerializer)
+    def partial_update(self, request: Request, pk: UUID) -> Response:
+        edit_patient(self.actor, pk, **self.parse_body(UpdatePatientSerializer))
+        return self.build_response(self.get_object())
+
+    @extend_schema(request=SearchPatientsSerializer, responses=PatientSerializer(many=True))
+    @action(detail=False, methods=["post"], url_path="search")
+    def search_patients(self, request: Request) -> Response:
+        """List the matches, admitted patients first. POST keeps `query` out of access logs."""
+        search_filter = build_search_filter(**self.parse_body(SearchPatientsSerializer))
+        is_admitted = Exists(ACTIVE_VISITS.filter(patient=OuterRef("id")))
+        patients = self.get_queryset().filter(search_filter)
+        page = self.paginate_queryset(patients.order_by(is_admitted.desc(), "name", "id"))
+        return self.get_paginated_response(self.get_serializer(page, many=True).data)
+
+    @extend_schema(responses=PatientVisitSerializer(many=True))
+    @action(detail=True, url_path="visits", serializer_class=PatientVisitSerializer)
+    def list_visits(self, request: Request, pk: UUID) -> Response:
+        """List the patient's visits, newest first."""
+        patient = get_object_or_404(Patient, facility_id=self.actor.facility_id, id=pk)
+        page = self.paginate_queryset(VISITS.filter(patient=patient).order_by("-admitted_at", "id"))
+        return self.get_paginated_response(self.get_serializer(page, many=True).data)
