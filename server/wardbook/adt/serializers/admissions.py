@@ -1,23 +1,17 @@
 from rest_framework import serializers
 
+from wardbook.adt.serializers.care_teams import CareTeamSerializer
 from wardbook.core.fields import MoneyField
 from wardbook.core.limits import MAX_NOTE_LENGTH
 from wardbook.core.serializers import ClientIdSerializer
-from wardbook.facilities.models import StaffProfile
 from wardbook.facilities.scoping import FacilityRelatedField
 from wardbook.patients.models import Patient
 from wardbook.wards.models import Bed
 
 
-class AdmitPatientSerializer(ClientIdSerializer):
+class AdmitPatientSerializer(ClientIdSerializer, CareTeamSerializer):
     patient_id = FacilityRelatedField(source="patient", queryset=Patient.objects.all())
     bed_id = FacilityRelatedField(source="bed", queryset=Bed.objects.all())
-    primary_doctor_id = FacilityRelatedField(
-        source="primary_doctor", queryset=StaffProfile.objects.select_related("user")
-    )
-    nurse_ids = FacilityRelatedField(
-        source="nurses", queryset=StaffProfile.objects.all(), many=True, required=False
-    )
     admitting_complaint = serializers.CharField(
         max_length=MAX_NOTE_LENGTH, allow_blank=True, required=False
     )

@@ -5,7 +5,11 @@ from wardbook.core.limits import MAX_NOTE_LENGTH
 from wardbook.visits.models import DischargeType
 
 
-class DischargePatientSerializer(serializers.Serializer):
+class DischargeTimeSerializer(serializers.Serializer):
+    discharged_at = serializers.DateTimeField(allow_null=True, required=False)
+
+
+class DischargePatientSerializer(DischargeTimeSerializer):
     discharge_type = serializers.ChoiceField(DischargeType.choices)
     discharge_notes = serializers.CharField(
         max_length=MAX_NOTE_LENGTH, allow_blank=True, required=False
@@ -14,5 +18,4 @@ class DischargePatientSerializer(serializers.Serializer):
         max_length=MAX_NOTE_LENGTH, allow_blank=True, required=False
     )
     follow_up_date = serializers.DateField(allow_null=True, required=False)
-    discharged_at = serializers.DateTimeField(allow_null=True, required=False)
     expected_total_amount = TotalAmountField(allow_null=True, required=False)

@@ -9,9 +9,10 @@ from django.utils import timezone
 from wardbook.adt.models import TransferStatus
 from wardbook.adt.services.back_dating import require_not_before, resolve_event_time
 from wardbook.audit.services import record_audit_event
-from wardbook.billing.selectors import calculate_total_amount
+from wardbook.billing.models import ChargeLine
+from wardbook.billing.selectors import calculate_total_amount, list_charge_lines
 from wardbook.billing.services.bed_days import reconcile_bed_day_charges
-from wardbook.core.errors import ConflictError
+from wardbook.core.errors import ConflictError, InvalidFieldError
 from wardbook.core.events import Resource, publish_change
 from wardbook.core.models import update_row
 from wardbook.facilities.models import StaffProfile
@@ -37,6 +38,12 @@ def discharge_patient(
     bed = lock_beds(visit.bed_id)[visit.bed_id]
     require_no_ot_case_in_progress(visit)
     ended_at = resolve_discharge_time(visit, discharged_at)
+    if follow_up_date is not None and follow_up_date < timezone.localdate(ended_at):
+        raise InvalidFieldError(
+            "follow_up_date",
+            "follow_up_before_discharge",
+            "follow_up_date is earlier than the date of discharged_at.",
+        )
 
     release_bed(visit, bed, ended_at)
     update_row(
@@ -60,6 +67,24 @@ def discharge_patient(
     )
     publish_change(actor.facility_id, Resource, visit_id=visit.id)
     return visit
+
+
+@transaction.atomic
+def preview_discharge_charges(
+    facility_id: UUID, visit_id: UUID, *, discharged_at: datetime | None = None
+) -> list[ChargeLine]:
+    """Return the lines that a discharge at `discharged_at` would leave, and store nothing.
+
+    It runs the real reconciliation and rolls it back, so the two totals cannot differ.
+    """
+    visit = lock_active_visit(facility_id, visit_id)
+    require_no_ot_case_in_progress(visit)
+    ended_at = resolve_discharge_time(visit, discharged_at)
+    visit.bed_assignments.filter(ended_at=None).update(ended_at=ended_at)
+    reconcile_bed_day_charges(visit)
+    lines = list_charge_lines(visit)
+    transaction.set_rollback(True)
+    return lines
 
 
 def resolve_discharge_time(visit: Visit, requested_time: datetime | None) -> datetime:
