@@ -14,6 +14,8 @@ interface FormProps<Values extends FieldValues, Output, Result> extends PropsWit
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
   submitVariant?: ButtonVariant;
+  /** For a form that cannot be sent until other data has loaded. */
+  isSubmitDisabled?: boolean;
   /** Asked after validation and before `onSubmit`, for an irreversible action. */
   confirmation?: Confirmation;
   /** Saves the values. A rejection is shown, and the typed values stay. */
@@ -29,6 +31,7 @@ export function Form<Values extends FieldValues, Output, Result>({
   form,
   submitLabel,
   submitVariant = 'accent',
+  isSubmitDisabled,
   confirmation,
   onSubmit,
   onSuccess,
@@ -65,6 +68,7 @@ export function Form<Values extends FieldValues, Output, Result>({
               variant={submitVariant}
               label={submission.isRetryable ? t('common.retry') : submitLabel}
               isBusy={submission.isSubmitting || !!saved}
+              isDisabled={isSubmitDisabled}
               onPress={submission.submitForm}
             />
           </Row>

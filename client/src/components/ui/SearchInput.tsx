@@ -8,18 +8,17 @@ import { spacing } from '@/constants/tokens';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Input } from './Input';
+import { Input, type InputProps } from './Input';
 
 const DEBOUNCE_DELAY_MS = 200;
 
-interface SearchInputProps {
-  label: string;
+interface SearchInputProps extends Omit<InputProps, 'value' | 'onChangeText'> {
   placeholder: string;
   /** Debounced, so that a keystroke does not re-render the filtered list. */
   onSearch: (query: string) => void;
 }
 
-export function SearchInput({ label, placeholder, onSearch }: SearchInputProps) {
+export function SearchInput({ label, onSearch, ...inputProps }: SearchInputProps) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const notifySearch = useEffectEvent(onSearch);
@@ -42,13 +41,13 @@ export function SearchInput({ label, placeholder, onSearch }: SearchInputProps) 
   return (
     <Input
       label={label}
-      placeholder={placeholder}
       value={text}
       onChangeText={setText}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
       trailing={text ? clearButton : <Icon icon={Search} color="textSecondary" />}
+      {...inputProps}
     />
   );
 }

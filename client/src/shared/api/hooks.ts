@@ -44,10 +44,20 @@ export function useApiList<Row>(options: GetRequest & QueryOptions<Page<Row>, Ro
 /** A paginated list. `data` holds the rows of all fetched pages. */
 export function useApiPages<Row>({ queryKey, url, params }: GetRequest) {
   const { api } = useSession();
+  return usePages(
+    queryKey,
+    async (offset) => (await api.get<Page<Row>>(url, { params: { ...params, offset } })).data,
+  );
+}
+
+/** `useApiPages` for a list that is not read with GET. */
+export function usePages<Row>(
+  queryKey: QueryKey,
+  fetchPage: (offset: number) => Promise<Page<Row>>,
+) {
   return useInfiniteQuery({
     queryKey,
-    queryFn: async ({ pageParam: offset }) =>
-      (await api.get<Page<Row>>(url, { params: { ...params, offset } })).data,
+    queryFn: ({ pageParam: offset }) => fetchPage(offset),
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) => (page.next ? offset + page.results.length : null),
     select: flattenPages<Row>,
