@@ -1357,11 +1357,180 @@ paths:
       security:
       - jwtAuth: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Patient'
+          description: ''
         '201':
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PatientSummary'
+                $ref: '#/components/schemas/Patient'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /patients/{id}:
+    get:
+      operationId: patients_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Patient'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: patients_partial_update
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdatePatientRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Patient'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /patients/{id}/visits:
+    get:
+      operationId: patients_visits_list
+      description: List the patient's visits, newest first.
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - patients
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPatientVisitList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /patients/search:
+    post:
+      operationId: patients_search_create
+      description: List the matches, admitted patients first. POST keeps `query` out
+        of access logs.
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - patients
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SearchPatientsRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPatientList'
           description: ''
         default:
           description: Error
@@ -2208,6 +2377,45 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /visits/{id}/care-team:
+    post:
+      operationId: visits_care_team_create
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CareTeamRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /visits/{id}/charges:
     get:
       operationId: visits_charges_retrieve
@@ -2355,6 +2563,47 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Visit'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits/{id}/discharge-preview:
+    get:
+      operationId: visits_discharge_preview_retrieve
+      description: The final charges for a discharge at `discharged_at`, which defaults
+        to now.
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: discharged_at
+        schema:
+          type: string
+          format: date-time
+          nullable: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VisitCharges'
           description: ''
         default:
           description: Error
@@ -3235,12 +3484,6 @@ components:
         id:
           type: string
           format: uuid
-        patient_id:
-          type: string
-          format: uuid
-        bed_id:
-          type: string
-          format: uuid
         primary_doctor_id:
           type: string
           format: uuid
@@ -3249,6 +3492,12 @@ components:
           items:
             type: string
             format: uuid
+        patient_id:
+          type: string
+          format: uuid
+        bed_id:
+          type: string
+          format: uuid
         admitting_complaint:
           type: string
           maxLength: 10000
@@ -3421,6 +3670,19 @@ components:
       - name
       - role
       - staff_id
+    CareTeamRequest:
+      type: object
+      properties:
+        primary_doctor_id:
+          type: string
+          format: uuid
+        nurse_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - primary_doctor_id
     ChargeLine:
       type: object
       properties:
@@ -3862,6 +4124,10 @@ components:
     DischargePatientRequest:
       type: object
       properties:
+        discharged_at:
+          type: string
+          format: date-time
+          nullable: true
         discharge_type:
           enum:
           - routine
@@ -3878,10 +4144,6 @@ components:
         follow_up_date:
           type: string
           format: date
-          nullable: true
-        discharged_at:
-          type: string
-          format: date-time
           nullable: true
         expected_total_amount:
           type: string
@@ -4510,6 +4772,34 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedPatientList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Patient'
+        next:
+          type: string
+          format: uri
+          nullable: true
+    PaginatedPatientVisitList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PatientVisit'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedPriceItemList:
       type: object
       required:
@@ -4716,6 +5006,50 @@ components:
           pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
         active:
           type: boolean
+    PatchedUpdatePatientRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        sex:
+          enum:
+          - male
+          - female
+          - other
+          type: string
+        dob:
+          type: string
+          format: date
+          nullable: true
+          description: Takes precedence over `age_years`.
+        age_years:
+          type: integer
+          maximum: 125
+          minimum: 0
+          nullable: true
+        mobile:
+          type: string
+          nullable: true
+          minLength: 1
+          description: Null for a patient who is unidentified or has no phone.
+        abha:
+          type: string
+          nullable: true
+        org_patient_id:
+          type: string
+          minLength: 1
+          maxLength: 50
+        address:
+          type: string
+          maxLength: 1000
+        allergies:
+          type: string
+          maxLength: 1000
+        allow_duplicate:
+          type: boolean
+          description: Overrides the 409 `possible_duplicate`.
     PatchedUpdatePriceItemRequest:
       type: object
       properties:
@@ -4790,6 +5124,86 @@ components:
           format: uuid
         active:
           type: boolean
+    Patient:
+      type: object
+      description: A patient's whole record, with the active visit if there is one.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        sex:
+          enum:
+          - male
+          - female
+          - other
+          type: string
+          readOnly: true
+        age:
+          $ref: '#/components/schemas/Age'
+        org_patient_id:
+          type: string
+          readOnly: true
+        facility_id:
+          type: string
+          format: uuid
+          readOnly: true
+        dob:
+          type: string
+          format: date
+          nullable: true
+          readOnly: true
+        age_years:
+          type: integer
+          readOnly: true
+        mobile:
+          type: string
+          readOnly: true
+          nullable: true
+        abha:
+          type: string
+          readOnly: true
+          nullable: true
+        address:
+          type: string
+          readOnly: true
+        allergies:
+          type: string
+          readOnly: true
+        is_incomplete:
+          type: boolean
+          readOnly: true
+        is_deceased:
+          type: boolean
+        active_visit:
+          allOf:
+          - $ref: '#/components/schemas/PatientVisit'
+          nullable: true
+          readOnly: true
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - abha
+      - active_visit
+      - address
+      - age
+      - age_years
+      - allergies
+      - created_at
+      - dob
+      - facility_id
+      - id
+      - is_deceased
+      - is_incomplete
+      - mobile
+      - name
+      - org_patient_id
+      - sex
     PatientSummary:
       type: object
       properties:
@@ -4818,6 +5232,62 @@ components:
       - name
       - org_patient_id
       - sex
+    PatientVisit:
+      type: object
+      description: A visit within its patient's record.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          enum:
+          - active
+          - discharged
+          - cancelled
+          type: string
+          readOnly: true
+        bed_label:
+          type: string
+        ward_name:
+          type: string
+        primary_doctor_name:
+          type: string
+        admitted_at:
+          type: string
+          format: date-time
+          readOnly: true
+        discharged_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        discharge_type:
+          enum:
+          - routine
+          - against_advice
+          - referred
+          - death
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        day_count:
+          type: integer
+          description: 'The number of calendar dates of the stay: "Day N" on screen.'
+          readOnly: true
+        diagnosis:
+          type: string
+      required:
+      - admitted_at
+      - bed_label
+      - day_count
+      - discharge_type
+      - discharged_at
+      - id
+      - primary_doctor_name
+      - status
+      - ward_name
     PriceItem:
       type: object
       properties:
@@ -4944,19 +5414,36 @@ components:
           type: string
           format: date
           nullable: true
+          description: Takes precedence over `age_years`.
         age_years:
           type: integer
           maximum: 125
-          minimum: 1
+          minimum: 0
           nullable: true
         mobile:
           type: string
           nullable: true
           minLength: 1
+          description: Null for a patient who is unidentified or has no phone.
+        abha:
+          type: string
+          nullable: true
+        org_patient_id:
+          type: string
+          nullable: true
+          description: Generated when empty.
+          maxLength: 50
+        address:
+          type: string
+          maxLength: 1000
         allergies:
           type: string
           maxLength: 1000
+        allow_duplicate:
+          type: boolean
+          description: Overrides the 409 `possible_duplicate`.
       required:
+      - mobile
       - name
       - sex
     ReopenDischargeRequest:
@@ -5171,6 +5658,23 @@ components:
       - spo2_scale_2_on_oxygen
       - sys_bp
       - temp_c
+    SearchPatientsRequest:
+      type: object
+      properties:
+        mode:
+          enum:
+          - mobile
+          - patient_id
+          - abha
+          - name
+          type: string
+        query:
+          type: string
+          minLength: 1
+          maxLength: 200
+      required:
+      - mode
+      - query
     SendOtpRequest:
       type: object
       properties:
