@@ -6686,11 +6686,15 @@ components:
           readOnly: true
         ward_type:
           $ref: '#/components/schemas/WardType'
+        bed_count:
+          type: integer
+          description: The number of active beds.
         active:
           type: boolean
           readOnly: true
       required:
       - active
+      - bed_count
       - facility_id
       - id
       - name

@@ -48,6 +48,7 @@ class SaveWardTypeSerializer(serializers.Serializer):
 
 class WardSerializer(serializers.ModelSerializer):
     ward_type = WardTypeSerializer()
+    bed_count = serializers.IntegerField(help_text="The number of active beds.")
 
     class Meta:
         model = Ward
@@ -57,6 +58,7 @@ class WardSerializer(serializers.ModelSerializer):
             "name",
             "ward_type_id",
             "ward_type",
+            "bed_count",
             "active",
         )
 

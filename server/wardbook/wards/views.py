@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db.models import Count, Q
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
@@ -69,7 +70,11 @@ class WardTypeViewSet(ListModelMixin, FacilityViewSet):
 
 
 class WardViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):
-    queryset = Ward.objects.select_related("ward_type").order_by("ward_type__kind", "name")
+    queryset = (
+        Ward.objects.select_related("ward_type")
+        .annotate(bed_count=Count("beds", filter=Q(beds__active=True)))
+        .order_by("ward_type__kind", "name")
+    )
     serializer_class = WardSerializer
     pagination_class = SinglePagePagination
     required_permissions = SETUP_PERMISSIONS
@@ -77,12 +82,12 @@ class WardViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):
     @extend_schema(request=CreateWardSerializer)
     def create(self, request: Request) -> Response:
         ward = create_ward(self.actor, **self.parse_body(CreateWardSerializer))
-        return self.build_response(ward, status.HTTP_201_CREATED)
+        return self.build_response(self.get_queryset().get(id=ward.id), status.HTTP_201_CREATED)
 
     @extend_schema(request=UpdateWardSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
-        ward = update_ward(self.actor, self.get_object(), **self.parse_body(UpdateWardSerializer))
-        return self.build_response(ward)
+        update_ward(self.actor, self.get_object(), **self.parse_body(UpdateWardSerializer))
+        return self.build_response(self.get_object())
 
 
 class BedViewSet(FacilityViewSet):
