@@ -1,0 +1,45 @@
+from decimal import Decimal
+from typing import Any
+
+from django.db.models import Q
+
+from wardbook.clinical.models import NoteKind, Vitals
+from wardbook.facilities.models import TemperatureUnit
+from wardbook.ot_cases.models import OtCaseStatus
+from wardbook.visits.models import Visit
+
+# Progress and transfer notes are the ward's working record and stay in the chart.
+PRINTED_NOTE_KINDS = (NoteKind.PROCEDURE, NoteKind.DISCHARGE)
+PRINTED_MEASUREMENTS = ("pulse", "sys_bp", "temp_c", "spo2", "resp_rate")
+
+
+def get_clinical_summary(visit: Visit) -> dict[str, Any]:
+    """Return the template context of the discharge summary."""
+    notes = visit.notes.filter(
+        Q(kind__in=PRINTED_NOTE_KINDS) | Q(corrects_note__kind__in=PRINTED_NOTE_KINDS)
+    )
+    ot_cases = visit.ot_cases.filter(status=OtCaseStatus.COMPLETED)
+    last_entries = get_last_entry_by_measurement(visit)
+    temp_c = last_entries["temp_c"].temp_c if "temp_c" in last_entries else None
+    return {
+        "complaints": visit.complaints.order_by("created_at"),
+        "bed_assignments": visit.bed_assignments.select_related("bed__ward").order_by("started_at"),
+        "ot_cases": ot_cases.select_related("surgeon").order_by("started_at"),
+        "notes": notes.select_related("author", "corrects_note").order_by("written_at"),
+        "last_entries": last_entries,
+        "temperature": temp_c and convert_temperature(temp_c, visit.facility.temperature_unit),
+    }
+
+
+def get_last_entry_by_measurement(visit: Visit) -> dict[str, Vitals]:
+    """Entries can be partial, so each measurement comes from the last entry that has it."""
+    entries = visit.vitals.filter(entered_in_error_at=None).order_by("-taken_at", "-created_at")
+    return {
+        measurement: entry
+        for measurement in PRINTED_MEASUREMENTS
+        if (entry := entries.exclude(**{measurement: None}).first())
+    }
+
+
+def convert_temperature(temp_c: Decimal, unit: str) -> Decimal:
+    return temp_c * 9 / 5 + 32 if unit == TemperatureUnit.FAHRENHEIT else temp_c

@@ -1,0 +1,29 @@
+from datetime import datetime
+
+from django import template
+from django.utils import dateformat, timezone
+
+from wardbook.patients.age import calculate_age
+from wardbook.visits.models import Visit
+
+register = template.Library()
+
+
+@register.filter(expects_localtime=True)
+def format_timestamp(value: datetime) -> str:
+    """Return `8 Jan 2027, 9:30 am`."""
+    return f"{dateformat.format(value, 'j M Y')}, {dateformat.format(value, 'g:i A').lower()}"
+
+
+@register.filter
+def format_abha(abha: str) -> str:
+    return "-".join([abha[:2], abha[2:6], abha[6:10], abha[10:]])
+
+
+@register.filter
+def format_age_and_sex(visit: Visit) -> str:
+    """Return `64 years, male`, with the age at discharge, so that a later reprint is the same."""
+    reference_date = timezone.localdate(visit.discharged_at or timezone.now())
+    age = calculate_age(visit.patient.birth_date, reference_date)
+    unit = age.unit.removesuffix("s") if age.value == 1 else age.unit
+    return f"{age.value} {unit}, {visit.patient.sex}"
