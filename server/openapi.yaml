@@ -718,6 +718,91 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /logo:
+    get:
+      operationId: logo_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - logo
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Logo'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: logo_update
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - logo
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Logo'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: logo_destroy
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - logo
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Logo'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: me_retrieve
@@ -1660,6 +1745,276 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PriceItem'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/encounters:
+    get:
+      operationId: reports_encounters_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EncounterReport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/encounters/rows:
+    get:
+      operationId: reports_encounters_rows_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: after_id
+        schema:
+          type: string
+          format: uuid
+        description: The id of the last row of the previous page.
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: is_export
+        schema:
+          type: boolean
+          default: false
+        description: Returns large pages; the first one writes an audit event.
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EncounterReportPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/revenue:
+    get:
+      operationId: reports_revenue_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RevenueReport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/revenue/rows:
+    get:
+      operationId: reports_revenue_rows_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: after_id
+        schema:
+          type: string
+          format: uuid
+        description: The id of the last row of the previous page.
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: is_export
+        schema:
+          type: boolean
+          default: false
+        description: Returns large pages; the first one writes an audit event.
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RevenueReportPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/transfers:
+    get:
+      operationId: reports_transfers_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransferReport'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/transfers/rows:
+    get:
+      operationId: reports_transfers_rows_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: after_id
+        schema:
+          type: string
+          format: uuid
+        description: The id of the last row of the previous page.
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+        required: true
+      - in: query
+        name: is_export
+        schema:
+          type: boolean
+          default: false
+        description: Returns large pages; the first one writes an audit event.
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+        required: true
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TransferReportPage'
           description: ''
         default:
           description: Error
@@ -2649,6 +3004,105 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ChargeLine'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits/{id}/documents/discharge-summary:
+    get:
+      operationId: visits_documents_discharge_summary_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits/{id}/documents/statement:
+    get:
+      operationId: visits_documents_statement_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /visits/{id}/documents/wristband:
+    get:
+      operationId: visits_documents_wristband_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Document'
           description: ''
         default:
           description: Error
@@ -4152,6 +4606,154 @@ components:
           nullable: true
       required:
       - discharge_type
+    DischargeTypeCount:
+      type: object
+      properties:
+        discharge_type:
+          enum:
+          - routine
+          - against_advice
+          - referred
+          - death
+          type: string
+        count:
+          type: integer
+      required:
+      - count
+      - discharge_type
+    Document:
+      type: object
+      properties:
+        file_name:
+          type: string
+        html:
+          type: string
+        page:
+          $ref: '#/components/schemas/PageLayout'
+      required:
+      - file_name
+      - html
+      - page
+    EncounterDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        admission_count:
+          type: integer
+        discharge_count:
+          type: integer
+      required:
+      - admission_count
+      - date
+      - discharge_count
+    EncounterReport:
+      type: object
+      properties:
+        row_count:
+          type: integer
+        admission_count:
+          type: integer
+        discharge_count:
+          type: integer
+        spanning_stay_count:
+          type: integer
+        average_stay_days:
+          type: number
+          format: double
+          nullable: true
+        occupancy_percent:
+          type: integer
+          nullable: true
+        icu_return_count:
+          type: integer
+        by_day:
+          type: array
+          items:
+            $ref: '#/components/schemas/EncounterDay'
+        by_discharge_type:
+          type: array
+          items:
+            $ref: '#/components/schemas/DischargeTypeCount'
+      required:
+      - admission_count
+      - average_stay_days
+      - by_day
+      - by_discharge_type
+      - discharge_count
+      - icu_return_count
+      - occupancy_percent
+      - row_count
+      - spanning_stay_count
+    EncounterReportPage:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EncounterReportRow'
+      required:
+      - next
+      - results
+    EncounterReportRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        visit_id:
+          type: string
+          format: uuid
+        patient_name:
+          type: string
+        org_patient_id:
+          type: string
+        ward_name:
+          type: string
+        bed_label:
+          type: string
+        primary_doctor_name:
+          type: string
+        admitted_at:
+          type: string
+          format: date-time
+        discharged_at:
+          type: string
+          format: date-time
+          nullable: true
+        discharge_type:
+          enum:
+          - routine
+          - against_advice
+          - referred
+          - death
+          - null
+          type: string
+          nullable: true
+        stay_days:
+          type: number
+          format: double
+          nullable: true
+        is_mlc:
+          type: boolean
+      required:
+      - admitted_at
+      - bed_label
+      - discharge_type
+      - discharged_at
+      - id
+      - is_mlc
+      - org_patient_id
+      - patient_name
+      - primary_doctor_name
+      - stay_days
+      - visit_id
+      - ward_name
     Error:
       type: object
       properties:
@@ -4441,6 +5043,30 @@ components:
       - sys_bp
       - taken_at
       - temp_c
+    Logo:
+      type: object
+      properties:
+        data_uri:
+          type: string
+          nullable: true
+      required:
+      - data_uri
+    NamedRevenue:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+      required:
+      - amount
+      - id
+      - name
     NoteRevision:
       type: object
       description: The text that a note had until the edit at `created_at`.
@@ -4688,6 +5314,20 @@ components:
           type: integer
       required:
       - resend_after_seconds
+    PageLayout:
+      type: object
+      description: Sizes in points, 72 to the inch.
+      properties:
+        width:
+          type: integer
+        height:
+          type: integer
+        margin:
+          type: integer
+      required:
+      - height
+      - margin
+      - width
     PaginatedBedList:
       type: object
       required:
@@ -5338,6 +5978,38 @@ components:
           maxLength: 1000
       required:
       - reason
+    ReceivingUnit:
+      type: object
+      description: '`ward_name` is set only for the target kind `ward`.'
+      properties:
+        target_kind:
+          enum:
+          - icu
+          - ventilator
+          - ot
+          - dialysis
+          - ward
+          type: string
+        ward_name:
+          type: string
+          nullable: true
+        count:
+          type: integer
+        accepted_count:
+          type: integer
+        rejected_count:
+          type: integer
+        average_decision_minutes:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - accepted_count
+      - average_decision_minutes
+      - count
+      - rejected_count
+      - target_kind
+      - ward_name
     RecordVitalsRequest:
       type: object
       description: Base of a create request that the client can retry under the same
@@ -5460,6 +6132,117 @@ components:
           nullable: true
       required:
       - reason
+    RevenueDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+      required:
+      - amount
+      - date
+    RevenueReport:
+      type: object
+      properties:
+        row_count:
+          type: integer
+        total_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        by_day:
+          type: array
+          items:
+            $ref: '#/components/schemas/RevenueDay'
+        by_source:
+          type: array
+          items:
+            $ref: '#/components/schemas/SourceRevenue'
+        by_ward:
+          type: array
+          items:
+            $ref: '#/components/schemas/NamedRevenue'
+        by_doctor:
+          type: array
+          items:
+            $ref: '#/components/schemas/NamedRevenue'
+      required:
+      - by_day
+      - by_doctor
+      - by_source
+      - by_ward
+      - row_count
+      - total_amount
+    RevenueReportPage:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RevenueReportRow'
+      required:
+      - next
+      - results
+    RevenueReportRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        visit_id:
+          type: string
+          format: uuid
+        patient_name:
+          type: string
+        org_patient_id:
+          type: string
+        service_date:
+          type: string
+          format: date
+        source:
+          enum:
+          - admission
+          - bed_day
+          - ot
+          - manual
+          type: string
+        description:
+          type: string
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        quantity:
+          type: integer
+        total_amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        ward_name:
+          type: string
+        primary_doctor_name:
+          type: string
+      required:
+      - amount
+      - description
+      - id
+      - org_patient_id
+      - patient_name
+      - primary_doctor_name
+      - quantity
+      - service_date
+      - source
+      - total_amount
+      - visit_id
+      - ward_name
     RowOtCase:
       type: object
       properties:
@@ -5708,6 +6491,24 @@ components:
       - staff_count
       - ward_count
       - ward_type_count
+    SourceRevenue:
+      type: object
+      properties:
+        source:
+          enum:
+          - admission
+          - bed_day
+          - ot
+          - manual
+          - discount
+          type: string
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+      required:
+      - amount
+      - source
     SsoStarted:
       type: object
       properties:
@@ -5908,6 +6709,146 @@ components:
       - target_ward_name
       - urgency
       - visit_id
+    TransferDay:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        count:
+          type: integer
+      required:
+      - count
+      - date
+    TransferReport:
+      type: object
+      properties:
+        row_count:
+          type: integer
+        urgent_count:
+          type: integer
+        average_decision_minutes:
+          type: number
+          format: double
+          nullable: true
+        by_day:
+          type: array
+          items:
+            $ref: '#/components/schemas/TransferDay'
+        by_status:
+          type: array
+          items:
+            $ref: '#/components/schemas/TransferStatusCount'
+        by_unit:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReceivingUnit'
+      required:
+      - average_decision_minutes
+      - by_day
+      - by_status
+      - by_unit
+      - row_count
+      - urgent_count
+    TransferReportPage:
+      type: object
+      properties:
+        next:
+          type: string
+          format: uri
+          nullable: true
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TransferReportRow'
+      required:
+      - next
+      - results
+    TransferReportRow:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        visit_id:
+          type: string
+          format: uuid
+        patient_name:
+          type: string
+        org_patient_id:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+        from_ward_name:
+          type: string
+        target_kind:
+          enum:
+          - icu
+          - ventilator
+          - ot
+          - dialysis
+          - ward
+          type: string
+        target_ward_name:
+          type: string
+          nullable: true
+        urgency:
+          enum:
+          - routine
+          - urgent
+          type: string
+        status:
+          enum:
+          - pending
+          - accepted
+          - rejected
+          - cancelled
+          - handed_off
+          type: string
+        reason:
+          type: string
+        decided_at:
+          type: string
+          format: date-time
+          nullable: true
+        decision_minutes:
+          type: number
+          format: double
+          nullable: true
+        decision_reason:
+          type: string
+      required:
+      - created_at
+      - decided_at
+      - decision_minutes
+      - decision_reason
+      - from_ward_name
+      - id
+      - org_patient_id
+      - patient_name
+      - reason
+      - status
+      - target_kind
+      - target_ward_name
+      - urgency
+      - visit_id
+    TransferStatusCount:
+      type: object
+      properties:
+        status:
+          enum:
+          - pending
+          - accepted
+          - rejected
+          - cancelled
+          - handed_off
+          type: string
+        count:
+          type: integer
+      required:
+      - count
+      - status
     UnitOccupancies:
       type: object
       properties:

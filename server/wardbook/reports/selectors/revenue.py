@@ -1,0 +1,93 @@
+from collections import defaultdict
+from dataclasses import dataclass
+from datetime import date
+from decimal import Decimal
+from typing import Any
+from uuid import UUID
+
+from django.db import connection
+from django.db.models import F, QuerySet
+
+from wardbook.billing.models import ChargeLine
+from wardbook.facilities.models import StaffProfile
+from wardbook.reports.date_range import DateRange
+from wardbook.wards.models import Ward
+
+# The ORM lacks GROUPING SETS. One scan sees one snapshot, so all four groupings have the same sum.
+# The grouping columns are never null, so in each row only the grouped one has a value.
+REVENUE_QUERY = """
+    SELECT service_date, source, ward_id, primary_doctor_id, SUM(total_amount), COUNT(*)
+    FROM (
+        SELECT service_date, ward_id, primary_doctor_id, amount * quantity AS total_amount,
+            CASE WHEN amount < 0 THEN 'discount' ELSE source END AS source
+        FROM billing_chargeline
+        WHERE facility_id = %s AND service_date BETWEEN %s AND %s AND voided_at IS NULL
+    ) AS line
+    GROUP BY GROUPING SETS (service_date, source, ward_id, primary_doctor_id)
+    ORDER BY SUM(total_amount) DESC
+"""
+
+
+@dataclass(frozen=True)
+class RevenueReport:
+    row_count: int
+    total_amount: Decimal
+    by_day: list[dict[str, Any]]
+    by_source: list[dict[str, Any]]
+    by_ward: list[dict[str, Any]]
+    by_doctor: list[dict[str, Any]]
+
+
+def build_revenue_report(facility_id: UUID, date_range: DateRange) -> RevenueReport:
+    """Sum the stored lines. Call `post_due_bed_day_charges` first."""
+    with connection.cursor() as cursor:
+        cursor.execute(REVENUE_QUERY, [facility_id, date_range.first_date, date_range.last_date])
+        groups = cursor.fetchall()
+    ward_names = dict(Ward.objects.filter(facility_id=facility_id).values_list("id", "name"))
+    staff = StaffProfile.objects.filter(facility_id=facility_id)
+    staff_names = dict(staff.values_list("id", "name"))
+
+    row_count = 0
+    amount_by_date: dict[date, Decimal] = defaultdict(Decimal)
+    by_source, by_ward, by_doctor = [], [], []
+    for service_date, source, ward_id, doctor_id, amount, line_count in groups:
+        if service_date:
+            amount_by_date[service_date] = amount
+            row_count += line_count
+        elif source:
+            by_source.append({"source": source, "amount": amount})
+        elif ward_id:
+            by_ward.append({"id": ward_id, "name": ward_names[ward_id], "amount": amount})
+        else:
+            by_doctor.append({"id": doctor_id, "name": staff_names[doctor_id], "amount": amount})
+
+    return RevenueReport(
+        row_count=row_count,
+        total_amount=sum(amount_by_date.values(), Decimal(0)),
+        by_day=[{"date": day, "amount": amount_by_date[day]} for day in date_range.list_dates()],
+        by_source=by_source,
+        by_ward=by_ward,
+        by_doctor=by_doctor,
+    )
+
+
+def list_revenue_rows(facility_id: UUID, date_range: DateRange) -> QuerySet:
+    """Cancelling an admission voids all its lines, so no filter on the visit is needed."""
+    return ChargeLine.objects.filter(
+        facility_id=facility_id,
+        service_date__range=(date_range.first_date, date_range.last_date),
+        voided_at=None,
+    ).values(
+        "id",
+        "visit_id",
+        "service_date",
+        "source",
+        "description",
+        "amount",
+        "quantity",
+        total_amount=F("amount") * F("quantity"),
+        patient_name=F("visit__patient__name"),
+        org_patient_id=F("visit__patient__org_patient_id"),
+        ward_name=F("ward__name"),
+        primary_doctor_name=F("primary_doctor__name"),
+    )
