@@ -24,6 +24,8 @@ interface FormProps<Values extends FieldValues, Output, Result> extends PropsWit
   onSuccess: (result: Result) => void;
   /** A button before the submit button. */
   secondaryAction?: ReactNode;
+  /** For a screen that can replace the form without leaving its route. */
+  onDirtyChange?: (isDirty: boolean) => void;
 }
 
 /** The body of a Screen that holds a form. Leaving with unsaved values asks first. */
@@ -36,6 +38,7 @@ export function Form<Values extends FieldValues, Output, Result>({
   onSubmit,
   onSuccess,
   secondaryAction,
+  onDirtyChange,
   children,
 }: FormProps<Values, Output, Result>) {
   const { t } = useTranslation();
@@ -48,6 +51,10 @@ export function Form<Values extends FieldValues, Output, Result>({
     }
   });
   useUnsavedChangesGuard(isDirty && !saved);
+
+  useEffect(() => {
+    onDirtyChange?.(isDirty);
+  }, [isDirty, onDirtyChange]);
 
   const notifySuccess = useEffectEvent(onSuccess);
   useEffect(() => {

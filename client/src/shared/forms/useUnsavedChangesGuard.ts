@@ -4,20 +4,26 @@ import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '@/shared/device/DeviceContext';
 
-/** Asks before the screen is left by a button, a swipe or the Android back button. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
+/** Returns a function that asks whether typed values may be discarded. */
+export function useConfirmDiscardChanges(): () => Promise<boolean> {
   const { t } = useTranslation();
   const { dialogs } = useDevice();
-  const navigation = useNavigation();
-
-  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const isConfirmed = await dialogs.confirmAction({
+  return () =>
+    dialogs.confirmAction({
       title: t('common.unsavedChanges.title'),
       message: t('common.unsavedChanges.message'),
       confirmLabel: t('common.unsavedChanges.discard'),
       cancelLabel: t('common.unsavedChanges.keepEditing'),
     });
-    if (isConfirmed) {
+}
+
+/** Asks before the screen is left by a button, a swipe or the Android back button. */
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
+  const confirmDiscardChanges = useConfirmDiscardChanges();
+  const navigation = useNavigation();
+
+  usePreventRemove(hasUnsavedChanges, async ({ data }) => {
+    if (await confirmDiscardChanges()) {
       navigation.dispatch(data.action);
     }
   });
