@@ -6,6 +6,7 @@ from django.db import transaction
 
 from dev.demo.accounts import add_demo_accounts
 from dev.demo.setup import DEMO_LICENCE_NO, create_demo_setup
+from dev.demo.staff import add_demo_staff_changes
 from dev.demo.stays import add_demo_stays
 from wardbook.facilities.models import Facility
 
@@ -18,6 +19,7 @@ def load_demo_hospital() -> None:
     if Facility.objects.filter(licence_no=DEMO_LICENCE_NO).exists():
         return
     hospital = create_demo_setup(Random(RANDOM_SEED))
+    add_demo_staff_changes(hospital)
     add_demo_stays(hospital)
     add_demo_accounts(hospital)
     hospital.run_events()
