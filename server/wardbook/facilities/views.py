@@ -7,7 +7,6 @@ from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
-from rest_framework.permissions import IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -16,6 +15,7 @@ from wardbook.core.errors import ConflictError
 from wardbook.core.pagination import SinglePagePagination
 from wardbook.dashboard.setup_summary import count_setup_rows
 from wardbook.facilities.models import Facility, StaffProfile
+from wardbook.facilities.permissions import HasAccountAccess
 from wardbook.facilities.roles import Permission
 from wardbook.facilities.scoping import FacilityViewSet
 from wardbook.facilities.selectors import list_active_profiles
@@ -50,7 +50,7 @@ class UserFacilityViewSet(FacilityViewSet):
     def get_permissions(self) -> Sequence[Any]:
         # A user lists and creates facilities before choosing one.
         if self.action in ("list", "create"):
-            return [IsAuthenticated()]
+            return [HasAccountAccess()]
         return super().get_permissions()
 
     def list(self, request: Request) -> Response:
