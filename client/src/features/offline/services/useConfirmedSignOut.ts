@@ -1,28 +1,35 @@
 import { useTranslation } from 'react-i18next';
 
+import type { Confirmation } from '@/shared/device/adapters/dialogs';
 import { useDevice } from '@/shared/device/DeviceContext';
 import { useSession } from '@/shared/session/SessionProvider';
 
 import { useOfflineContext } from './OfflineContext';
 import { isUnsent } from './queuedEntry';
 
-export function useConfirmedSignOut() {
+/** Returns a function that builds the sign-out question, which warns of unsent entries. */
+export function useSignOutConfirmation() {
   const { t } = useTranslation();
-  const { dialogs } = useDevice();
-  const { signOut } = useSession();
   const { syncQueue } = useOfflineContext();
 
-  return async function confirmSignOut(): Promise<void> {
-    const unsentCount = syncQueue.getState().entries.filter(isUnsent).length;
-    const isConfirmed = await dialogs.confirmAction({
+  return function buildConfirmation(): Confirmation {
+    const count = syncQueue.getState().entries.filter(isUnsent).length;
+    return {
       title: t('offline.signOut.title'),
       message:
-        unsentCount > 0
-          ? t('offline.signOut.unsentMessage', { count: unsentCount })
-          : t('offline.signOut.message'),
+        count > 0 ? t('offline.signOut.unsentMessage', { count }) : t('offline.signOut.message'),
       confirmLabel: t('offline.signOut.action'),
-    });
-    if (isConfirmed) {
+    };
+  };
+}
+
+export function useConfirmedSignOut() {
+  const { dialogs } = useDevice();
+  const { signOut } = useSession();
+  const buildConfirmation = useSignOutConfirmation();
+
+  return async function confirmSignOut(): Promise<void> {
+    if (await dialogs.confirmAction(buildConfirmation())) {
       signOut();
     }
   };
