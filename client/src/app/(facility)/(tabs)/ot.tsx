@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/features/shell/screens/MoreScreen';
+export { OtBoardScreen as default } from '@/features/ot/screens/OtBoardScreen';

@@ -1,0 +1,1 @@
+export { WaitingCasesScreen as default } from '@/features/ot/screens/WaitingCasesScreen';

@@ -1,0 +1,34 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { ReasonForm } from '@/components/form';
+import { AppText, QueryContent, Screen, useToast } from '@/components/ui';
+import { goBack } from '@/shared/navigation';
+
+import { useBlockOtRoom, useOtRoom } from '../services/otRooms';
+
+export function BlockOtRoomScreen() {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { otRoomId } = useLocalSearchParams<{ otRoomId: string }>();
+  const roomQuery = useOtRoom(otRoomId);
+  const blockRoom = useBlockOtRoom(otRoomId);
+  return (
+    <Screen title={t('ot.rooms.blockTitle')} subtitle={roomQuery.data?.name}>
+      <QueryContent query={roomQuery}>
+        {({ name }) => (
+          <ReasonForm
+            submitLabel={t('ot.rooms.blockSubmit', { name })}
+            onSubmit={blockRoom.mutateAsync}
+            onSuccess={() => {
+              showToast(t('ot.rooms.blocked', { name }));
+              goBack();
+            }}
+          >
+            <AppText color="textSecondary">{t('ot.rooms.blockHint')}</AppText>
+          </ReasonForm>
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

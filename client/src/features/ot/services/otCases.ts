@@ -1,0 +1,89 @@
+import { useApiList, useApiMutation, useApiQuery, useClientId } from '@/shared/api/hooks';
+import type { Schemas } from '@/shared/api/types';
+
+export type OtCase = Schemas['OtCase'];
+
+/** A request whose number is sent as the text that was typed, which the server parses. */
+type WithText<Request, Key extends keyof Request> = Omit<Request, Key> & Record<Key, string>;
+
+type CompletionRequest = Omit<Schemas['CompleteOtCaseRequest'], 'charge_items'> & {
+  charge_items: WithText<Schemas['OtChargeItemRequest'], 'quantity'>[];
+};
+
+const MAX_PAGE_SIZE = 500;
+
+function useOtCases(filters: object) {
+  return useApiList<OtCase>({
+    queryKey: ['ot_cases', 'list', filters],
+    url: '/ot-cases',
+    params: { ...filters, limit: MAX_PAGE_SIZE },
+  });
+}
+
+export function useOtCasesOfDay(date: string) {
+  return useOtCases({ date });
+}
+
+/** The requested, scheduled and in-progress cases of all days, in slot order. */
+export function useOpenOtCases() {
+  return useOtCases({ is_open: true });
+}
+
+export function useOtCase(otCaseId: string) {
+  return useApiQuery<OtCase>({
+    queryKey: ['ot_cases', 'case', otCaseId],
+    url: `/ot-cases/${otCaseId}`,
+  });
+}
+
+/**
+ * Without `ended_at` the server prices the room up to now. The query is private to one form and
+ * never refetches, so the time spent on writing the notes is not billed.
+ */
+export function useRoomCharge(
+  otCaseId: string,
+  times: { started_at: string | null; ended_at: string | null },
+) {
+  return useApiQuery<Schemas['OtRoomCharge']>({
+    queryKey: ['ot_room_charge', useClientId(), times],
+    url: `/ot-cases/${otCaseId}/room-charge`,
+    params: times,
+    staleTime: 'static',
+    gcTime: 0,
+  });
+}
+
+export function useBookOtCase() {
+  return useApiMutation((api, body: WithText<Schemas['BookOtCaseRequest'], 'duration_minutes'>) =>
+    api.post<OtCase>('/ot-cases', body),
+  );
+}
+
+export function useUpdateOtCase(otCaseId: string) {
+  return useApiMutation((api, body: Schemas['PatchedUpdateOtCaseRequest']) =>
+    api.patch<OtCase>(`/ot-cases/${otCaseId}`, body),
+  );
+}
+
+export function useScheduleOtCase(otCaseId: string) {
+  return useApiMutation(
+    (api, body: WithText<Schemas['ScheduleOtCaseRequest'], 'duration_minutes'>) =>
+      api.post<OtCase>(`/ot-cases/${otCaseId}/schedule`, body),
+  );
+}
+
+export function useStartOtCase(otCaseId: string) {
+  return useApiMutation((api) => api.post<OtCase>(`/ot-cases/${otCaseId}/start`));
+}
+
+export function useCompleteOtCase(otCaseId: string) {
+  return useApiMutation((api, body: CompletionRequest) =>
+    api.post<OtCase>(`/ot-cases/${otCaseId}/complete`, body),
+  );
+}
+
+export function useCancelOtCase(otCaseId: string) {
+  return useApiMutation((api, body: Schemas['ReasonRequest']) =>
+    api.post<OtCase>(`/ot-cases/${otCaseId}/cancel`, body),
+  );
+}

@@ -1,0 +1,38 @@
+import { useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import type { Schemas } from '@/shared/api/types';
+
+export type OtRoom = Schemas['OtRoom'];
+
+/** Includes deactivated rooms, after the active ones. */
+export function useOtRooms() {
+  return useApiList<OtRoom>({ queryKey: ['ot_cases', 'rooms'], url: '/ot-rooms' });
+}
+
+export function useOtRoom(otRoomId: string) {
+  return useApiQuery<OtRoom>({
+    queryKey: ['ot_cases', 'rooms', otRoomId],
+    url: `/ot-rooms/${otRoomId}`,
+  });
+}
+
+export function useCreateOtRoom() {
+  return useApiMutation((api, body: Schemas['CreateOtRoomRequest']) =>
+    api.post<OtRoom>('/ot-rooms', body),
+  );
+}
+
+export function useUpdateOtRoom(otRoomId: string) {
+  return useApiMutation((api, body: Schemas['PatchedUpdateOtRoomRequest']) =>
+    api.patch<OtRoom>(`/ot-rooms/${otRoomId}`, body),
+  );
+}
+
+export function useBlockOtRoom(otRoomId: string) {
+  return useApiMutation((api, body: Schemas['ReasonRequest']) =>
+    api.post<OtRoom>(`/ot-rooms/${otRoomId}/block`, body),
+  );
+}
+
+export function useUnblockOtRoom(otRoomId: string) {
+  return useApiMutation((api) => api.post<OtRoom>(`/ot-rooms/${otRoomId}/unblock`));
+}
