@@ -8,6 +8,7 @@ from dev.demo.accounts import add_demo_accounts
 from dev.demo.setup import DEMO_LICENCE_NO, create_demo_setup
 from dev.demo.staff import add_demo_staff_changes
 from dev.demo.stays import add_demo_stays
+from dev.demo.transfers import add_demo_transfers
 from wardbook.facilities.models import Facility
 
 RANDOM_SEED = 27
@@ -22,4 +23,5 @@ def load_demo_hospital() -> None:
     add_demo_staff_changes(hospital)
     add_demo_stays(hospital)
     add_demo_accounts(hospital)
+    add_demo_transfers(hospital)
     hospital.run_events()

@@ -9,13 +9,14 @@ from django.utils import timezone
 from wardbook.adt.models import TransferRequest, TransferStatus, TransferTarget, TransferUrgency
 from wardbook.adt.services.bed_moves import BED_TARGETS, move_to_bed, validate_target_ward
 from wardbook.audit.services import record_audit_event
-from wardbook.clinical.models import ClinicalNote, NoteKind
+from wardbook.clinical.models import NoteKind
+from wardbook.clinical.services.notes import add_note
 from wardbook.core.errors import ConflictError, map_constraint_errors
-from wardbook.core.events import Resource, publish_change
+from wardbook.core.events import AlertKind, Resource, publish_alert, publish_change
 from wardbook.core.models import update_row
 from wardbook.facilities.models import StaffProfile
 from wardbook.facilities.roles import Permission, has_permission, require_permission
-from wardbook.ot_cases.models import OtCase
+from wardbook.ot_cases.services.booking import book_ot_case
 from wardbook.visits.models import Visit
 from wardbook.visits.services import lock_active_visit, lock_visit
 from wardbook.wards.models import Bed, Ward
@@ -62,6 +63,10 @@ def request_transfer(
         return accept_transfer(actor, transfer, bed=bed)
     if has_permission(actor, Permission.APPROVE_TRANSFERS):
         record_approval(actor, transfer)
+    if transfer.status == TransferStatus.PENDING and urgency == TransferUrgency.URGENT:
+        publish_alert(
+            actor.facility_id, AlertKind.URGENT_TRANSFER, visit_id=visit.id, author_id=actor.id
+        )
     return transfer
 
 
@@ -88,13 +93,7 @@ def accept_transfer(
     if transfer.status == TransferStatus.HANDED_OFF:
         return transfer
     if transfer.target_kind == TransferTarget.OT:
-        OtCase.objects.create(
-            facility=actor.facility,
-            author=actor,
-            visit=transfer.visit,
-            procedure=transfer.reason,
-            surgeon_id=transfer.visit.primary_doctor_id,
-        )
+        book_ot_case(actor, visit_id=transfer.visit_id, procedure=transfer.reason)
     record_decision(actor, transfer, TransferStatus.ACCEPTED)
     report_transfer_change(actor, "transfer.accepted", transfer)
     return transfer
@@ -150,14 +149,8 @@ def record_approval(actor: StaffProfile, transfer: TransferRequest) -> None:
     update_row(transfer, approved_by=actor, approved_at=timezone.now())
     if transfer.target_kind != TransferTarget.DIALYSIS:
         return
-    ClinicalNote.objects.create(
-        facility=actor.facility,
-        author=actor,
-        visit=transfer.visit,
-        kind=NoteKind.TRANSFER,
-        text=f"Handed off for dialysis: {transfer.reason}",
-        written_at=timezone.now(),
-    )
+    note_text = f"Handed off for dialysis: {transfer.reason}"
+    add_note(actor, transfer.visit_id, kind=NoteKind.TRANSFER, text=note_text)
     record_decision(actor, transfer, TransferStatus.HANDED_OFF)
     report_transfer_change(actor, "transfer.handed_off", transfer)
 

@@ -1,0 +1,149 @@
+from datetime import timedelta
+
+import pytest
+from django.utils import timezone
+
+from testing.api import create_client, get_error
+from testing.factories import BedFactory, create_visit
+from testing.times import parse_ist
+from wardbook.adt.services.discharges import discharge_patient
+from wardbook.audit.models import AuditEvent
+from wardbook.wards.models import Bed
+from wardbook.wards.services.bed_status import block_bed, mark_bed_free, unblock_bed
+
+
+def create_discharged_visit(doctor, discharge_type="routine", **discharge_options):
+    visit = create_visit(doctor)
+    return discharge_patient(doctor, visit.id, discharge_type=discharge_type, **discharge_options)
+
+
+def post_correction(admin, visit, path, **body):
+    return create_client(admin).post(
+        f"/visits/{visit.id}/{path}", {"reason": "Wrong patient", **body}
+    )
+
+
+def test_discharge_advice_keeps_the_visit_active(doctor):
+    visit = create_visit(doctor)
+
+    response = create_client(doctor).post(f"/visits/{visit.id}/advise-discharge")
+
+    assert response.json()["discharge_advised_at"] is not None
+    assert (response.json()["status"], Bed.objects.get().status) == ("active", "occupied")
+
+
+def test_discharge_advice_can_be_withdrawn(doctor):
+    visit, client = create_visit(doctor), create_client(doctor)
+    client.post(f"/visits/{visit.id}/advise-discharge")
+
+    response = client.post(f"/visits/{visit.id}/withdraw-discharge-advice")
+
+    assert response.json()["discharge_advised_at"] is None
+
+
+def test_cancelled_admission_keeps_its_charges_as_voided(admin, doctor):
+    visit = create_visit(doctor)
+
+    post_correction(admin, visit, "cancel")
+
+    assert visit.charge_lines.values_list("voided_by", "void_reason").get() == (
+        admin.id,
+        "Wrong patient",
+    )
+
+
+def test_cancelled_admission_releases_its_interval_for_back_dating(admin, doctor):
+    admitted_at = timezone.now() - timedelta(hours=5)
+    visit = create_visit(doctor, admitted_at=admitted_at)
+    post_correction(admin, visit, "cancel")
+    mark_bed_free(admin, visit.bed)
+
+    next_visit = create_visit(doctor, bed=visit.bed, admitted_at=admitted_at)
+
+    assert next_visit.status == "active"
+
+
+def test_reopening_restores_the_previous_bed(admin, doctor):
+    visit = create_discharged_visit(doctor)
+
+    response = post_correction(admin, visit, "reopen")
+
+    assert (response.json()["status"], Bed.objects.get().status) == ("active", "occupied")
+    assert visit.bed_assignments.get().ended_at is None
+
+
+def test_reopening_keeps_the_discharge_notes_in_the_audit_event(admin, doctor):
+    visit = create_discharged_visit(doctor, discharge_notes="Stable")
+
+    post_correction(admin, visit, "reopen")
+
+    assert AuditEvent.objects.get(action="visit.reopened").details["discharge_notes"] == "Stable"
+
+
+def test_reopening_does_not_restore_a_bed_that_was_blocked_since(admin, doctor):
+    visit = create_discharged_visit(doctor)
+    unblock_bed(admin, block_bed(admin, visit.bed, reason="Repair"))
+
+    assert get_error(post_correction(admin, visit, "reopen")) == (409, "bed_unavailable")
+
+
+def test_reopening_does_not_restore_a_bed_that_was_held_since(admin, doctor):
+    visit = create_discharged_visit(doctor)
+    next_visit = create_visit(doctor, bed=mark_bed_free(admin, visit.bed))
+    discharge_patient(doctor, next_visit.id, discharge_type="routine")
+
+    assert get_error(post_correction(admin, visit, "reopen")) == (409, "bed_unavailable")
+
+
+def test_reopening_into_another_bed_charges_every_date_of_the_stay(
+    facility, admin, doctor, time_machine
+):
+    time_machine.move_to(parse_ist("2027-03-05 10:00"))
+    visit = create_visit(doctor, admitted_at=parse_ist("2027-03-02 10:00"))
+    discharge_patient(
+        doctor, visit.id, discharge_type="routine", discharged_at=parse_ist("2027-03-02 18:00")
+    )
+    block_bed(admin, visit.bed, reason="Repair")
+
+    post_correction(admin, visit, "reopen", bed_id=BedFactory(facility=facility).id)
+
+    lines = visit.charge_lines.filter(voided_at=None)
+    assert sorted(line.service_date.day for line in lines) == [2, 3, 4, 5]
+
+
+@pytest.mark.parametrize(
+    ("elapsed", "expected_result"),
+    [
+        (timedelta(hours=23, minutes=59), (200, None)),
+        (timedelta(hours=24, minutes=1), (409, "reopen_window_elapsed")),
+    ],
+)
+def test_reopening_is_limited_to_24_hours(admin, doctor, time_machine, elapsed, expected_result):
+    visit = create_discharged_visit(doctor)
+    time_machine.move_to(timezone.now() + elapsed)
+
+    assert get_error(post_correction(admin, visit, "reopen")) == expected_result
+
+
+def test_reopening_is_refused_after_a_later_visit(admin, doctor):
+    visit = create_discharged_visit(doctor)
+    create_visit(doctor, patient=visit.patient)
+
+    assert get_error(post_correction(admin, visit, "reopen")) == (409, "patient_has_later_visit")
+
+
+def test_corrected_death_allows_a_new_admission(admin, doctor):
+    visit = create_discharged_visit(doctor, discharge_type="death")
+
+    post_correction(admin, visit, "correct-discharge-type", discharge_type="referred")
+
+    assert create_visit(doctor, patient=visit.patient).status == "active"
+
+
+def test_earlier_visit_cannot_be_corrected_to_death(admin, doctor):
+    visit = create_discharged_visit(doctor)
+    create_visit(doctor, patient=visit.patient)
+
+    response = post_correction(admin, visit, "correct-discharge-type", discharge_type="death")
+
+    assert get_error(response) == (409, "patient_has_later_visit")
