@@ -5,6 +5,7 @@ import beds from './beds.json';
 import charges from './charges.json';
 import chart from './chart.json';
 import common from './common.json';
+import corrections from './corrections.json';
 import dashboard from './dashboard.json';
 import documents from './documents.json';
 import facilities from './facilities.json';
@@ -19,6 +20,7 @@ import settings from './settings.json';
 import setup from './setup.json';
 import shell from './shell.json';
 import staff from './staff.json';
+import timeline from './timeline.json';
 import transfers from './transfers.json';
 import vitals from './vitals.json';
 import wardList from './wardList.json';
@@ -31,6 +33,7 @@ export const en = {
   charges,
   chart,
   common,
+  corrections,
   dashboard,
   documents,
   facilities,
@@ -45,6 +48,7 @@ export const en = {
   setup,
   shell,
   staff,
+  timeline,
   transfers,
   vitals,
   wardList,
@@ -57,6 +61,7 @@ export const en = {
     ...charges.errorCodes,
     ...chart.errorCodes,
     ...common.errorCodes,
+    ...corrections.errorCodes,
     ...dashboard.errorCodes,
     ...documents.errorCodes,
     ...facilities.errorCodes,

@@ -1,0 +1,1 @@
+export { AcceptTransferScreen as default } from '@/features/transfers/screens/AcceptTransferScreen';

@@ -1,0 +1,1 @@
+export { RejectTransferScreen as default } from '@/features/transfers/screens/RejectTransferScreen';

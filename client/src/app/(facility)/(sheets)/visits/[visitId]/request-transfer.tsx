@@ -1,0 +1,1 @@
+export { RequestTransferScreen as default } from '@/features/transfers/screens/RequestTransferScreen';

@@ -1,0 +1,53 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, QueryContent, Row, ScreenList } from '@/components/ui';
+import type { Schemas } from '@/shared/api/types';
+import { toCalendarDate } from '@/shared/formatting/time';
+import { usePermission } from '@/shared/session/FacilityContext';
+
+import { useTimeline } from '../services/timeline';
+import { TimelineRow } from './TimelineRow';
+
+export function TimelineTab({ visit }: { visit: Schemas['Visit'] }) {
+  const { t } = useTranslation();
+  const canReadChart = usePermission('read_chart');
+  const [areVitalsShown, setAreVitalsShown] = useState(false);
+  const timelineQuery = useTimeline(visit.id, { include_vitals: areVitalsShown });
+
+  const vitalsFilter = (
+    <Row>
+      <Chip
+        icon={HeartPulse}
+        label={t('timeline.showVitals')}
+        isSelected={areVitalsShown}
+        onPress={() => setAreVitalsShown(!areVitalsShown)}
+      />
+    </Row>
+  );
+
+  return (
+    <QueryContent query={timelineQuery}>
+      {(events) => {
+        const dates = events.map((event) => toCalendarDate(event.occurred_at));
+        return (
+          <ScreenList
+            data={events}
+            renderItem={({ item, index }) => (
+              <TimelineRow
+                event={item}
+                isFirstOfDate={dates[index] !== dates[index - 1]}
+                isLastOfDate={dates[index] !== dates[index + 1]}
+              />
+            )}
+            ListHeaderComponent={canReadChart ? vitalsFilter : null}
+            ItemSeparatorComponent={null}
+            onRefresh={timelineQuery.refetch}
+            onEndReached={() => timelineQuery.hasNextPage && timelineQuery.fetchNextPage()}
+          />
+        );
+      }}
+    </QueryContent>
+  );
+}

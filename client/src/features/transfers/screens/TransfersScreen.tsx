@@ -1,0 +1,111 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  Button,
+  Column,
+  EmptyState,
+  MenuChip,
+  QueryContent,
+  Screen,
+  ScreenList,
+  SegmentedControl,
+} from '@/components/ui';
+import { spacing } from '@/constants/tokens';
+import { useWards } from '@/features/beds/services/wards';
+import { useServerNow } from '@/shared/serverClock';
+import { useFacility } from '@/shared/session/FacilityContext';
+
+import { TransferCard } from '../components/TransferCard';
+import { useTransfers, type TransferFilters } from '../services/transfers';
+
+const TAB_NAMES = ['incoming', 'mine', 'done'] as const;
+const UNIT_KINDS = ['icu', 'ventilator', 'ot', 'dialysis'] as const;
+
+type TabName = (typeof TAB_NAMES)[number];
+
+export function TransfersScreen() {
+  const { t } = useTranslation();
+  const now = useServerNow();
+  const [tabName, setTabName] = useState<TabName>('incoming');
+  const [unitValue, setUnitValue] = useState<string>();
+  const units = useReceivingUnits();
+  const filtersByTab: Record<TabName, TransferFilters> = {
+    incoming: { status: ['pending'] },
+    mine: { requested_by_id: useFacility().staff_id },
+    done: { status: ['accepted', 'rejected', 'cancelled', 'handed_off'] },
+  };
+  const unit = units.find(({ value }) => value === unitValue);
+  const transfersQuery = useTransfers({ ...filtersByTab[tabName], ...unit?.filters });
+  const emptyStateName = unit ? 'filtered' : tabName;
+
+  return (
+    <Screen
+      title={t('transfers.title')}
+      actions={
+        <MenuChip
+          label={t('transfers.unit')}
+          clearLabel={t('transfers.allUnits')}
+          options={units}
+          value={unitValue}
+          onChange={setUnitValue}
+        />
+      }
+    >
+      <Column style={styles.tabs}>
+        <SegmentedControl
+          label={t('transfers.title')}
+          options={TAB_NAMES.map((name) => ({ value: name, label: t(`transfers.tabs.${name}`) }))}
+          value={tabName}
+          onChange={setTabName}
+        />
+      </Column>
+      <QueryContent query={transfersQuery}>
+        {(transfers) => (
+          <ScreenList
+            data={transfers}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => <TransferCard transfer={item} now={now} />}
+            onRefresh={transfersQuery.refetch}
+            onEndReached={() => transfersQuery.hasNextPage && transfersQuery.fetchNextPage()}
+            ListEmptyComponent={
+              <EmptyState
+                icon={ArrowRightLeft}
+                title={t(`transfers.empty.${emptyStateName}.title`)}
+                message={t(`transfers.empty.${emptyStateName}.message`)}
+              >
+                {unit && (
+                  <Button label={t('transfers.allUnits')} onPress={() => setUnitValue(undefined)} />
+                )}
+              </EmptyState>
+            }
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function useReceivingUnits() {
+  const { t } = useTranslation();
+  const generalWards =
+    useWards().data?.filter((ward) => ward.active && ward.ward_type.kind === 'general') ?? [];
+  return [
+    ...UNIT_KINDS.map((kind) => ({
+      value: kind,
+      label: t(`transfers.targets.${kind}`),
+      filters: { target_kind: kind },
+    })),
+    ...generalWards.map(({ id, name }) => ({
+      value: id,
+      label: name,
+      filters: { target_ward_id: id },
+    })),
+  ];
+}
+
+const styles = StyleSheet.create({
+  tabs: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});
