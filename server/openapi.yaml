@@ -3149,6 +3149,56 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /visits/{id}/timeline:
+    get:
+      operationId: visits_timeline_list
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: include_vitals
+        schema:
+          type: boolean
+          default: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      tags:
+      - visits
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTimelineEventList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /visits/{id}/withdraw-discharge-advice:
     post:
       operationId: visits_withdraw_discharge_advice_create
@@ -3791,39 +3841,6 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Ward'
-          description: ''
-        default:
-          description: Error
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
-  /wards/{id}/charts:
-    get:
-      operationId: wards_charts_retrieve
-      parameters:
-      - in: header
-        name: X-Facility-Id
-        schema:
-          type: string
-          format: uuid
-        required: true
-      - in: path
-        name: id
-        schema:
-          type: string
-          format: uuid
-        required: true
-      tags:
-      - wards
-      security:
-      - jwtAuth: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/WardCharts'
           description: ''
         default:
           description: Error
@@ -5468,6 +5485,20 @@ components:
           type: string
           format: uri
           nullable: true
+    PaginatedTimelineEventList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimelineEvent'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedTransferList:
       type: object
       required:
@@ -6591,6 +6622,75 @@ components:
       required:
       - code_challenge
       - return_url
+    TimelineEvent:
+      type: object
+      properties:
+        kind:
+          enum:
+          - admitted
+          - discharged
+          - complaint
+          - note
+          - vitals
+          - visit.discharge_advised
+          - visit.advice_withdrawn
+          - visit.cancelled
+          - visit.reopened
+          - visit.discharge_type_corrected
+          - transfer.requested
+          - transfer.approved
+          - transfer.accepted
+          - transfer.rejected
+          - transfer.cancelled
+          - transfer.handed_off
+          - ot_case.booked
+          - ot_case.scheduled
+          - ot_case.started
+          - ot_case.completed
+          - ot_case.cancelled
+          type: string
+        occurred_at:
+          type: string
+          format: date-time
+        author_name:
+          type: string
+        subject:
+          type: string
+        reason:
+          type: string
+        target_kind:
+          enum:
+          - icu
+          - ventilator
+          - ot
+          - dialysis
+          - ward
+          - null
+          type: string
+          nullable: true
+        discharge_type:
+          enum:
+          - routine
+          - against_advice
+          - referred
+          - death
+          - null
+          type: string
+          nullable: true
+        clinical_text:
+          type: string
+        vitals:
+          allOf:
+          - $ref: '#/components/schemas/Vitals'
+          nullable: true
+      required:
+      - author_name
+      - discharge_type
+      - kind
+      - occurred_at
+      - reason
+      - subject
+      - target_kind
     Token:
       type: object
       properties:
@@ -7641,52 +7741,6 @@ components:
       - name
       - ward_type
       - ward_type_id
-    WardChart:
-      type: object
-      description: A visit's header, complaints, and most recent vitals and notes.
-        Lists are latest first.
-      properties:
-        visit:
-          $ref: '#/components/schemas/Visit'
-        vitals:
-          type: array
-          items:
-            $ref: '#/components/schemas/Vitals'
-        complaints:
-          type: array
-          items:
-            $ref: '#/components/schemas/Complaint'
-        notes:
-          type: array
-          items:
-            $ref: '#/components/schemas/ClinicalNote'
-      required:
-      - complaints
-      - notes
-      - visit
-      - vitals
-    WardCharts:
-      type: object
-      description: The charts of a ward in bed order. `next` is always null.
-      properties:
-        ward_id:
-          type: string
-          format: uuid
-        ward_name:
-          type: string
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/WardChart'
-        next:
-          type: string
-          format: uri
-          nullable: true
-      required:
-      - next
-      - results
-      - ward_id
-      - ward_name
     WardType:
       type: object
       properties:

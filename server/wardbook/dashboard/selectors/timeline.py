@@ -64,7 +64,7 @@ def list_timeline_events(
             TimelineEvent(TimelineKind.VITALS, entry.taken_at, entry.author.name, vitals=entry)
             for entry in visit.vitals.filter(entered_in_error_at=None).select_related("author")
         ]
-    return sorted(reversed(events), key=lambda event: event.occurred_at, reverse=True)
+    return sorted(events, key=lambda event: event.occurred_at)[::-1]
 
 
 def list_stay_events(visit: Visit) -> Iterator[TimelineEvent]:
