@@ -3848,6 +3848,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /wards/{id}/charts:
+    get:
+      operationId: wards_charts_retrieve
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - wards
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WardCharts'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AcceptTransferRequest:
@@ -7741,6 +7774,52 @@ components:
       - name
       - ward_type
       - ward_type_id
+    WardChart:
+      type: object
+      description: A visit's header, complaints, and most recent vitals and notes.
+        Lists are latest first.
+      properties:
+        visit:
+          $ref: '#/components/schemas/Visit'
+        vitals:
+          type: array
+          items:
+            $ref: '#/components/schemas/Vitals'
+        complaints:
+          type: array
+          items:
+            $ref: '#/components/schemas/Complaint'
+        notes:
+          type: array
+          items:
+            $ref: '#/components/schemas/ClinicalNote'
+      required:
+      - complaints
+      - notes
+      - visit
+      - vitals
+    WardCharts:
+      type: object
+      description: The charts of a ward in bed order. `next` is always null.
+      properties:
+        ward_id:
+          type: string
+          format: uuid
+        ward_name:
+          type: string
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/WardChart'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+      - ward_id
+      - ward_name
     WardType:
       type: object
       properties:

@@ -5,7 +5,7 @@ import type { Schemas } from '@/shared/api/types';
 import { formatPatientIdentity } from '@/shared/formatting/patient';
 
 interface PatientBannerProps {
-  visit: Pick<Schemas['Visit'], 'patient' | 'bed_label'>;
+  visit: { patient: Schemas['PatientSummary']; bed_label: string };
   trailing?: ReactNode;
 }
 
