@@ -24,6 +24,8 @@ test('check 1: a new mobile signs in, creates a facility and is its admin', asyn
   await typeText('State', 'Kerala');
   await typeText('Licence number', 'KL-77');
   await pressButton('Create facility');
+  await screen.findByText('Units and prices');
+  await pressButton('Back');
   await pressControl('tab', 'More');
 
   expect(await screen.findByText('Sunrise Hospital, Kochi')).toBeOnTheScreen();

@@ -1,21 +1,40 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import type { operations } from '@/shared/api/generated';
 import { useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
-import type { Schemas } from '@/shared/api/types';
+import type { Page, Schemas } from '@/shared/api/types';
 
 type Bed = Schemas['Bed'];
 type BedFilters = operations['beds_list']['parameters']['query'];
+
+const ACTIVE_BED_FILTERS: BedFilters = { active: true };
 
 export function useBeds(filters: BedFilters) {
   return useApiList<Bed>({ queryKey: ['beds', filters], url: '/beds', params: filters });
 }
 
-export function useBed(bedId: string) {
-  return useApiQuery<Bed>({ queryKey: ['beds', bedId], url: `/beds/${bedId}` });
+export function useActiveBeds() {
+  return useBeds(ACTIVE_BED_FILTERS);
 }
 
-export function useFreeBed({ id, status }: Bed) {
-  const action = status === 'blocked' ? 'unblock' : 'mark-free';
-  return useApiMutation((api) => api.post<Bed>(`/beds/${id}/${action}`));
+/** While it loads, `data` is the bed as `useActiveBeds` last saw it. */
+export function useBed(bedId: string) {
+  const activeBeds = useQueryClient().getQueryData<Page<Bed>>(['beds', ACTIVE_BED_FILTERS]);
+  return useApiQuery<Bed>({
+    queryKey: ['beds', bedId],
+    url: `/beds/${bedId}`,
+    placeholderData: activeBeds?.results.find((bed) => bed.id === bedId),
+    // A response kept from an earlier visit to the screen would be older than the placeholder.
+    gcTime: 0,
+  });
+}
+
+export function useMarkBedFree() {
+  return useApiMutation((api, bedId: string) => api.post<Bed>(`/beds/${bedId}/mark-free`));
+}
+
+export function useUnblockBed() {
+  return useApiMutation((api, bedId: string) => api.post<Bed>(`/beds/${bedId}/unblock`));
 }
 
 export function useBlockBed(bedId: string) {

@@ -1,6 +1,27 @@
-import { useApiList } from '@/shared/api/hooks';
+import { useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 export function usePriceItems() {
   return useApiList<Schemas['PriceItem']>({ queryKey: ['price_items'], url: '/price-items' });
+}
+
+/** Not cached, so that the edit form starts from the stored values. */
+export function usePriceItem(priceItemId: string) {
+  return useApiQuery<Schemas['PriceItem']>({
+    queryKey: ['price_items', priceItemId],
+    url: `/price-items/${priceItemId}`,
+    gcTime: 0,
+  });
+}
+
+export function useCreatePriceItem() {
+  return useApiMutation((api, body: Schemas['CreatePriceItemRequest']) =>
+    api.post<Schemas['PriceItem']>('/price-items', body),
+  );
+}
+
+export function useUpdatePriceItem(priceItemId: string) {
+  return useApiMutation((api, body: Schemas['PatchedUpdatePriceItemRequest']) =>
+    api.patch<Schemas['PriceItem']>(`/price-items/${priceItemId}`, body),
+  );
 }

@@ -1,6 +1,27 @@
-import { useApiList } from '@/shared/api/hooks';
+import { useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 export function useStaff() {
   return useApiList<Schemas['Staff']>({ queryKey: ['staff'], url: '/staff' });
+}
+
+/** Not cached, so that the edit form starts from the stored values. */
+export function useStaffMember(staffId: string) {
+  return useApiQuery<Schemas['Staff']>({
+    queryKey: ['staff', staffId],
+    url: `/staff/${staffId}`,
+    gcTime: 0,
+  });
+}
+
+export function useInviteStaff() {
+  return useApiMutation((api, body: Schemas['InviteStaffRequest']) =>
+    api.post<Schemas['Staff']>('/staff', body),
+  );
+}
+
+export function useUpdateStaff(staffId: string) {
+  return useApiMutation((api, body: Schemas['PatchedUpdateStaffRequest']) =>
+    api.patch<Schemas['Staff']>(`/staff/${staffId}`, body),
+  );
 }

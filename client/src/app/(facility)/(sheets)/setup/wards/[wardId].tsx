@@ -1,0 +1,4 @@
+import { EditWardScreen } from '@/features/setup/screens/EditWardScreen';
+import { withPermission } from '@/features/shell/components/withPermission';
+
+export default withPermission('manage_setup', EditWardScreen);

@@ -1,0 +1,72 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Button, Column, Divider, Notice, useToast } from '@/components/ui';
+import { getErrorMessage } from '@/shared/api/errors';
+import { useDevice } from '@/shared/device/DeviceContext';
+import { goBack } from '@/shared/navigation';
+
+interface ActivationSectionProps {
+  name: string;
+  isActive: boolean;
+  /** What it means for this row to be deactivated. */
+  description: string;
+  mutation: Pick<
+    UseMutationResult<unknown, Error, { active?: boolean }>,
+    'mutate' | 'isPending' | 'error'
+  >;
+}
+
+/** The end of an edit form: deactivates the row after a confirmation, or reactivates it. */
+export function ActivationSection({
+  name,
+  isActive,
+  description,
+  mutation,
+}: ActivationSectionProps) {
+  const { t } = useTranslation();
+  const { dialogs } = useDevice();
+  const showToast = useToast();
+
+  function setActive(active: boolean) {
+    mutation.mutate(
+      { active },
+      {
+        onSuccess: () => {
+          showToast(t(`setup.activation.${active ? 'reactivated' : 'deactivated'}`, { name }));
+          goBack();
+        },
+      },
+    );
+  }
+
+  async function confirmDeactivation() {
+    const isConfirmed = await dialogs.confirmAction({
+      title: t('setup.activation.confirmTitle', { name }),
+      message: description,
+      confirmLabel: t('setup.activation.deactivate'),
+    });
+    if (isConfirmed) {
+      setActive(false);
+    }
+  }
+
+  return (
+    <Column gap="md">
+      <Divider />
+      {mutation.error ? (
+        <Notice tone="danger" message={getErrorMessage(mutation.error)} />
+      ) : (
+        <AppText variant="caption" color="textSecondary">
+          {description}
+        </AppText>
+      )}
+      <Button
+        variant={isActive ? 'danger' : 'secondary'}
+        label={t(`setup.activation.${isActive ? 'deactivate' : 'reactivate'}`)}
+        isBusy={mutation.isPending}
+        onPress={isActive ? confirmDeactivation : () => setActive(true)}
+      />
+    </Column>
+  );
+}
