@@ -15,6 +15,7 @@ class NoteRevisionSerializer(serializers.ModelSerializer):
 
 class ClinicalNoteSerializer(serializers.ModelSerializer):
     author_name = serializers.CharField(source="author.name")
+    editable_until = serializers.DateTimeField()
     revisions = NoteRevisionSerializer(many=True)
     corrects_note_id = serializers.UUIDField(allow_null=True)
     corrects_note_written_at = serializers.DateTimeField(

@@ -2,6 +2,7 @@ from datetime import datetime
 from decimal import ROUND_HALF_UP, Decimal
 from typing import Any, ClassVar
 
+from django.utils import timezone
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
@@ -121,10 +122,12 @@ class VitalsStatusMixin(ChartFieldsMixin):
     is_news2_excluded = serializers.BooleanField(required=False)
 
     def get_last_vitals_at(self, visit: Visit) -> datetime | None:
-        return selectors.get_last_vitals_at(visit)
+        taken_at = selectors.get_last_vitals_at(visit)
+        return timezone.localtime(taken_at) if taken_at else None
 
     def get_vitals_due_at(self, visit: Visit) -> datetime | None:
-        return selectors.get_vitals_due_at(visit)
+        due_at = selectors.get_vitals_due_at(visit)
+        return timezone.localtime(due_at) if due_at else None
 
     def get_vitals_interval_hours(self, visit: Visit) -> int:
         return selectors.get_vitals_interval_hours(visit)
