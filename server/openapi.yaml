@@ -4316,7 +4316,6 @@ components:
         editable_until:
           type: string
           format: date-time
-          readOnly: true
         edited_at:
           type: string
           format: date-time

@@ -5,6 +5,7 @@ from random import Random
 from django.db import transaction
 
 from dev.demo.accounts import add_demo_accounts
+from dev.demo.charts import add_demo_charts
 from dev.demo.setup import DEMO_LICENCE_NO, create_demo_setup
 from dev.demo.staff import add_demo_staff_changes
 from dev.demo.stays import add_demo_stays
@@ -22,6 +23,7 @@ def load_demo_hospital() -> None:
     hospital = create_demo_setup(Random(RANDOM_SEED))
     add_demo_staff_changes(hospital)
     add_demo_stays(hospital)
+    add_demo_charts(hospital)
     add_demo_accounts(hospital)
     add_demo_transfers(hospital)
     hospital.run_events()

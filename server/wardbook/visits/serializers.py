@@ -53,8 +53,6 @@ class CareTeamMemberSerializer(serializers.Serializer):
 
 
 class VisitPatientSerializer(PatientSummarySerializer):
-    is_incomplete = serializers.SerializerMethodField()
-
     class Meta:
         model = Patient
         fields = read_only_fields = (
@@ -64,9 +62,6 @@ class VisitPatientSerializer(PatientSummarySerializer):
             "allergies",
             "is_incomplete",
         )
-
-    def get_is_incomplete(self, patient: Patient) -> bool:
-        return patient.mobile is None
 
 
 class VisitTransferSerializer(serializers.ModelSerializer):
