@@ -16,6 +16,7 @@ import {
   ScreenBody,
   ScreenFooter,
 } from '@/components/ui';
+import { UnsentEntryNotices } from '@/features/offline/components/UnsentEntryNotices';
 import { useConfirmedSignOut } from '@/features/offline/services/useConfirmedSignOut';
 import { useSession } from '@/shared/session/SessionProvider';
 
@@ -56,6 +57,7 @@ export function FacilityPickerScreen() {
       }
     >
       <ScreenBody onRefresh={facilitiesQuery.refetch}>
+        <UnsentEntryNotices />
         {user && (
           <ListGroup>
             <ProfileRow user={user} />
