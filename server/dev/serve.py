@@ -4,6 +4,7 @@ import argparse
 import os
 import signal
 import sys
+from tempfile import TemporaryDirectory
 
 import django
 import uvicorn
@@ -36,7 +37,11 @@ def serve_development_database(*, host: str, port: int, with_demo_data: bool) ->
 def serve_temporary_database(*, host: str, port: int, with_demo_data: bool) -> None:
     # SystemExit unwinds the stack, so the database is also dropped on SIGTERM.
     signal.signal(signal.SIGTERM, lambda *_: sys.exit())
-    with create_temporary_database(settings.DATABASE_URL) as database_url:
+    with (
+        create_temporary_database(settings.DATABASE_URL) as database_url,
+        TemporaryDirectory() as media_directory,
+    ):
+        settings.MEDIA_ROOT = media_directory
         settings.DATABASES = build_database_settings(database_url)
         prepare_database(with_demo_data=with_demo_data)
         uvicorn.run(

@@ -5,6 +5,7 @@ from random import Random
 from django.db import transaction
 
 from dev.demo.accounts import add_demo_accounts
+from dev.demo.charges import add_demo_charges
 from dev.demo.charts import add_demo_charts
 from dev.demo.setup import DEMO_LICENCE_NO, create_demo_setup
 from dev.demo.staff import add_demo_staff_changes
@@ -26,4 +27,5 @@ def load_demo_hospital() -> None:
     add_demo_charts(hospital)
     add_demo_accounts(hospital)
     add_demo_transfers(hospital)
+    add_demo_charges(hospital)
     hospital.run_events()

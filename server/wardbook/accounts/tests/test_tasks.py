@@ -3,7 +3,7 @@ import pytest
 from testing.factories import UserFactory
 from testing.stays import freeze_time
 from testing.times import parse_ist
-from wardbook.accounts.models import OtpChallenge, OtpSend, Session
+from wardbook.accounts.models import OtpChallenge, OtpSend, Session, SsoAttempt
 from wardbook.accounts.services.otp import send_code
 from wardbook.accounts.services.sessions import start_session
 from wardbook.accounts.tasks import purge_expired_credentials
@@ -18,11 +18,12 @@ def test_codes_and_sessions_are_purged_after_24_hours(purged_at, expected_count)
     with freeze_time("2027-03-02 10:00"):
         send_code(mobile="9876543210", client_address="127.0.0.1")
         start_session(UserFactory())
+        SsoAttempt.objects.create()
 
     with freeze_time(purged_at):
         purge_expired_credentials()
 
-    for model in (Session, OtpChallenge, OtpSend):
+    for model in (Session, OtpChallenge, OtpSend, SsoAttempt):
         assert model.objects.count() == expected_count
 
 
