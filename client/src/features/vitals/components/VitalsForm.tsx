@@ -34,6 +34,7 @@ interface VitalsFormProps<Result> {
   /** The body of a refused entry that is being fixed. A new entry starts empty. */
   initialBody?: VitalsBody;
   secondaryAction?: ReactNode;
+  onDirtyChange?: (isDirty: boolean) => void;
   /** `taken_at` is null unless a time was chosen. */
   onSubmit: (body: VitalsBody) => Promise<Result>;
   onSuccess: (result: Result) => void;
