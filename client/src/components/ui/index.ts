@@ -16,6 +16,7 @@ export { IconCircle } from './IconCircle';
 export { Input, type InputProps } from './Input';
 export { ListGroup, ListRow } from './ListRow';
 export { MenuChip } from './MenuChip';
+export { NextPageFooter } from './NextPageFooter';
 export { Notice } from './Notice';
 export type { Option } from './Option';
 export { ProgressBar } from './ProgressBar';

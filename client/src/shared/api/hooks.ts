@@ -14,6 +14,9 @@ import { useSession } from '@/shared/session/SessionProvider';
 
 import type { Page } from './types';
 
+/** The largest `limit` that the server accepts. */
+export const MAX_PAGE_SIZE = 500;
+
 interface GetRequest {
   queryKey: QueryKey;
   url: string;
@@ -55,12 +58,21 @@ export function usePages<Row>(
   queryKey: QueryKey,
   fetchPage: (offset: number) => Promise<Page<Row>>,
 ) {
+  return useMergedPages(queryKey, fetchPage, flattenPages<Row>);
+}
+
+/** `usePages` for pages that hold more than rows. `data` is the result of `mergePages`. */
+export function useMergedPages<Body extends Page<unknown>, Data>(
+  queryKey: QueryKey,
+  fetchPage: (offset: number) => Promise<Body>,
+  mergePages: (data: { pages: Body[] }) => Data,
+) {
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam: offset }) => fetchPage(offset),
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) => (page.next ? offset + page.results.length : null),
-    select: flattenPages<Row>,
+    select: mergePages,
     subscribed: useIsFocused(),
   });
 }

@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/features/shell/screens/MoreScreen';
+export { DashboardScreen as default } from '@/features/dashboard/screens/DashboardScreen';

@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/features/shell/screens/MoreScreen';
+export { WardListScreen as default } from '@/features/wardList/screens/WardListScreen';

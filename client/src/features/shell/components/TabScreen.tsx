@@ -8,12 +8,14 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Column, Icon, IconButton, Row, Touchable } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
+import { usePendingTransferCount } from '@/features/dashboard/services/pendingTransfers';
 import { useFacility } from '@/shared/session/FacilityContext';
 
 /** The frame of a tab: the facility, the title, Find patient and Transfers above `children`. */
 export function TabScreen({ title, children }: PropsWithChildren<{ title: string }>) {
   const { t } = useTranslation();
   const { name } = useFacility();
+  const transferCount = usePendingTransferCount();
   return (
     <Column grow>
       <Row style={styles.header}>
@@ -40,7 +42,12 @@ export function TabScreen({ title, children }: PropsWithChildren<{ title: string
         />
         <IconButton
           icon={ArrowRightLeft}
-          label={t('shell.transfers')}
+          label={
+            transferCount > 0
+              ? t('shell.transfersPending', { count: transferCount })
+              : t('shell.transfers')
+          }
+          badgeCount={transferCount}
           onPress={() => router.push('/transfers')}
         />
       </Row>

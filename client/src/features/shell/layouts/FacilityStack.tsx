@@ -2,6 +2,7 @@ import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 
 import { useColors } from '@/constants/theme';
 import { radius } from '@/constants/tokens';
+import { LiveUpdateProvider } from '@/features/live/components/LiveUpdateProvider';
 import { isSheetRoute } from '@/shared/navigation';
 
 export function FacilityStack() {
@@ -21,5 +22,9 @@ export function FacilityStack() {
     };
   }
 
-  return <Stack screenOptions={({ route }) => getScreenOptions(route.name)} />;
+  return (
+    <LiveUpdateProvider>
+      <Stack screenOptions={({ route }) => getScreenOptions(route.name)} />
+    </LiveUpdateProvider>
+  );
 }

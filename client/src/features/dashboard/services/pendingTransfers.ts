@@ -1,0 +1,12 @@
+import { MAX_PAGE_SIZE, useApiList } from '@/shared/api/hooks';
+import type { Schemas } from '@/shared/api/types';
+
+/** The dashboard holds the same count, but every tab would then refetch it on each vitals entry. */
+export function usePendingTransferCount(): number {
+  const { data: transfers = [] } = useApiList<Schemas['Transfer']>({
+    queryKey: ['transfers', 'pending'],
+    url: '/transfers',
+    params: { status: 'pending', limit: MAX_PAGE_SIZE },
+  });
+  return transfers.length;
+}

@@ -1,0 +1,74 @@
+import { useQueuedEntries } from '@/features/offline/services/useQueuedEntries';
+import { applyQueuedVitals } from '@/features/vitals/services/queuedVitals';
+import { MAX_PAGE_SIZE, useMergedPages } from '@/shared/api/hooks';
+import type { Schemas } from '@/shared/api/types';
+import { useFacility } from '@/shared/session/FacilityContext';
+import { useSession } from '@/shared/session/SessionProvider';
+
+import { getStatusChoice, type WardListFilters } from './filters';
+import { isAbnormal, sortByRisk } from './risk';
+import { expandVisitRow, type VisitRow } from './visitRows';
+
+type VisitRowPage = Schemas['PaginatedVisitRowList'];
+
+export interface WardList {
+  rows: VisitRow[];
+  /** Null for the list of all discharged visits. */
+  totalCount: number | null;
+  overdueCount: number;
+}
+
+/**
+ * The active visits of one ward are fetched whole and filtered on the phone, so that every filter
+ * works offline. The server filters and paginates all other lists.
+ */
+export function useWardList(filters: WardListFilters, now: Date) {
+  const { api } = useSession();
+  const rules = useFacility().vitals_rules;
+  const queuedEntries = useQueuedEntries();
+  const statusChoice = getStatusChoice(filters);
+  const isWholeWard = !!filters.ward_id && (!statusChoice || statusChoice === 'discharge_advised');
+  const params = isWholeWard
+    ? { ward_id: filters.ward_id, limit: MAX_PAGE_SIZE }
+    : { ...filters, status: statusChoice && filters.status };
+  const query = useMergedPages(
+    ['visits', params],
+    async (offset) =>
+      (await api.get<VisitRowPage>('/visits', { params: { ...params, offset } })).data,
+    mergePages,
+  );
+  if (!query.data) {
+    return { query, list: undefined };
+  }
+  const rows = query.data.rows.map((row) => applyQueuedVitals(row, queuedEntries, rules));
+  return { query, list: isWholeWard ? filterWard(rows, filters, now) : { ...query.data, rows } };
+}
+
+function mergePages({ pages }: { pages: VisitRowPage[] }): WardList {
+  // An admission between two requests shifts a row onto the next page as well.
+  const rowsById = new Map(pages.flatMap(({ results }) => results.map((row) => [row.id, row])));
+  return {
+    rows: [...rowsById.values()].map(expandVisitRow),
+    totalCount: pages[0]?.total_count ?? null,
+    overdueCount: pages[0]?.overdue_count ?? 0,
+  };
+}
+
+export function filterWard(wardRows: VisitRow[], filters: WardListFilters, now: Date): WardList {
+  const matchingRows = wardRows.filter(
+    (row) =>
+      (!filters.doctor_id || row.primary_doctor_id === filters.doctor_id) &&
+      (filters.status !== 'discharge_advised' || row.discharge_advised_at) &&
+      (!filters.my_patients || row.is_my_patient) &&
+      (!filters.abnormal || isAbnormal(row)),
+  );
+  const overdueRows = matchingRows.filter(
+    ({ vitals_due_at }) => vitals_due_at !== null && now > new Date(vitals_due_at),
+  );
+  const rows = filters.vitals_overdue ? overdueRows : matchingRows;
+  return {
+    rows: filters.ordering === 'risk' ? sortByRisk(rows) : rows,
+    totalCount: rows.length,
+    overdueCount: overdueRows.length,
+  };
+}
