@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import WebSocket from 'ws';
 
 import { AppProviders } from '@/AppProviders';
 import { writeSession } from '@/shared/session/sessionStorage';
@@ -25,6 +26,13 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 });
 
+/** Connects to a path that the test server refuses. */
+class RefusedWebSocket extends WebSocket {
+  constructor(url: string) {
+    super(`${url}/refused`);
+  }
+}
+
 interface LaunchOptions {
   /** Stores this account's session first. Without it, the app starts with what `device` holds. */
   account?: Pick<Account, 'session'>;
@@ -32,6 +40,8 @@ interface LaunchOptions {
   /** Pass the device of an earlier launch to restart the app on the same phone. */
   device?: ReturnType<typeof createFakeAdapters>;
   apiUrl?: string;
+  /** Off by default, so that a change through the API does not race with the test's next step. */
+  hasLiveUpdates?: boolean;
 }
 
 /** Renders the app's real routes against the test server. */
@@ -40,7 +50,9 @@ export async function launchApp({
   initialUrl = '/',
   device = createFakeAdapters(),
   apiUrl = process.env.TEST_API_URL!,
+  hasLiveUpdates = false,
 }: LaunchOptions = {}) {
+  Object.assign(globalThis, { WebSocket: hasLiveUpdates ? WebSocket : RefusedWebSocket });
   if (account) {
     await writeSession(device.secureStore, account.session);
   }
