@@ -1,0 +1,1 @@
+export { FindPatientScreen as default } from '@/features/patients/screens/FindPatientScreen';

@@ -1,0 +1,1 @@
+export { PatientRecordScreen as default } from '@/features/patients/screens/PatientRecordScreen';

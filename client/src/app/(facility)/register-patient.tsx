@@ -1,0 +1,1 @@
+export { RegisterPatientScreen as default } from '@/features/patients/screens/RegisterPatientScreen';

@@ -1,0 +1,49 @@
+import type { AxiosInstance } from 'axios';
+
+import {
+  useApiMutation,
+  useApiPages,
+  useApiQuery,
+  useClientId,
+  usePages,
+} from '@/shared/api/hooks';
+import type { Page, Schemas } from '@/shared/api/types';
+import { useSession } from '@/shared/session/SessionProvider';
+
+import type { PatientBody } from './patientForm';
+
+type Patient = Schemas['Patient'];
+export type PatientSearch = Schemas['SearchPatientsRequest'];
+
+export async function searchPatients(api: AxiosInstance, search: PatientSearch, offset = 0) {
+  return (await api.post<Page<Patient>>('/patients/search', search, { params: { offset } })).data;
+}
+
+export function usePatientSearch(search: PatientSearch) {
+  const { api } = useSession();
+  return usePages(['patients', 'search', search], (offset) => searchPatients(api, search, offset));
+}
+
+export function usePatient(patientId: string) {
+  return useApiQuery<Patient>({ queryKey: ['patients', patientId], url: `/patients/${patientId}` });
+}
+
+export function usePatientVisits(patientId: string) {
+  return useApiPages<Schemas['PatientVisit']>({
+    queryKey: ['patients', patientId, 'visits'],
+    url: `/patients/${patientId}/visits`,
+  });
+}
+
+export function useRegisterPatient() {
+  const id = useClientId();
+  return useApiMutation((api, body: PatientBody) =>
+    api.post<Patient>('/patients', { id, ...body }),
+  );
+}
+
+export function useUpdatePatient(patientId: string) {
+  return useApiMutation((api, body: Partial<PatientBody>) =>
+    api.patch<Patient>(`/patients/${patientId}`, body),
+  );
+}
