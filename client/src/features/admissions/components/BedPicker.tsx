@@ -4,12 +4,12 @@ import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Button, ChoiceCard, EmptyState, QueryContent, Section } from '@/components/ui';
+import { useActiveBeds } from '@/features/beds/services/beds';
 import { useWards } from '@/features/beds/services/wards';
 import type { Schemas } from '@/shared/api/types';
 import { joinDetails } from '@/shared/formatting/text';
 import { usePermission } from '@/shared/session/FacilityContext';
 
-import { useActiveBeds } from '../services/beds';
 import { WardBeds } from './WardBeds';
 
 interface BedPickerProps {

@@ -6,10 +6,9 @@ import { View } from 'react-native';
 import { AppText, Button, Column, Icon, ListRow, Section, Touchable } from '@/components/ui';
 import { createThemedStyles } from '@/constants/theme';
 import { radius, sizes, spacing } from '@/constants/tokens';
+import { useMarkBedFree } from '@/features/beds/services/beds';
 import { getErrorMessage } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
-
-import { useMarkBedFree } from '../services/beds';
 
 interface WardBedsProps {
   wardName: string;

@@ -1,0 +1,1 @@
+export { AdmitScreen as default } from '@/features/admissions/screens/AdmitScreen';

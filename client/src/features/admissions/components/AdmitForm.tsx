@@ -1,0 +1,132 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Form, FormLayout } from '@/components/form';
+import { Button, Notice, Row, useToast } from '@/components/ui';
+import { useActiveBeds } from '@/features/beds/services/beds';
+import { useWards } from '@/features/beds/services/wards';
+import { ApiError, hasErrorCode } from '@/shared/api/errors';
+import type { Schemas } from '@/shared/api/types';
+import { useUnsavedChangesGuard } from '@/shared/forms/useUnsavedChangesGuard';
+
+import {
+  admissionSchema,
+  buildAdmissionBody,
+  EMPTY_ADMISSION,
+  findStepOfField,
+  type AdmissionValues,
+} from '../services/admissionForm';
+import { useAdmitPatient } from '../services/admissions';
+import { useAdmissionSteps } from '../services/useAdmissionSteps';
+import { BedStep } from './BedStep';
+import { CareTeamFields } from './CareTeamFields';
+import { ChargesStep } from './ChargesStep';
+import { ComplaintStep } from './ComplaintStep';
+import { StepIndicator } from './StepIndicator';
+
+interface AdmitFormProps {
+  patientId: string;
+  initialBedId: string | undefined;
+}
+
+/** One form across the four steps, so that going back to a step keeps every value. */
+export function AdmitForm({ patientId, initialBedId = '' }: AdmitFormProps) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const admitPatient = useAdmitPatient(patientId);
+  const { step, previousStep, nextStep, setStep } = useAdmissionSteps();
+  const form = useForm({
+    resolver: zodResolver(admissionSchema),
+    defaultValues: { ...EMPTY_ADMISSION, bed_id: initialBedId },
+  });
+  const [bedId, doctorId] = useWatch({
+    control: form.control,
+    name: ['bed_id', 'primary_doctor_id'],
+  });
+  const { errors } = useFormState({ control: form.control, name: 'bed_id' });
+  const bed = useActiveBeds().data?.find(({ id }) => id === bedId);
+  const ward = useWards().data?.find(({ id }) => id === bed?.ward_id);
+  const isBedTaken = !!errors.bed_id || (!!bed && bed.status !== 'free');
+  const hasFreeBed = !!ward && !isBedTaken;
+
+  async function submitAdmission(values: AdmissionValues) {
+    try {
+      return await admitPatient.mutateAsync(buildAdmissionBody(values));
+    } catch (error) {
+      if (hasErrorCode(error, 'bed_unavailable')) {
+        form.setError('bed_id', { type: error.code });
+        setStep('bed');
+      } else if (error instanceof ApiError) {
+        setStep(findStepOfField(error.fieldErrors[0]?.fieldName) ?? step);
+      }
+      throw error;
+    }
+  }
+
+  function openChart({ id, patient, bed_label }: Schemas['Visit']) {
+    showToast(t('admissions.admit.done', { name: patient.name, bed: bed_label }));
+    router.replace(`/visits/${id}`);
+  }
+
+  const backButton = previousStep && (
+    <Button
+      label={t('common.back')}
+      isDisabled={admitPatient.isPending}
+      onPress={() => setStep(previousStep)}
+    />
+  );
+  const continueLabel =
+    step === 'bed' && hasFreeBed
+      ? t('admissions.admit.continueWithBed', { bed: bed?.label })
+      : t('admissions.admit.continue');
+  const isChoiceMissing = (step === 'bed' && !hasFreeBed) || (step === 'careTeam' && !doctorId);
+
+  return (
+    <FormProvider {...form}>
+      <StepIndicator currentStep={step} />
+      {nextStep ? (
+        <IntermediateStep
+          key={step}
+          footer={
+            <>
+              {isBedTaken && <Notice tone="danger" message={t('errorCodes.bed_unavailable')} />}
+              <Row>
+                {backButton}
+                <Button
+                  grow
+                  variant="accent"
+                  label={continueLabel}
+                  isDisabled={isChoiceMissing}
+                  onPress={() => setStep(nextStep)}
+                />
+              </Row>
+            </>
+          }
+        >
+          {step === 'bed' && <BedStep />}
+          {step === 'charges' && ward && <ChargesStep ward={ward} />}
+          {step === 'careTeam' && <CareTeamFields />}
+        </IntermediateStep>
+      ) : (
+        <Form
+          form={form}
+          submitLabel={t('admissions.admit.submit', { bed: bed?.label })}
+          secondaryAction={backButton}
+          onSubmit={submitAdmission}
+          onSuccess={openChart}
+        >
+          <ComplaintStep />
+        </Form>
+      )}
+    </FormProvider>
+  );
+}
+
+/** Guards unsaved values on the steps that submit nothing, as `Form` does on the last. */
+function IntermediateStep(layoutProps: PropsWithChildren<{ footer: ReactNode }>) {
+  useUnsavedChangesGuard(useFormState().isDirty);
+  return <FormLayout {...layoutProps} />;
+}

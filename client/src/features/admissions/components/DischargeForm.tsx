@@ -1,0 +1,128 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DateTimeField, Form, SegmentedField, TextField } from '@/components/form';
+import { AppText, SkeletonList } from '@/components/ui';
+import { ChargeSummary } from '@/features/charges/components/ChargeSummary';
+import { PatientBanner } from '@/features/visits/components/PatientBanner';
+import { getVisitKey } from '@/features/visits/services/visit';
+import type { Schemas } from '@/shared/api/types';
+import { useServerNow } from '@/shared/serverClock';
+
+import { useDischargePatient, useDischargePreview } from '../services/admissions';
+import { OpenRequestsNotice, PreviewErrorNotice } from './DischargeNotices';
+
+const DISCHARGE_TYPES = ['routine', 'against_advice', 'referred', 'death'] as const;
+
+type DischargeValues = Required<Omit<Schemas['DischargePatientRequest'], 'expected_total_amount'>>;
+
+const NO_AFTERCARE = { discharge_advice: '', follow_up_date: null };
+
+export function DischargeForm({ visit }: { visit: Schemas['Visit'] }) {
+  const { t } = useTranslation();
+  const now = useServerNow();
+  const queryClient = useQueryClient();
+  const dischargePatient = useDischargePatient(visit.id);
+  const form = useForm<DischargeValues>({
+    defaultValues: {
+      discharge_type: 'routine',
+      discharged_at: null,
+      discharge_notes: '',
+      ...NO_AFTERCARE,
+    },
+  });
+  const [dischargeType, dischargedAt] = useWatch({
+    control: form.control,
+    name: ['discharge_type', 'discharged_at'],
+  });
+  const previewQuery = useDischargePreview(visit.id, dischargedAt);
+  const charges = previewQuery.data;
+  const isDeath = dischargeType === 'death';
+  const textKey = isDeath ? 'admissions.discharge.death' : 'admissions.discharge.departure';
+
+  return (
+    <Form
+      form={form}
+      submitLabel={t(`${textKey}.submit`, { bed: visit.bed_label })}
+      isSubmitDisabled={!charges}
+      confirmation={
+        charges && {
+          title: t(`${textKey}.confirmTitle`, { name: visit.patient.name }),
+          message: t(`${textKey}.confirmMessage`, {
+            total: charges.total_amount,
+            bed: visit.bed_label,
+          }),
+          confirmLabel: t('admissions.discharge.confirm'),
+        }
+      }
+      onSubmit={(values) =>
+        dischargePatient.mutateAsync({
+          ...values,
+          ...(isDeath && NO_AFTERCARE),
+          expected_total_amount: charges?.total_amount,
+        })
+      }
+      onSuccess={(dischargedVisit) =>
+        queryClient.setQueryData(getVisitKey(visit.id), dischargedVisit)
+      }
+    >
+      <PatientBanner visit={visit} />
+      <OpenRequestsNotice visit={visit} />
+      <SegmentedField
+        form={form}
+        name="discharge_type"
+        label={t('admissions.discharge.type')}
+        options={DISCHARGE_TYPES.map((value) => ({
+          value,
+          label: t(`common.dischargeTypes.${value}`),
+        }))}
+      />
+      <DateTimeField
+        form={form}
+        name="discharged_at"
+        mode="datetime"
+        label={t(`${textKey}.time`)}
+        placeholder={t('common.now')}
+        maximumDate={now}
+      />
+      {previewQuery.error && (
+        <PreviewErrorNotice error={previewQuery.error} onRetry={previewQuery.refetch} />
+      )}
+      <TextField
+        form={form}
+        name="discharge_notes"
+        label={t('admissions.discharge.notes')}
+        placeholder={t('admissions.discharge.notesPlaceholder')}
+        multiline
+      />
+      {!isDeath && (
+        <>
+          <TextField
+            form={form}
+            name="discharge_advice"
+            label={t('admissions.discharge.advice')}
+            placeholder={t('admissions.discharge.advicePlaceholder')}
+            multiline
+          />
+          <DateTimeField
+            form={form}
+            name="follow_up_date"
+            mode="date"
+            label={t('admissions.discharge.followUp')}
+            placeholder={t('admissions.discharge.noFollowUp')}
+          />
+        </>
+      )}
+      {previewQuery.isLoading && <SkeletonList isInline />}
+      {charges && (
+        <>
+          <AppText role="heading" variant="heading">
+            {t('admissions.discharge.finalCharges')}
+          </AppText>
+          <ChargeSummary charges={charges} />
+        </>
+      )}
+    </Form>
+  );
+}

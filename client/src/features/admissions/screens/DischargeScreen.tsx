@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import Printer from 'lucide-react-native/icons/printer';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, ScreenBody, ScreenFooter } from '@/components/ui';
+import { TotalPanel } from '@/features/charges/components/TotalPanel';
+import { useCharges } from '@/features/charges/services/charges';
+import { VisitScreen } from '@/features/visits/components/VisitScreen';
+import type { Schemas } from '@/shared/api/types';
+import { goBack } from '@/shared/navigation';
+
+import { DischargeForm } from '../components/DischargeForm';
+
+export function DischargeScreen() {
+  const { t } = useTranslation();
+  return (
+    <VisitScreen title={t('admissions.discharge.title')}>
+      {(visit) => {
+        switch (visit.status) {
+          case 'active':
+            return <DischargeForm visit={visit} />;
+          case 'discharged':
+            return <DischargeResult visit={visit} />;
+          case 'cancelled':
+            return (
+              <EmptyState
+                icon={Ban}
+                title={t('patients.visitStatuses.cancelled')}
+                message={t('admissions.discharge.cancelledMessage')}
+              />
+            );
+        }
+      }}
+    </VisitScreen>
+  );
+}
+
+function DischargeResult({ visit }: { visit: Schemas['Visit'] }) {
+  const { t } = useTranslation();
+  const chargesQuery = useCharges(visit.id);
+  const isDeath = visit.discharge_type === 'death';
+  const textKey = isDeath ? 'admissions.discharge.death' : 'admissions.discharge.departure';
+  return (
+    <>
+      <ScreenBody>
+        <EmptyState
+          icon={Check}
+          tone={isDeath ? 'neutral' : 'success'}
+          title={t(`${textKey}.doneTitle`, { name: visit.patient.name })}
+          message={t(`${textKey}.doneMessage`, { bed: visit.bed_label, time: visit.discharged_at })}
+        />
+        {/* A cached total dates from before the discharge, which can have changed it. */}
+        {chargesQuery.isSuccess && !chargesQuery.isFetching && (
+          <TotalPanel
+            label={t('admissions.discharge.finalCharges')}
+            caption={t('patients.record.dayCount', { count: visit.day_count })}
+            amount={chargesQuery.data.total_amount}
+          />
+        )}
+      </ScreenBody>
+      <ScreenFooter>
+        <Button
+          variant="accent"
+          icon={Printer}
+          label={t('admissions.discharge.openPapers')}
+          onPress={() => router.replace(`/visits/${visit.id}/documents`)}
+        />
+        <Button label={t('common.done')} onPress={goBack} />
+      </ScreenFooter>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { getVisitKey } from '@/features/visits/services/visit';
+import { useApiMutation, useApiQuery, useClientId } from '@/shared/api/hooks';
+import type { Schemas } from '@/shared/api/types';
+
+type Visit = Schemas['Visit'];
+
+export function useAdmitPatient(patientId: string) {
+  const id = useClientId();
+  return useApiMutation((api, body: Omit<Schemas['AdmitPatientRequest'], 'patient_id'>) =>
+    api.post<Visit>('/visits', { id, patient_id: patientId, ...body }),
+  );
+}
+
+export function useChangeCareTeam(visitId: string) {
+  return useApiMutation((api, body: Schemas['CareTeamRequest']) =>
+    api.post<Visit>(`/visits/${visitId}/care-team`, body),
+  );
+}
+
+/** The final charges of a discharge at `dischargedAt`; null means now. */
+export function useDischargePreview(visitId: string, dischargedAt: string | null) {
+  return useApiQuery<Schemas['VisitCharges']>({
+    queryKey: getVisitKey(visitId, 'discharge_preview', dischargedAt),
+    url: `/visits/${visitId}/discharge-preview`,
+    params: { discharged_at: dischargedAt },
+    // A total from an earlier visit to the screen must not appear as the final one.
+    gcTime: 0,
+  });
+}
+
+export function useDischargePatient(visitId: string) {
+  return useApiMutation((api, body: Schemas['DischargePatientRequest']) =>
+    api.post<Visit>(`/visits/${visitId}/discharge`, body),
+  );
+}
