@@ -1,0 +1,1 @@
+export { OtCaseScreen as default } from '@/features/ot/screens/OtCaseScreen';

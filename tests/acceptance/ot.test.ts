@@ -1,0 +1,123 @@
+import { screen } from '@testing-library/react-native';
+
+import { addMember, createHospital } from '../support/hospital';
+import {
+  createSurgicalHospital,
+  getDateFromToday,
+  getTimeFromNow,
+  requestOtCase,
+  scheduleOtCase,
+  startOtCase,
+} from '../support/ot';
+import { pickDateTime, pressButton, pressControl, setSwitch, typeText } from './support/actions';
+import { launchApp } from './support/app';
+
+test('a nurse gives a waiting case a free time beside the bookings of the room', async () => {
+  const hospital = await createSurgicalHospital();
+  const tomorrow = getDateFromToday(1);
+  await scheduleOtCase(hospital, `${tomorrow}T08:00:00+05:30`);
+  await requestOtCase(hospital, { procedure: 'Biopsy' });
+  const nurse = await addMember(hospital.admin, 'nurse', 'Mary Thomas');
+  await launchApp({ account: nurse, initialUrl: '/ot' });
+
+  await pressButton('1 case needs a room and time');
+  await pressButton('Assign room and time');
+  await pressControl('radio', 'OT 1');
+  await pickDateTime('Start time', `${tomorrow} 08:30`);
+  await screen.findByText('Clashes');
+  await pressControl('radio', '9:00 am');
+  await pressButton('Book this slot');
+
+  expect(await screen.findByText('No case is waiting')).toBeOnTheScreen();
+});
+
+test('a case that missed its slot is counted as waiting', async () => {
+  const hospital = await createSurgicalHospital();
+  await scheduleOtCase(hospital, getTimeFromNow(-23 * 60));
+
+  await launchApp({ account: hospital.doctor, initialUrl: '/ot' });
+
+  expect(await screen.findByText('1 case needs a room and time')).toBeOnTheScreen();
+});
+
+test('the calendar opens the board of a distant date', async () => {
+  const hospital = await createSurgicalHospital();
+  const date = getDateFromToday(40);
+  await scheduleOtCase(hospital, `${date}T10:00:00+05:30`);
+  await launchApp({ account: hospital.doctor, initialUrl: '/ot' });
+
+  await pressButton('Choose a date');
+  await typeText('Picker value', date);
+  await pressButton('Set value');
+
+  expect(await screen.findByText('Appendectomy')).toBeOnTheScreen();
+});
+
+test('a started case shows its progress', async () => {
+  const hospital = await createSurgicalHospital();
+  const otCase = await scheduleOtCase(hospital, getTimeFromNow(10), { duration_minutes: 90 });
+  await launchApp({ account: hospital.doctor, initialUrl: `/ot-cases/${otCase.id}` });
+
+  await pressButton('Start case');
+
+  expect(await screen.findByText('0 of 90 min')).toBeOnTheScreen();
+});
+
+test('completing a case bills the total that the form shows', async () => {
+  const hospital = await createSurgicalHospital();
+  const priceItem = { code: 'ANA', name: 'Anaesthesia', amount: '7500', category: 'procedure' };
+  await hospital.admin.api.post('/price-items', priceItem);
+  const otCase = await startOtCase(hospital);
+  const yesterday = getDateFromToday(-1);
+  await launchApp({ account: hospital.doctor, initialUrl: '/ot' });
+
+  await pressButton('Complete');
+  await typeText('OT notes', 'Uneventful');
+  await pickDateTime('Started', `${yesterday} 10:00`);
+  await pickDateTime('Ended', `${yesterday} 11:35`);
+  await pressButton('Price list');
+  await pressButton(/Anaesthesia/);
+  await pressButton('Other charge');
+  await typeText('Charge for', 'Mesh');
+  await typeText('Amount', '1,200');
+  await screen.findByText('₹13,450');
+  await pressButton('Complete and add charges');
+
+  await screen.findByText('OT case completed for Ramesh Kulkarni');
+  const { data: completedCase } = await hospital.doctor.api.get(`/ot-cases/${otCase.id}`);
+  expect(completedCase.total_amount).toBe('13450.00');
+});
+
+test('a nurse can reschedule a case but not start or cancel it', async () => {
+  const hospital = await createSurgicalHospital();
+  const otCase = await scheduleOtCase(hospital, getTimeFromNow(60));
+  const nurse = await addMember(hospital.admin, 'nurse', 'Mary Thomas');
+
+  await launchApp({ account: nurse, initialUrl: `/ot-cases/${otCase.id}` });
+
+  expect(await screen.findByText('Reschedule')).toBeOnTheScreen();
+  expect(screen.queryByText(/Start case|Cancel case/)).not.toBeOnTheScreen();
+});
+
+test('an admin adds an OT room', async () => {
+  const { admin } = await createHospital();
+  await launchApp({ account: admin, initialUrl: '/setup/ot-rooms' });
+
+  await pressButton('Add OT room');
+  await typeText('Room name', 'Main OT');
+  await typeText('Hourly rate', '4,500');
+  await pressButton('Save room');
+
+  expect(await screen.findByText('₹4,500 an hour')).toBeOnTheScreen();
+});
+
+test('an admin deactivates an OT room', async () => {
+  const { admin } = await createSurgicalHospital();
+  await launchApp({ account: admin, initialUrl: '/setup/ot-rooms' });
+
+  await pressButton(/OT 1/);
+  await setSwitch('Active', false);
+  await pressButton('Save room');
+
+  expect(await screen.findByText('Deactivated')).toBeOnTheScreen();
+});
