@@ -7,7 +7,7 @@ from wardbook.core.models import BaseModel
 class AuditEvent(BaseModel):
     """Append-only: a trigger refuses UPDATE and DELETE.
 
-    Account events, such as a sign-in, have a `user` but no `facility` or `actor`.
+    `facility` and `actor` are null for an account event of a user who has joined no facility.
     """
 
     facility = models.ForeignKey(

@@ -57,6 +57,14 @@ def record_read_event(
 
 
 def record_account_event(user: "User", action: str, entity: BaseModel) -> None:
-    AuditEvent.objects.create(
-        user=user, entity=type(entity).__name__, entity_id=entity.id, action=action
-    )
+    """Record `action` in each facility that `user` has joined and is active in.
+
+    A facility that has only invited the user learns nothing about them.
+    """
+    joined_profiles = user.staff_profiles.filter(active=True, joined_at__isnull=False)
+    for profile in joined_profiles:
+        record_audit_event(profile, action, entity)
+    if not joined_profiles:
+        AuditEvent.objects.create(
+            user=user, entity=type(entity).__name__, entity_id=entity.id, action=action
+        )
