@@ -1,9 +1,9 @@
 import type { ScreenCapture } from '@/shared/device/adapters/screenCapture';
 
 export class FakeScreenCapture implements ScreenCapture {
-  isCapturePrevented = false;
+  isHiddenInAppSwitcher = false;
 
-  async preventCapture(): Promise<void> {
-    this.isCapturePrevented = true;
+  async hideInAppSwitcher(): Promise<void> {
+    this.isHiddenInAppSwitcher = true;
   }
 }

@@ -6,18 +6,24 @@ import { createApiClient } from '@/shared/api/client';
 import type { ApiError } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
 import { useDevice } from '@/shared/device/DeviceContext';
-import { getServerNow } from '@/shared/serverClock';
+import { getServerNow, restoreServerOffset } from '@/shared/serverClock';
 import { useRequiredContext } from '@/shared/useRequiredContext';
 
 import { readSession, writeSession, type Session } from './sessionStorage';
 
-interface SessionContextValue {
+interface SessionState {
+  session: Session | null;
+  /** The error code that ended the session or closed its facility without the user's request. */
+  accessErrorCode?: 'session_expired' | 'session_revoked' | 'facility_access_denied';
+}
+
+interface SessionContextValue extends SessionState {
   apiUrl: string;
   /** Sends the token and the facility of `session`. */
   api: AxiosInstance;
-  session: Session | null;
   signIn: (token: string) => Promise<void>;
   signOut: () => void;
+  expireSession: () => void;
   selectFacility: (facilityId: string) => void;
 }
 
@@ -31,33 +37,43 @@ export function SessionProvider({ apiUrl, children }: PropsWithChildren<{ apiUrl
   const { secureStore } = useDevice();
   const accountQueryClient = useQueryClient();
   // Undefined until the secure store has been read.
-  const [session, setSession] = useState<Session | null>();
+  const [state, setState] = useState<SessionState>();
 
   useEffect(() => {
-    readSession(secureStore).then(setSession, () => setSession(null));
+    void restoreServerOffset()
+      .then(() => readSession(secureStore))
+      .catch(() => null)
+      .then((session) => setState({ session }));
   }, [secureStore]);
 
   useEffect(() => {
-    if (session !== undefined) {
-      void writeSession(secureStore, session);
+    if (state) {
+      void writeSession(secureStore, state.session);
     }
-  }, [secureStore, session]);
+  }, [secureStore, state]);
 
   const contextValue = useMemo(() => {
-    if (session === undefined) {
+    if (!state) {
       return null;
     }
+    const { session } = state;
 
     // A late response must not end a session that started after its request.
-    function replaceSession(nextSession: Session | null) {
-      setSession((currentSession) => (currentSession === session ? nextSession : currentSession));
+    function replaceState(nextState: SessionState) {
+      setState((currentState) => (currentState === state ? nextState : currentState));
     }
 
-    function handleApiError(error: ApiError) {
-      if (error.status === 401) {
-        replaceSession(null);
-      } else if (session && error.code === 'facility_access_denied') {
-        replaceSession({ ...session, facilityId: undefined });
+    function expireSession() {
+      replaceState({ session: null, accessErrorCode: 'session_expired' });
+    }
+
+    function handleApiError({ code, status }: ApiError) {
+      if (code === 'session_revoked') {
+        replaceState({ session: null, accessErrorCode: code });
+      } else if (session && status === 401) {
+        expireSession();
+      } else if (session?.facilityId && code === 'facility_access_denied') {
+        replaceState({ session: { ...session, facilityId: undefined }, accessErrorCode: code });
       }
     }
 
@@ -66,21 +82,21 @@ export function SessionProvider({ apiUrl, children }: PropsWithChildren<{ apiUrl
     async function signIn(token: string) {
       const { data: user } = await createApiClient({ apiUrl, token }).get<Schemas['User']>('/me');
       accountQueryClient.clear();
-      setSession({ token, userId: user.id, signedInAt: getServerNow().toISOString() });
+      setState({ session: { token, userId: user.id, signedInAt: getServerNow().toISOString() } });
     }
 
     function signOut() {
       // Sign-out also works offline: the phone deletes its token, and the session times out.
       api.post('/auth/logout').catch(() => undefined);
-      setSession(null);
+      setState({ session: null });
     }
 
     function selectFacility(facilityId: string) {
-      setSession((currentSession) => currentSession && { ...currentSession, facilityId });
+      replaceState({ session: session && { ...session, facilityId } });
     }
 
-    return { apiUrl, api, session, signIn, signOut, selectFacility };
-  }, [accountQueryClient, apiUrl, session]);
+    return { ...state, apiUrl, api, signIn, signOut, expireSession, selectFacility };
+  }, [accountQueryClient, apiUrl, state]);
 
   return contextValue && <SessionContext value={contextValue}>{children}</SessionContext>;
 }

@@ -23,7 +23,6 @@ def link_mobile(user: User, *, mobile: str, code: str) -> str:
         if sso_user.mobile or not sso_user.sso_subject:
             raise ConflictError("invalid_state", "The user has already linked a mobile.")
         mobile_user, _ = locked_users.get_or_create(mobile=mobile)
-        revoke_all_sessions(sso_user)
         if sso_user.staff_profiles.exists():
             # Unsent entries on a phone belong to a user id, so a user with profiles keeps its id.
             move_mobile(mobile_user, sso_user)
@@ -64,3 +63,4 @@ def move_sso_identity(source_user: User, target_user: User) -> None:
         role=target_user.role or source_user.role,
         registration_no=target_user.registration_no or source_user.registration_no,
     )
+    revoke_all_sessions(source_user)

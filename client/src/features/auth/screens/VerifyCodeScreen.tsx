@@ -1,80 +1,24 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
-import { z } from 'zod';
 
-import { FormLayout, TextField } from '@/components/form';
-import { AppText, Button, Notice, Screen } from '@/components/ui';
-import { spacing, typography } from '@/constants/tokens';
-import { formatMobile } from '@/shared/formatting/text';
-import { requiredText } from '@/shared/forms/schemas';
-import { useFormSubmit } from '@/shared/forms/useFormSubmit';
+import { Screen } from '@/components/ui';
+import { ScreenLockGate } from '@/features/appLock/components/ScreenLockGate';
 import { useSession } from '@/shared/session/SessionProvider';
 
-import { ResendCodeButton } from '../components/ResendCodeButton';
+import { CodeForm } from '../components/CodeForm';
 import { useVerifyCode } from '../services/otp';
-
-const COMPLETE_CODE_PATTERN = /^\d{6}$/;
-const codeSchema = z.object({ code: requiredText });
 
 export function VerifyCodeScreen() {
   const { t } = useTranslation();
-  const { mobile = '', resendAfterSeconds = '0' } = useLocalSearchParams<{
-    mobile?: string;
-    resendAfterSeconds?: string;
-  }>();
   const { signIn } = useSession();
   const verifyCode = useVerifyCode();
-  const form = useForm({ resolver: zodResolver(codeSchema), defaultValues: { code: '' } });
-  const submission = useFormSubmit(form, async ({ code }) => {
-    const { token } = await verifyCode.mutateAsync({ mobile, code });
-    await signIn(token);
-  });
-
-  const typedCode = useWatch({ control: form.control, name: 'code' });
-  const submitCompleteCode = useEffectEvent(submission.submitForm);
-  useEffect(() => {
-    if (COMPLETE_CODE_PATTERN.test(typedCode)) {
-      void submitCompleteCode();
-    }
-  }, [typedCode]);
-
   return (
     <Screen title={t('auth.code.title')}>
-      <FormLayout
-        footer={
-          <Button
-            variant="accent"
-            label={submission.isRetryable ? t('common.retry') : t('auth.signIn')}
-            isBusy={submission.isSubmitting}
-            onPress={submission.submitForm}
-          />
-        }
-      >
-        <AppText color="textSecondary">
-          {t('auth.code.sentTo', { mobile: formatMobile(mobile) })}
-        </AppText>
-        <TextField
-          form={form}
-          name="code"
-          label={t('auth.code.label')}
-          autoFocus
-          keyboardType="number-pad"
-          autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
-          style={styles.code}
+      <ScreenLockGate>
+        <CodeForm
+          submitLabel={t('auth.signIn')}
+          onSubmit={async (body) => signIn((await verifyCode.mutateAsync(body)).token)}
         />
-        {!submission.hasFieldErrors && !!submission.errorMessage && (
-          <Notice tone="danger" message={submission.errorMessage} />
-        )}
-        <ResendCodeButton mobile={mobile} initialDelaySeconds={Number(resendAfterSeconds)} />
-      </FormLayout>
+      </ScreenLockGate>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { fontSize: typography.figure.fontSize, letterSpacing: spacing.md, textAlign: 'center' },
-});

@@ -16,6 +16,8 @@ import {
   ScreenBody,
   ScreenFooter,
 } from '@/components/ui';
+import { AccessErrorNotice } from '@/features/auth/components/AccessErrorNotice';
+import { LinkMobileRow } from '@/features/auth/components/LinkMobileRow';
 import { UnsentEntryNotices } from '@/features/offline/components/UnsentEntryNotices';
 import { useConfirmedSignOut } from '@/features/offline/services/useConfirmedSignOut';
 import { useSession } from '@/shared/session/SessionProvider';
@@ -33,6 +35,16 @@ export function FacilityPickerScreen() {
   const facilitiesQuery = useFacilities({ isPolling: isWaitingForInvite });
   const { data: user } = useCurrentUser();
   const isEmpty = facilitiesQuery.data?.length === 0;
+  const isMobileMissing = user?.mobile === null;
+
+  function waitForInvite() {
+    // An invite names a mobile, so it cannot reach an organisation account without one.
+    if (isMobileMissing) {
+      router.push('/link-mobile');
+    } else {
+      setIsWaitingForInvite(true);
+    }
+  }
 
   const emptyState = isWaitingForInvite ? (
     <EmptyState
@@ -57,10 +69,12 @@ export function FacilityPickerScreen() {
       }
     >
       <ScreenBody onRefresh={facilitiesQuery.refetch}>
+        <AccessErrorNotice />
         <UnsentEntryNotices />
         {user && (
           <ListGroup>
             <ProfileRow user={user} />
+            {isMobileMissing && <LinkMobileRow />}
           </ListGroup>
         )}
         <QueryContent isInline query={facilitiesQuery}>
@@ -78,10 +92,7 @@ export function FacilityPickerScreen() {
             }
           />
           {isEmpty && !isWaitingForInvite && (
-            <Button
-              label={t('facilities.picker.waitForInvite')}
-              onPress={() => setIsWaitingForInvite(true)}
-            />
+            <Button label={t('facilities.picker.waitForInvite')} onPress={waitForInvite} />
           )}
         </ScreenFooter>
       )}

@@ -1,9 +1,16 @@
-import { preventScreenCaptureAsync } from 'expo-screen-capture';
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+const MAX_BLUR_INTENSITY = 1;
 
 export interface ScreenCapture {
-  preventCapture(): Promise<void>;
+  hideInAppSwitcher(): Promise<void>;
 }
 
 export const screenCapture: ScreenCapture = {
-  preventCapture: () => preventScreenCaptureAsync(),
+  // Android has one flag for the app switcher and for screenshots.
+  hideInAppSwitcher: () =>
+    Platform.OS === 'ios'
+      ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+      : preventScreenCaptureAsync(),
 };

@@ -1,0 +1,1 @@
+export { ignoreSsoReturnLink as redirectSystemPath } from '@/features/auth/services/ignoreSsoReturnLink';

@@ -1,0 +1,1 @@
+export { LinkMobileCodeScreen as default } from '@/features/auth/screens/LinkMobileCodeScreen';

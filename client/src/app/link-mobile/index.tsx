@@ -1,0 +1,1 @@
+export { LinkMobileScreen as default } from '@/features/auth/screens/LinkMobileScreen';

@@ -1,0 +1,31 @@
+import { useNavigation } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
+import { useTranslation } from 'react-i18next';
+
+import { Screen, useToast } from '@/components/ui';
+import type { Schemas } from '@/shared/api/types';
+import { useSession } from '@/shared/session/SessionProvider';
+
+import { CodeForm } from '../components/CodeForm';
+import { useLinkMobile } from '../services/sso';
+
+export function LinkMobileCodeScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { signIn } = useSession();
+  const linkMobile = useLinkMobile();
+
+  async function submitCode(body: Schemas['VerifyOtpRequest']) {
+    const { token } = await linkMobile.mutateAsync(body);
+    await signIn(token);
+    showToast(t('auth.linkMobile.done'));
+    navigation.dispatch(CommonActions.reset({ routes: [{ name: 'facilities/index' }] }));
+  }
+
+  return (
+    <Screen title={t('auth.code.title')}>
+      <CodeForm submitLabel={t('auth.linkMobile.submit')} onSubmit={submitCode} />
+    </Screen>
+  );
+}

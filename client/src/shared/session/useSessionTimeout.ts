@@ -1,0 +1,18 @@
+import { addHours } from 'date-fns/addHours';
+
+import { getServerNow } from '@/shared/serverClock';
+
+import { useSession } from './SessionProvider';
+import { usePeriodicCheck } from './usePeriodicCheck';
+
+const TIMEOUT_HOURS_WITHOUT_FACILITY = 24;
+
+/** Ends the session `timeoutHours` after sign-in, also while the server is unreachable. */
+export function useSessionTimeout(timeoutHours = TIMEOUT_HOURS_WITHOUT_FACILITY): void {
+  const { session, expireSession } = useSession();
+  usePeriodicCheck(() => {
+    if (session && getServerNow() >= addHours(session.signedInAt, timeoutHours)) {
+      expireSession();
+    }
+  });
+}
