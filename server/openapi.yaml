@@ -3,6 +3,65 @@ info:
   title: Wardbook API
   version: 0.1.0
 paths:
+  /audit-events:
+    get:
+      operationId: audit_events_list
+      parameters:
+      - in: header
+        name: X-Facility-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: actor_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: from
+        schema:
+          type: string
+          format: date
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - name: offset
+        required: false
+        in: query
+        description: The initial index from which to return the results.
+        schema:
+          type: integer
+      - in: query
+        name: patient_id
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: to
+        schema:
+          type: string
+          format: date
+      tags:
+      - audit-events
+      security:
+      - jwtAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAuditEventList'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/logout:
     post:
       operationId: auth_logout_create
@@ -4039,6 +4098,61 @@ components:
       required:
       - unit
       - value
+    AuditEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        facility_id:
+          type: string
+          format: uuid
+        actor_id:
+          type: string
+          format: uuid
+        actor_name:
+          type: string
+        patient_id:
+          type: string
+          format: uuid
+          nullable: true
+        patient_name:
+          type: string
+          nullable: true
+        org_patient_id:
+          type: string
+          nullable: true
+        entity:
+          type: string
+          readOnly: true
+        entity_id:
+          type: string
+          format: uuid
+          readOnly: true
+        action:
+          type: string
+          readOnly: true
+        details:
+          type: object
+          additionalProperties: {}
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - action
+      - actor_id
+      - actor_name
+      - created_at
+      - details
+      - entity
+      - entity_id
+      - facility_id
+      - id
+      - org_patient_id
+      - patient_id
+      - patient_name
     Bed:
       type: object
       properties:
@@ -5377,6 +5491,20 @@ components:
       - height
       - margin
       - width
+    PaginatedAuditEventList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AuditEvent'
+        next:
+          type: string
+          format: uri
+          nullable: true
     PaginatedBedList:
       type: object
       required:

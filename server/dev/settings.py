@@ -42,6 +42,8 @@ SSO_RETURN_URL_PATTERNS = [
     r"exp://[\w.-]+(:\d+)?/--/sign-in",  # Expo Go
     r"http://(localhost|127\.0\.0\.1):\d+/sign-in",  # the browser preview
 ]
+# The default policy would cut the preview's sign-in popup off from the window that opened it.
+SECURE_CROSS_ORIGIN_OPENER_POLICY = None
 
 LOGGING = {
     "version": 1,

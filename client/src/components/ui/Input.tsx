@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, useColors } from '@/constants/theme';
 import { radius, sizes, spacing, typography } from '@/constants/tokens';
+import { recordUserActivity } from '@/shared/session/userActivity';
 
 import { AppText } from './AppText';
 import { Row } from './Flex';
@@ -46,6 +47,11 @@ export function Input({
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         {...inputProps}
+        onChangeText={(text) => {
+          // Touches on the keyboard do not reach the app lock's idle detection.
+          recordUserActivity();
+          inputProps.onChangeText?.(text);
+        }}
         onFocus={(event) => {
           setIsFocused(true);
           inputProps.onFocus?.(event);

@@ -8,6 +8,7 @@ import { OfflineBanner } from '@/features/offline/components/OfflineBanner';
 import { QueueSenderProvider } from '@/features/offline/components/QueueSenderProvider';
 import { FacilityContext } from '@/shared/session/FacilityContext';
 import { useSession } from '@/shared/session/SessionProvider';
+import { useSessionTimeout } from '@/shared/session/useSessionTimeout';
 
 import { FacilityStack } from './FacilityStack';
 
@@ -30,6 +31,7 @@ export function FacilityLayout() {
 function FacilityLoader({ facilityId }: { facilityId: string }) {
   const { t } = useTranslation();
   const facilityQuery = useFacilityDetail(facilityId);
+  useSessionTimeout(facilityQuery.data?.settings.session_timeout_hours);
   return (
     <>
       <QueryContent query={facilityQuery}>
