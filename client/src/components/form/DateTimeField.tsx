@@ -8,7 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { Column, IconButton, Row } from '@/components/ui';
 import type { DateTimePickerProps } from '@/shared/device/adapters/DateTimePicker';
 import { useDevice } from '@/shared/device/DeviceContext';
-import { formatDate, formatDateTime, toCalendarDate, toInstant } from '@/shared/formatting/time';
+import {
+  formatDate,
+  formatDateTime,
+  toCalendarDate,
+  toInstant,
+  type TimeValue,
+} from '@/shared/formatting/time';
 import { getServerNow } from '@/shared/serverClock';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -20,6 +26,8 @@ interface DateTimeFieldProps<Values extends FieldValues, Output>
     Pick<DateTimePickerProps, 'mode' | 'minimumDate' | 'maximumDate'> {
   /** Shown while the value is null, such as "Now". */
   placeholder: string;
+  /** Where the picker opens while the value is null. Defaults to now. */
+  pickerDefault?: TimeValue | null;
 }
 
 /** The value is null, `YYYY-MM-DD` in `date` mode, or an ISO timestamp in `datetime` mode. */
@@ -29,6 +37,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
   label,
   hint,
   placeholder,
+  pickerDefault,
   ...pickerProps
 }: DateTimeFieldProps<Values, Output>) {
   const { t } = useTranslation();
@@ -68,7 +77,7 @@ export function DateTimeField<Values extends FieldValues, Output>({
         <DateTimePicker
           {...pickerProps}
           title={label}
-          initialValue={field.value ? toInstant(field.value) : getServerNow()}
+          initialValue={toInstant(field.value || pickerDefault || getServerNow())}
           onConfirm={confirmValue}
           onCancel={() => setIsPickerOpen(false)}
         />
