@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/features/shell/screens/MoreScreen';
+export { BedsScreen as default } from '@/features/beds/screens/BedsScreen';
