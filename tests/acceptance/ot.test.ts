@@ -9,7 +9,7 @@ import {
   scheduleOtCase,
   startOtCase,
 } from '../support/ot';
-import { pickDateTime, pressButton, pressControl, setSwitch, typeText } from './support/actions';
+import { pickDateTime, pressButton, pressControl, typeText } from './support/actions';
 import { launchApp } from './support/app';
 
 test('a nurse gives a waiting case a free time beside the bookings of the room', async () => {
@@ -88,6 +88,28 @@ test('completing a case bills the total that the form shows', async () => {
   expect(completedCase.total_amount).toBe('13450.00');
 });
 
+test('the booking form lists the open cases of the patient', async () => {
+  const hospital = await createSurgicalHospital();
+  await requestOtCase(hospital, { procedure: 'Biopsy' });
+
+  await launchApp({ account: hospital.doctor, initialUrl: `/visits/${hospital.visit.id}/book-ot` });
+
+  expect(await screen.findByText('Biopsy')).toBeOnTheScreen();
+});
+
+test('a duration of many digits is refused under its field', async () => {
+  const hospital = await createSurgicalHospital();
+  await scheduleOtCase(hospital, getTimeFromNow(240));
+  const otCase = await scheduleOtCase(hospital, getTimeFromNow(60));
+  await launchApp({ account: hospital.doctor, initialUrl: `/ot-cases/${otCase.id}/schedule` });
+  await screen.findByText('Already booked in OT 1');
+
+  await typeText('Expected duration', '9'.repeat(20));
+  await pressButton('Move to this slot');
+
+  expect(await screen.findByText('Enter 1440 or less.')).toBeOnTheScreen();
+});
+
 test('a nurse can reschedule a case but not start or cancel it', async () => {
   const hospital = await createSurgicalHospital();
   const otCase = await scheduleOtCase(hospital, getTimeFromNow(60));
@@ -116,8 +138,7 @@ test('an admin deactivates an OT room', async () => {
   await launchApp({ account: admin, initialUrl: '/setup/ot-rooms' });
 
   await pressButton(/OT 1/);
-  await setSwitch('Active', false);
-  await pressButton('Save room');
+  await pressButton('Deactivate');
 
   expect(await screen.findByText('Deactivated')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 
 import { TextField } from '@/components/form';
 import { Button, Card, Column, IconButton, Notice, Row, RowText } from '@/components/ui';
+import { spacing } from '@/constants/tokens';
 import { formatCurrency } from '@/shared/formatting/currency';
 
 import type { CompletionForm, CompletionValues } from '../services/completionForm';
@@ -76,7 +77,7 @@ function ChargeItemCard({ form, item, index, onRemove }: ChargeItemCardProps) {
   const isListed = item.price_item_id !== null;
   const priceListError = isListed && (itemErrors?.price_item_id ?? itemErrors?.amount)?.message;
   return (
-    <Card>
+    <Card style={styles.card}>
       {!isListed && (
         <TextField
           form={form}
@@ -119,6 +120,7 @@ function ChargeItemCard({ form, item, index, onRemove }: ChargeItemCardProps) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: spacing.md },
   listedItem: { alignSelf: 'center' },
   quantity: { width: 72, alignSelf: 'flex-start' },
 });

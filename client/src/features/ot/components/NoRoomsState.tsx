@@ -15,19 +15,14 @@ export function NoRoomsState() {
       title={t('ot.rooms.emptyTitle')}
       message={t(canManageSetup ? 'ot.rooms.emptyForAdmin' : 'ot.rooms.emptyForStaff')}
     >
-      {canManageSetup && <AddRoomButton />}
+      {canManageSetup && (
+        <Button
+          variant="accent"
+          icon={Plus}
+          label={t('ot.rooms.add')}
+          onPress={() => router.push('/setup/ot-rooms/new')}
+        />
+      )}
     </EmptyState>
-  );
-}
-
-export function AddRoomButton() {
-  const { t } = useTranslation();
-  return (
-    <Button
-      variant="accent"
-      icon={Plus}
-      label={t('ot.rooms.add')}
-      onPress={() => router.push('/ot-rooms/new')}
-    />
   );
 }

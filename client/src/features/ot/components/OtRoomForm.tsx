@@ -1,43 +1,35 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { PropsWithChildren } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Form, SwitchField, TextField } from '@/components/form';
-import { useToast } from '@/components/ui';
+import { Form, TextField } from '@/components/form';
+import { useFinishSave } from '@/features/setup/services/useFinishSave';
 import { formatAmountInput } from '@/shared/formatting/currency';
 import { requiredText } from '@/shared/forms/schemas';
-import { goBack } from '@/shared/navigation';
 
 import type { OtRoom } from '../services/otRooms';
 
-const roomSchema = z.object({ name: requiredText, hourly_rate: requiredText, active: z.boolean() });
+const roomSchema = z.object({ name: requiredText, hourly_rate: requiredText });
 
-interface OtRoomFormProps {
+interface OtRoomFormProps extends PropsWithChildren {
   /** Omitted for a new room. */
   room?: OtRoom;
   onSubmit: (values: z.infer<typeof roomSchema>) => Promise<OtRoom>;
 }
 
-export function OtRoomForm({ room, onSubmit }: OtRoomFormProps) {
+export function OtRoomForm({ room, onSubmit, children }: OtRoomFormProps) {
   const { t } = useTranslation();
-  const showToast = useToast();
+  const finishSave = useFinishSave();
   const form = useForm({
     resolver: zodResolver(roomSchema),
     defaultValues: room
-      ? { name: room.name, hourly_rate: formatAmountInput(room.hourly_rate), active: room.active }
-      : { name: '', hourly_rate: '', active: true },
+      ? { name: room.name, hourly_rate: formatAmountInput(room.hourly_rate) }
+      : { name: '', hourly_rate: '' },
   });
   return (
-    <Form
-      form={form}
-      submitLabel={t('ot.rooms.save')}
-      onSubmit={onSubmit}
-      onSuccess={({ name }) => {
-        showToast(t('ot.rooms.saved', { name }));
-        goBack();
-      }}
-    >
+    <Form form={form} submitLabel={t('ot.rooms.save')} onSubmit={onSubmit} onSuccess={finishSave}>
       <TextField
         form={form}
         name="name"
@@ -53,14 +45,7 @@ export function OtRoomForm({ room, onSubmit }: OtRoomFormProps) {
         prefix="₹"
         keyboardType="decimal-pad"
       />
-      {room && (
-        <SwitchField
-          form={form}
-          name="active"
-          label={t('ot.rooms.active')}
-          hint={t('ot.rooms.activeHint')}
-        />
-      )}
+      {children}
     </Form>
   );
 }

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/form';
-import { AppText, Button, Card, Notice, Row, RowText } from '@/components/ui';
+import { AppText, Button, Card, Column, Notice, Row, RowText } from '@/components/ui';
 import { ApiError, getErrorMessage } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
 import { formatAmountInput, formatCurrency } from '@/shared/formatting/currency';
@@ -40,20 +40,22 @@ export function RoomChargeCard({ form, query }: RoomChargeCardProps) {
     });
   return (
     <Card>
-      <Row>
-        <RowText title={t('ot.complete.roomCharge')} subtitle={basis ?? t('common.loading')} />
-        {roomCharge && <AppText variant="button">{formatCurrency(roomCharge.amount)}</AppText>}
-      </Row>
-      {canOverride && (
-        <TextField
-          form={form}
-          name="room_charge_override"
-          label={t('ot.complete.override')}
-          placeholder={roomCharge && formatAmountInput(roomCharge.amount)}
-          prefix="₹"
-          keyboardType="decimal-pad"
-        />
-      )}
+      <Column gap="md">
+        <Row>
+          <RowText title={t('ot.complete.roomCharge')} subtitle={basis ?? t('common.loading')} />
+          {roomCharge && <AppText variant="button">{formatCurrency(roomCharge.amount)}</AppText>}
+        </Row>
+        {canOverride && (
+          <TextField
+            form={form}
+            name="room_charge_override"
+            label={t('ot.complete.override')}
+            placeholder={roomCharge && formatAmountInput(roomCharge.amount)}
+            prefix="₹"
+            keyboardType="decimal-pad"
+          />
+        )}
+      </Column>
     </Card>
   );
 }

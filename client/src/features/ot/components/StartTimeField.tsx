@@ -12,7 +12,7 @@ import { DateTimeField, FieldFrame } from '@/components/form';
 import { AppText, Badge, Chip, ChipBar, ListGroup, ListRow, Section } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
 import { joinDetails, normalizeDigits } from '@/shared/formatting/text';
-import { formatTime, toCalendarDate, toInstant } from '@/shared/formatting/time';
+import { formatDayAndMonth, formatTime, toCalendarDate, toInstant } from '@/shared/formatting/time';
 import { useServerNow } from '@/shared/serverClock';
 
 import { createTimeRange, formatTimeRange, getBookedRange } from '../services/caseTimes';
@@ -43,7 +43,8 @@ export function StartTimeField({ roomName, otherCases }: StartTimeFieldProps) {
     control: form.control,
     name: ['scheduled_at', 'duration_minutes'],
   });
-  const [browsedDate, setBrowsedDate] = useState(toCalendarDate(now));
+  const today = toCalendarDate(now);
+  const [browsedDate, setBrowsedDate] = useState(today);
   const date = scheduledAt ? toCalendarDate(scheduledAt) : browsedDate;
   const durationMinutes = Number(normalizeDigits(durationText)) || 1;
   const chosenRange = scheduledAt ? createTimeRange(scheduledAt, durationMinutes) : null;
@@ -75,7 +76,7 @@ export function StartTimeField({ roomName, otherCases }: StartTimeFieldProps) {
   return (
     <>
       <FieldFrame label={t('ot.slot.day')}>
-        <DayStrip today={toCalendarDate(now)} selectedDate={date} onSelect={selectDate} />
+        <DayStrip today={today} selectedDate={date} onSelect={selectDate} />
       </FieldFrame>
       <Section title={t('ot.slot.booked', { room: roomName })}>
         {visibleBookings.length === 0 ? (
@@ -86,7 +87,12 @@ export function StartTimeField({ roomName, otherCases }: StartTimeFieldProps) {
               <ListRow
                 key={otCase.id}
                 title={formatTimeRange(range)}
-                subtitle={joinDetails(otCase.procedure, otCase.surgeon_name)}
+                subtitle={joinDetails(
+                  toCalendarDate(range.start) !== date &&
+                    t('ot.slot.startsOn', { date: formatDayAndMonth(range.start) }),
+                  otCase.procedure,
+                  otCase.surgeon_name,
+                )}
                 trailing={
                   isConflict && (
                     <Badge tone="danger" icon={TriangleAlert} label={t('ot.slot.conflict')} />
@@ -120,6 +126,7 @@ export function StartTimeField({ roomName, otherCases }: StartTimeFieldProps) {
         mode="datetime"
         label={t('ot.slot.startTime')}
         placeholder={t('common.choose')}
+        pickerDefault={date === today ? now : (freeTimes[0] ?? date)}
         hint={chosenRange && chosenRange.start < now ? t('ot.slot.inPast') : undefined}
       />
     </>

@@ -48,7 +48,7 @@ export function OtCaseBadge({ otCase }: { otCase: OtCase }) {
 export function OtRoomBadge({ room }: { room: OtRoom }) {
   const { t } = useTranslation();
   if (!room.active) {
-    return <Badge label={t('ot.rooms.inactive')} />;
+    return <Badge label={t('setup.activation.status')} />;
   }
   return (
     <Badge {...ROOM_BADGE_STYLES[room.status]} label={t(`ot.rooms.statuses.${room.status}`)} />

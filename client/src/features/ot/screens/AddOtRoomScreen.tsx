@@ -9,7 +9,7 @@ export function AddOtRoomScreen() {
   const { t } = useTranslation();
   const createRoom = useCreateOtRoom();
   return (
-    <Screen title={t('ot.rooms.addTitle')}>
+    <Screen title={t('ot.rooms.add')}>
       <OtRoomForm onSubmit={createRoom.mutateAsync} />
     </Screen>
   );

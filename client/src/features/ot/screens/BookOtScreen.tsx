@@ -5,17 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Form } from '@/components/form';
-import { useToast } from '@/components/ui';
+import { Card, Section, useToast } from '@/components/ui';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
 import { VisitScreen } from '@/features/visits/components/VisitScreen';
 import { useClientId } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 import { requiredText } from '@/shared/forms/schemas';
 
+import { OtCaseLink } from '../components/OtCaseLink';
 import { ProcedureFields, procedureSchema } from '../components/ProcedureFields';
 import { SlotFields } from '../components/SlotFields';
 import { formatBookingMessage } from '../services/caseMessages';
-import { useBookOtCase } from '../services/otCases';
+import { useBookOtCase, useOpenOtCases } from '../services/otCases';
 import { useOtRooms } from '../services/otRooms';
 
 const DEFAULT_DURATION_MINUTES = '60';
@@ -63,9 +64,30 @@ function BookingForm({ visit }: { visit: Schemas['Visit'] }) {
         }}
       >
         <PatientBanner visit={visit} />
+        <OpenCases visitId={visit.id} newCaseId={id} />
         <ProcedureFields />
         <SlotFields />
       </Form>
     </FormProvider>
+  );
+}
+
+/** The patient's other open cases, so that one operation is not booked twice. */
+function OpenCases({ visitId, newCaseId }: { visitId: string; newCaseId: string }) {
+  const { t } = useTranslation();
+  const otCases = useOpenOtCases().data?.filter(
+    (otCase) => otCase.visit_id === visitId && otCase.id !== newCaseId,
+  );
+  if (!otCases?.length) {
+    return null;
+  }
+  return (
+    <Section title={t('ot.book.openCases')}>
+      {otCases.map((otCase) => (
+        <Card key={otCase.id}>
+          <OtCaseLink otCase={otCase} />
+        </Card>
+      ))}
+    </Section>
   );
 }

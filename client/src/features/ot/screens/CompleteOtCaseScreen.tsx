@@ -12,6 +12,7 @@ import { goBack } from '@/shared/navigation';
 import { ChargeItemsField } from '../components/ChargeItemsField';
 import { OtCaseFormScreen } from '../components/OtCaseFormScreen';
 import { RoomChargeCard } from '../components/RoomChargeCard';
+import { getExpectedRange } from '../services/caseTimes';
 import {
   calculateTotalAmount,
   completionSchema,
@@ -53,6 +54,7 @@ function CompleteCaseForm({ otCase }: { otCase: OtCase }) {
   const roomChargeQuery = useRoomCharge(otCase.id, { started_at: startedAt, ended_at: endedAt });
   const roomCharge = roomChargeQuery.data;
   const overrunMinutes = roomCharge ? roomCharge.duration_minutes - otCase.duration_minutes : 0;
+  const isLeftOpen = !endedAt && overrunMinutes >= LEFT_OPEN_OVERRUN_MINUTES;
   const { name } = otCase.visit.patient;
 
   function submitCompletion(values: CompletionValues) {
@@ -82,7 +84,7 @@ function CompleteCaseForm({ otCase }: { otCase: OtCase }) {
       }}
     >
       <PatientBanner visit={otCase.visit} />
-      {!endedAt && overrunMinutes >= LEFT_OPEN_OVERRUN_MINUTES && (
+      {isLeftOpen && (
         <Notice
           tone="warning"
           message={t('ot.complete.leftOpen', { duration: formatDuration(overrunMinutes) })}
@@ -100,6 +102,7 @@ function CompleteCaseForm({ otCase }: { otCase: OtCase }) {
         name="started_at"
         mode="datetime"
         label={t('ot.started')}
+        pickerDefault={otCase.started_at}
         placeholder={otCase.started_at ? formatDateTime(otCase.started_at) : t('ot.notStarted')}
       />
       <DateTimeField
@@ -107,6 +110,7 @@ function CompleteCaseForm({ otCase }: { otCase: OtCase }) {
         name="ended_at"
         mode="datetime"
         label={t('ot.complete.ended')}
+        pickerDefault={isLeftOpen ? getExpectedRange(otCase)?.end : null}
         placeholder={roomCharge ? formatDateTime(roomCharge.ended_at) : t('common.now')}
       />
       <Section title={t('ot.charges')}>

@@ -10,6 +10,7 @@ import {
   Icon,
   IconButton,
   ListGroup,
+  Notice,
   QueryContent,
   Row,
   Screen,
@@ -20,6 +21,7 @@ import {
 import { ChargeRow } from '@/features/charges/components/ChargeRow';
 import { TotalPanel } from '@/features/charges/components/TotalPanel';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
+import { useVisit } from '@/features/visits/services/visit';
 import { usePermission } from '@/shared/session/FacilityContext';
 
 import { OtCaseActions } from '../components/OtCaseActions';
@@ -58,6 +60,7 @@ export function OtCaseScreen() {
                   trailing={<Icon icon={ChevronRight} size={18} color="textSecondary" />}
                 />
               </Touchable>
+              {isOpen(otCase) && <AllergyNotice visitId={otCase.visit_id} />}
               <Row wrap justify="space-between">
                 <AppText role="heading" variant="heading">
                   {otCase.procedure}
@@ -81,6 +84,15 @@ export function OtCaseScreen() {
       </QueryContent>
     </Screen>
   );
+}
+
+function AllergyNotice({ visitId }: { visitId: string }) {
+  const { t } = useTranslation();
+  const allergies = useVisit(visitId).data?.patient.allergies;
+  if (!allergies) {
+    return null;
+  }
+  return <Notice tone="danger" message={t('chart.header.allergies', { allergies })} />;
 }
 
 function NotesAndCharges({ otCase }: { otCase: OtCase }) {
