@@ -45,7 +45,13 @@ def serve_temporary_database(*, host: str, port: int, with_demo_data: bool) -> N
         settings.DATABASES = build_database_settings(database_url)
         prepare_database(with_demo_data=with_demo_data)
         uvicorn.run(
-            "config.asgi:application", host=host, port=port, lifespan="off", log_level="warning"
+            "config.asgi:application",
+            host=host,
+            port=port,
+            lifespan="off",
+            log_level="warning",
+            # With the default of 5 s, a busy test process reuses a connection that was just closed.
+            timeout_keep_alive=600,
         )
 
 
