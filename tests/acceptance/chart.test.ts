@@ -94,6 +94,17 @@ describe('Vitals tab', () => {
     expect(await screen.findByText('Struck out by Sister Mary: Probe was loose')).toBeOnTheScreen();
   });
 
+  test('a low score does not advise routine care beside a newer red value', async () => {
+    const { nurse, visit, chartPath } = await createChart();
+    await recordVitals(nurse, visit, { ...NORMAL_VITALS, taken_at: getPastTime(60) });
+    await recordVitals(nurse, visit, { spo2: 85 });
+
+    await launchApp({ account: nurse, initialUrl: chartPath });
+
+    expect(await screen.findByText('A reading is red; tell a doctor')).toBeOnTheScreen();
+    expect(screen.getByText(/^From the last full set, at /)).toBeOnTheScreen();
+  });
+
   test('a tile opens its trend with the normal band in the unit of the facility', async () => {
     const { admin, nurse, visit, chartPath } = await createChart();
     await admin.api.patch(`/facilities/${visit.facility_id}`, {
@@ -104,7 +115,7 @@ describe('Vitals tab', () => {
 
     await pressButton('98.6');
 
-    expect(await screen.findByText('Normal: 97 to 100.4')).toBeOnTheScreen();
+    expect(await screen.findByText('Normal for NEWS2: 97 to 100.4')).toBeOnTheScreen();
   });
 });
 
@@ -181,6 +192,21 @@ test('a doctor sets the diagnosis and excludes the visit from NEWS2', async () =
 
   expect(await screen.findByText('Dr Rao · Spinal cord injury')).toBeOnTheScreen();
   expect(screen.getByText('A doctor has turned NEWS2 off for this visit.')).toBeOnTheScreen();
+});
+
+test('Actions leads to an open OT case', async () => {
+  const { doctor, nurse, visit, chartPath } = await createChart();
+  const { data: otCase } = await doctor.api.post('/ot-cases', {
+    visit_id: visit.id,
+    procedure: 'Chest drain',
+    surgeon_id: doctor.staffId,
+  });
+  await launchApp({ account: nurse, initialUrl: chartPath });
+
+  await pressButton('Actions');
+  await pressButton('OT case: Chest drain');
+
+  await waitFor(() => expect(screen).toHavePathname(`/ot-cases/${otCase.id}`));
 });
 
 test('the staff role has no clinical tab or button', async () => {

@@ -15,11 +15,11 @@ CHART_HISTORY = timedelta(days=3)
 VITALS_INTERVAL = timedelta(hours=4)
 # The mean of each measurement, and its spread between patients and between readings.
 DISTRIBUTIONS = {
-    "pulse": (80, 7),
-    "sys_bp": (124, 8),
+    "pulse": (84, 8),
+    "sys_bp": (122, 9),
     "dia_bp": (78, 4),
-    "temp_c": (37.0, 0.35),
-    "spo2": (97.3, 1),
+    "temp_c": (37.2, 0.5),
+    "spo2": (97, 1.3),
     "resp_rate": (17, 1.5),
 }
 DETERIORATING_LABEL = "A-04"

@@ -42,5 +42,5 @@ class VisitViewSet(WardListMixin, FacilityViewSet):
 
     @extend_schema(request=UpdateClinicalDetailsSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
-        values = self.parse_body(UpdateClinicalDetailsSerializer)
-        return self.build_response(update_clinical_details(self.actor, pk, **values))
+        update_clinical_details(self.actor, pk, **self.parse_body(UpdateClinicalDetailsSerializer))
+        return self.build_response(self.get_object())

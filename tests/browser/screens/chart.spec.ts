@@ -133,8 +133,22 @@ test('notes and complaints', async ({ page, t, openApp, captureScreen }) => {
 });
 
 test('actions', async ({ page, t, openApp, captureScreen }) => {
-  const { doctor, chartPath } = await createDeterioratingChart();
+  const { doctor, visit, chartPath } = await createDeterioratingChart();
+  await doctor.api.post('/transfers', {
+    visit_id: visit.id,
+    target_kind: 'icu',
+    reason: 'Falling SpO2',
+    urgency: 'routine',
+  });
+  await doctor.api.post('/ot-cases', {
+    visit_id: visit.id,
+    procedure: 'Chest drain',
+    surgeon_id: doctor.staffId,
+  });
   await openApp(chartPath, doctor);
+  await expect(page.getByText(t('chart.header.pendingTransfers.icu'))).toBeVisible();
+  await captureScreen('chart-state-open-requests');
+
   await page.getByRole('button', { name: t('chart.actions.menu') }).click();
   const detailsRow = page.getByRole('button', { name: t('chart.actions.names.clinicalDetails') });
   await expect(detailsRow).toBeVisible();

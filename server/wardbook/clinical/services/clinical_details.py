@@ -9,18 +9,17 @@ from wardbook.core.events import Resource, publish_change
 from wardbook.core.models import update_row
 from wardbook.facilities.models import StaffProfile
 from wardbook.facilities.roles import Permission, require_permission
-from wardbook.visits.models import Visit
 
 NEWS2_SETTINGS = {"spo2_scale", "is_news2_excluded"}
 
 
 @transaction.atomic
-def update_clinical_details(actor: StaffProfile, visit_id: UUID, **values: object) -> Visit:
+def update_clinical_details(actor: StaffProfile, visit_id: UUID, **values: object) -> None:
     """Set any of `diagnosis`, `is_mlc` and NEWS2_SETTINGS. The audit event keeps the old values."""
     visit = lock_chart(actor.facility_id, visit_id)
     changes = {name: value for name, value in values.items() if value != getattr(visit, name)}
     if not changes:
-        return visit
+        return
     affects_scores = not NEWS2_SETTINGS.isdisjoint(changes)
     if affects_scores:
         require_permission(actor, Permission.SUPERVISE_CHART)
@@ -38,4 +37,3 @@ def update_clinical_details(actor: StaffProfile, visit_id: UUID, **values: objec
         previous_values=previous_values,
     )
     publish_change(actor.facility_id, [Resource.DASHBOARD, Resource.VISITS], visit_id=visit.id)
-    return visit

@@ -10,12 +10,25 @@ from wardbook.clinical.rules import VITALS_RULES
 from wardbook.core.errors import ConflictError, InvalidFieldError
 from wardbook.visits.models import Visit, VisitStatus
 
+CHART_VISIT_FIELDS = (
+    "status",
+    "admitted_at",
+    "discharged_at",
+    "diagnosis",
+    "is_mlc",
+    "spo2_scale",
+    "is_news2_excluded",
+    "patient__birth_date",
+)
+
 
 def lock_chart(facility_id: UUID, visit_id: UUID) -> Visit:
-    """Lock an active or discharged visit and load its patient."""
+    """Lock an active or discharged visit and load its CHART_VISIT_FIELDS."""
     # Unlike its bed or ward, a visit's patient never changes, so this join survives a lock wait.
     visits = Visit.objects.select_related("patient").select_for_update(no_key=True, of=["self"])
-    visit = get_object_or_404(visits, facility_id=facility_id, id=visit_id)
+    visit = get_object_or_404(
+        visits.only(*CHART_VISIT_FIELDS), facility_id=facility_id, id=visit_id
+    )
     if visit.status == VisitStatus.CANCELLED:
         raise ConflictError(
             "invalid_state", f"Visit {visit.id} has status {visit.status}.", status=visit.status

@@ -1,17 +1,15 @@
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ban from 'lucide-react-native/icons/ban';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Scale from 'lucide-react-native/icons/scale';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Row } from '@/components/ui';
 import { QueuedBadge } from '@/features/offline/components/QueuedBadge';
 import { OverdueBadge } from '@/features/vitals/components/VitalsBadges';
+import { CareBadges } from '@/features/wardList/components/CareBadges';
 import type { Schemas } from '@/shared/api/types';
 import { formatDateTime, formatRecentTime } from '@/shared/formatting/time';
 import { useServerNow } from '@/shared/serverClock';
@@ -32,23 +30,10 @@ export function HeaderBadges({ visit }: { visit: Schemas['Visit'] }) {
         />
       )}
       {visit.is_mlc && <Badge tone="warning" icon={Scale} label={t('chart.header.mlc')} />}
-      {visit.needs_doctor && (
-        <Badge tone="danger" icon={Stethoscope} label={t('chart.header.needsDoctor')} />
-      )}
       {is_incomplete && (
         <Badge tone="warning" icon={UserPen} label={t('chart.header.incompleteRecord')} />
       )}
-      {visit.pending_transfers.map(({ id, target_kind }) => (
-        <Badge
-          key={id}
-          tone="info"
-          icon={ArrowRightLeft}
-          label={t(`chart.header.pendingTransfers.${target_kind}`)}
-        />
-      ))}
-      {visit.open_ot_cases.map((otCase) => (
-        <OtCaseBadge key={otCase.id} otCase={otCase} now={now} />
-      ))}
+      <CareBadges visit={visit} now={now} />
       {visit.spo2_scale === 2 && <Badge label={t('chart.header.spo2Scale2')} />}
       <VitalsTimeBadges visit={visit} now={now} />
       <QueuedBadge visitId={visit.id} />
@@ -83,25 +68,12 @@ function StatusBadge({ visit }: { visit: Schemas['Visit'] }) {
   return null;
 }
 
-function OtCaseBadge({ otCase, now }: { otCase: Schemas['VisitOtCase']; now: Date }) {
-  const { t } = useTranslation();
-
-  function formatLabel(): string {
-    if (otCase.status === 'in_progress') {
-      return t('chart.header.inOt');
-    }
-    return otCase.scheduled_at
-      ? t('chart.header.otScheduled', { time: formatRecentTime(otCase.scheduled_at, now) })
-      : t('chart.header.otRequested');
-  }
-
-  return <Badge tone="info" icon={CalendarClock} label={formatLabel()} />;
-}
-
 function VitalsTimeBadges({ visit, now }: { visit: Schemas['Visit']; now: Date }) {
   const { t } = useTranslation();
   const hasVitalsTab = usePermission('read_chart');
   const { last_vitals_at: takenAt, vitals_due_at: dueAt } = visit;
+  // Above low risk, NEWS2 advises vitals sooner than the ward's interval.
+  const isRoutine = (visit.latest_vitals?.news2_risk ?? 'low') === 'low';
   if (dueAt === null) {
     return null;
   }
@@ -110,9 +82,8 @@ function VitalsTimeBadges({ visit, now }: { visit: Schemas['Visit']; now: Date }
       {!hasVitalsTab && takenAt !== null && (
         <Badge label={t('chart.header.lastVitals', { time: formatRecentTime(takenAt, now) })} />
       )}
-      {now > new Date(dueAt) ? (
-        <OverdueBadge visit={visit} now={now} />
-      ) : (
+      <OverdueBadge visit={visit} now={now} />
+      {isRoutine && now <= new Date(dueAt) && (
         <Badge
           icon={HeartPulse}
           label={t('chart.header.vitalsDue', { time: formatRecentTime(dueAt, now) })}

@@ -1,4 +1,6 @@
 import { router } from 'expo-router';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 
 import { ListGroup, ListRow, ScreenBody, Section } from '@/components/ui';
@@ -17,12 +19,42 @@ export function ActionsScreen() {
       {(visit) => (
         <ScreenBody>
           <PatientBanner visit={visit} />
+          <OpenRequests visit={visit} />
           {ACTION_GROUPS.map((group) => (
             <ActionGroup key={group} group={group} visit={visit} />
           ))}
         </ScreenBody>
       )}
     </VisitScreen>
+  );
+}
+
+function OpenRequests({ visit }: { visit: Schemas['Visit'] }) {
+  const { t } = useTranslation();
+  if (visit.pending_transfers.length === 0 && visit.open_ot_cases.length === 0) {
+    return null;
+  }
+  return (
+    <ListGroup>
+      {visit.pending_transfers.map(({ id, target_kind }) => (
+        <ListRow
+          key={id}
+          icon={ArrowRightLeft}
+          tone="info"
+          title={t(`chart.header.pendingTransfers.${target_kind}`)}
+          onPress={() => router.replace('/transfers')}
+        />
+      ))}
+      {visit.open_ot_cases.map(({ id, procedure }) => (
+        <ListRow
+          key={id}
+          icon={CalendarClock}
+          tone="info"
+          title={t('chart.actions.otCase', { procedure })}
+          onPress={() => router.replace(`/ot-cases/${id}`)}
+        />
+      ))}
+    </ListGroup>
   );
 }
 

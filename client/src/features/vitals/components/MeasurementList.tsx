@@ -2,7 +2,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Icon, Row } from '@/components/ui';
-import { spacing } from '@/constants/tokens';
 
 import { formatNamedValue, TONE_BY_FLAG } from '../services/formatting';
 import { PARAMETER_NAMES } from '../services/scoring';
@@ -14,30 +13,23 @@ interface MeasurementListProps {
   isStruckOut?: boolean;
 }
 
-/** The recorded values in a line that wraps, with the abnormal ones marked. */
+/** The recorded values in up to three columns, with the abnormal ones marked. */
 export function MeasurementList({ reading, isStruckOut }: MeasurementListProps) {
   const { unit } = useVitalsSettings();
+  const plainColor = isStruckOut ? 'textSecondary' : 'text';
   return (
-    <Row wrap gap="xs" style={styles.list}>
+    <Row wrap gap="xs">
       {PARAMETER_NAMES.filter((name) => reading[name] !== null).map((name) => {
-        const text = formatNamedValue(name, reading, unit);
-        const flag = reading.flags[name];
-        if (isStruckOut) {
-          return (
-            <AppText key={name} color="textSecondary" style={styles.struckOut}>
-              {text}
-            </AppText>
-          );
-        }
-        if (!flag) {
-          return <AppText key={name}>{text}</AppText>;
-        }
+        const flag = isStruckOut ? undefined : reading.flags[name];
         return (
-          <Row key={name} gap="xs">
-            <Icon icon={TriangleAlert} size={14} color={TONE_BY_FLAG[flag]} />
-            <AppText color={TONE_BY_FLAG[flag]} style={styles.flagged}>
-              {text}
+          <Row key={name} gap="xs" style={styles.cell}>
+            <AppText
+              color={flag ? TONE_BY_FLAG[flag] : plainColor}
+              style={[flag && styles.flagged, isStruckOut && styles.struckOut]}
+            >
+              {formatNamedValue(name, reading, unit)}
             </AppText>
+            {flag && <Icon icon={TriangleAlert} size={13} color={TONE_BY_FLAG[flag]} />}
           </Row>
         );
       })}
@@ -46,7 +38,7 @@ export function MeasurementList({ reading, isStruckOut }: MeasurementListProps) 
 }
 
 const styles = StyleSheet.create({
-  list: { columnGap: spacing.lg },
+  cell: { minWidth: '32%' },
   flagged: { fontWeight: '700' },
   struckOut: { textDecorationLine: 'line-through' },
 });

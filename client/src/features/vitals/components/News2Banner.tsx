@@ -10,17 +10,19 @@ import { radius, spacing } from '@/constants/tokens';
 import { joinDetails } from '@/shared/formatting/text';
 
 import { formatMissingParameters, TONE_BY_RISK } from '../services/formatting';
-import { isOfScoredAge, PARAMETER_NAMES } from '../services/scoring';
-import type { News2Risk, ParameterName, ScoredVisit } from '../services/types';
+import { hasRedFlag, isOfScoredAge, PARAMETER_NAMES } from '../services/scoring';
+import type { News2Risk, ParameterName, Reading, ScoredVisit } from '../services/types';
 import { useVitalsSettings } from '../services/useVitalsSettings';
 
 const ICON_BY_CHANGE = { up: TrendingUp, down: TrendingDown, none: MoveRight };
+const TONE_BY_ADVICE = { ...TONE_BY_RISK, low: 'success', redFlag: 'warning' } as const;
 
 interface News2BannerProps {
   visit: ScoredVisit;
   score: number | null;
   risk: News2Risk | null;
   previousScore: number | null;
+  flags: Reading['flags'];
   /** Named while there is no score. */
   missingNames: ParameterName[];
   /** The formatted time of a score that is older than the latest entry. */
@@ -33,6 +35,7 @@ export function News2Banner({
   score,
   risk,
   previousScore,
+  flags,
   missingNames,
   scoreTime,
 }: News2BannerProps) {
@@ -42,7 +45,9 @@ export function News2Banner({
     return <UnscoredNotice visit={visit} missingNames={missingNames} />;
   }
 
-  const tone = risk === 'low' ? 'success' : TONE_BY_RISK[risk];
+  // A pulse of 125, or a low SpO2 taken after the last complete entry, leaves the score low.
+  const advice = risk === 'low' && hasRedFlag(flags) ? 'redFlag' : risk;
+  const tone = TONE_BY_ADVICE[advice];
   const change = previousScore === null ? undefined : classifyChange(previousScore, score);
   const title = joinDetails(
     t(`vitals.news2.risks.${risk}`),
@@ -63,7 +68,7 @@ export function News2Banner({
           {title}
         </AppText>
         <AppText variant="caption" color={tone}>
-          {t(`vitals.news2.advice.${risk}`)}
+          {t(`vitals.news2.advice.${advice}`)}
         </AppText>
         {!!scoreTime && (
           <AppText variant="small" color={tone}>

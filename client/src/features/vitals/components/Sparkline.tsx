@@ -24,13 +24,16 @@ export function Sparkline({ points }: { points: TrendPoint[] }) {
     DOT_RADIUS,
   );
   const lastPoint = points[points.length - 1];
+  if (!lastPoint || points.length === 1) {
+    return null;
+  }
   return (
     <View
       aria-hidden
       style={styles.frame}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {width > 0 && lastPoint && (
+      {width > 0 && (
         <Svg width={width} height={HEIGHT}>
           <Polyline
             points={points.map(({ time, value }) => `${getX(time)},${getY(value)}`).join(' ')}

@@ -88,7 +88,7 @@ function VitalsFields({ form, visit }: VitalsFieldsProps) {
   return (
     <Column gap="md">
       <ReadingTimeField form={form} visit={visit} />
-      <Column gap="xs">
+      <Column gap="md">
         {FIELD_ROWS.map((names) => (
           <Row key={names[0]} align="flex-start">
             {names.map((name) => (
@@ -110,6 +110,7 @@ function VitalsFields({ form, visit }: VitalsFieldsProps) {
         score={assessment.news2_score}
         risk={assessment.news2_risk}
         previousScore={visit.latest_vitals?.news2_score ?? null}
+        flags={assessment.flags}
         missingNames={assessment.news2_missing}
       />
     </Column>

@@ -43,6 +43,7 @@ export function VitalsTab({ visit }: { visit: Schemas['Visit'] }) {
         score={latest.news2_score}
         risk={latest.news2_risk}
         previousScore={latest.previous_news2_score}
+        flags={latest.flags}
         missingNames={history.find(isValidEntry)?.news2_missing ?? []}
         scoreTime={formatScoreTime(latest, now)}
       />

@@ -44,7 +44,11 @@ export function assessVitals(
 }
 
 export function isCritical({ flags, news2_risk }: Assessment): boolean {
-  return news2_risk === 'high' || Object.values(flags).includes('red');
+  return news2_risk === 'high' || hasRedFlag(flags);
+}
+
+export function hasRedFlag(flags: Assessment['flags']): boolean {
+  return Object.values(flags).includes('red');
 }
 
 export function isOfScoredAge({ patient: { age } }: ScoredVisit, rules: VitalsRules): boolean {
