@@ -1,9 +1,9 @@
 import type { ImagePicker } from '@/shared/device/adapters/imagePicker';
 
 export class FakeImagePicker implements ImagePicker {
-  imageUri: string | null = null;
+  imageContent: ArrayBuffer | null = null;
 
-  async pickImage(): Promise<string | null> {
-    return this.imageUri;
+  async pickImage(): Promise<ArrayBuffer | null> {
+    return this.imageContent;
   }
 }

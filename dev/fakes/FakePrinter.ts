@@ -1,9 +1,9 @@
-import type { Printer } from '@/shared/device/adapters/printer';
+import type { PrintableDocument, Printer } from '@/shared/device/adapters/printer';
 
 export class FakePrinter implements Printer {
-  printedDocuments: string[] = [];
+  printedDocuments: PrintableDocument[] = [];
 
-  async printHtml(html: string): Promise<void> {
-    this.printedDocuments.push(html);
+  async printDocument(document: PrintableDocument): Promise<void> {
+    this.printedDocuments.push(document);
   }
 }

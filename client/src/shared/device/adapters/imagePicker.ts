@@ -1,10 +1,20 @@
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { File } from 'expo-file-system';
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
 
 export interface ImagePicker {
-  /** Resolves with the image's URI, or null if the user cancelled. */
-  pickImage(): Promise<string | null>;
+  /** Resolves with the content of the image file, or null if the user cancelled. */
+  pickImage(): Promise<ArrayBuffer | null>;
 }
 
 export const imagePicker: ImagePicker = {
-  pickImage: async () => (await launchImageLibraryAsync()).assets?.[0]?.uri ?? null,
+  async pickImage() {
+    const { assets } = await launchImageLibraryAsync({
+      // Makes iOS deliver a HEIC photo as JPEG.
+      preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    });
+    return assets?.[0] ? new File(assets[0].uri).arrayBuffer() : null;
+  },
 };
