@@ -1,0 +1,4 @@
+import { ReportsScreen } from '@/features/reports/screens/ReportsScreen';
+import { withPermission } from '@/features/shell/components/withPermission';
+
+export default withPermission('view_reports', ReportsScreen);
