@@ -6,12 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@/constants/theme';
-import { sizes, spacing } from '@/constants/tokens';
+import { sizes, spacing, typography } from '@/constants/tokens';
 import { goBack, isSheetRoute } from '@/shared/navigation';
 
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
+
+// A longer title, such as a patient's full name, is set smaller to fit a small phone.
+const LONG_TITLE_LENGTH = 40;
 
 interface ScreenProps extends PropsWithChildren {
   title: string;
@@ -34,7 +37,12 @@ export function Screen({ title, subtitle, actions, hasBackButton = true, childre
           <IconButton isPlain icon={ArrowLeft} label={t('common.back')} onPress={goBack} />
         )}
         <Column grow justify="center" style={styles.titles}>
-          <AppText role="heading" variant="heading" numberOfLines={3}>
+          <AppText
+            role="heading"
+            variant="heading"
+            numberOfLines={4}
+            style={title.length > LONG_TITLE_LENGTH && styles.longTitle}
+          >
             {title}
           </AppText>
           {!!subtitle && (
@@ -56,5 +64,6 @@ const useStyles = createThemedStyles((colors) => ({
   sheet: { paddingTop: spacing.md, backgroundColor: colors.surface },
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   headerWithBackButton: { paddingLeft: spacing.xs },
+  longTitle: { ...typography.rowTitle, fontWeight: typography.heading.fontWeight },
   titles: { minHeight: sizes.touchTarget },
 }));
