@@ -18,9 +18,9 @@ export function updateServerOffset(dateHeader: string, roundTripMs: number): voi
   const offsetMs = Date.parse(dateHeader) - Date.now();
   // The header can be as old as the request, which lasts hours if the app is suspended during it.
   if (Math.abs(offsetMs - serverOffsetMs) >= MIN_SIGNIFICANT_OFFSET_MS + Math.abs(roundTripMs)) {
-    serverOffsetMs = offsetMs;
+    serverOffsetMs = Math.abs(offsetMs) < MIN_SIGNIFICANT_OFFSET_MS ? 0 : offsetMs;
     // After a failed write the offset still holds until the app restarts.
-    AsyncStorage.setItem(OFFSET_STORAGE_KEY, String(offsetMs)).catch(() => undefined);
+    AsyncStorage.setItem(OFFSET_STORAGE_KEY, String(serverOffsetMs)).catch(() => undefined);
   }
 }
 

@@ -2,12 +2,13 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { ApiError } from '@/shared/api/errors';
 
-import type { QueuedEntry } from './queuedEntry';
+import type { QueuedEntry, Refusal } from './queuedEntry';
 import type { SyncQueue } from './SyncQueue';
 
 const REFUSAL_STATUSES = [400, 404, 409, 413];
 // These concern the author, so the facility's other entries would get the same answer.
 const FACILITY_WIDE_STATUSES = [401, 403, 429];
+const BATCH_SIZE = 4;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
@@ -17,7 +18,7 @@ interface QueueSenderOptions {
   onFlushEnd: (result: { hasFailures: boolean }) => void;
 }
 
-/** Sends queued entries one at a time, oldest first, and retries with exponential backoff. */
+/** Sends queued entries oldest first, a batch at a time, and retries with exponential backoff. */
 export class QueueSender {
   private isActive = false;
   private isFlushing = false;
@@ -53,12 +54,16 @@ export class QueueSender {
   }
 
   private async flushQueue(): Promise<void> {
-    if (this.isFlushing || !this.findNextEntry()) {
+    if (this.isFlushing || this.getNextBatch().length === 0) {
       return;
     }
     this.isFlushing = true;
-    for (let entry = this.findNextEntry(); entry; entry = this.findNextEntry()) {
-      await this.sendEntry(entry).catch((error) => this.recordFailure(entry, error));
+    for (let batch = this.getNextBatch(); batch.length > 0; batch = this.getNextBatch()) {
+      await Promise.all(
+        batch.map((entry) =>
+          this.sendEntry(entry).catch((error) => this.recordFailure(entry, error)),
+        ),
+      );
     }
     this.isFlushing = false;
     if (this.isActive) {
@@ -67,12 +72,14 @@ export class QueueSender {
     }
   }
 
-  private findNextEntry(): QueuedEntry | undefined {
+  private getNextBatch(): QueuedEntry[] {
     if (!this.isActive || !onlineManager.isOnline()) {
-      return undefined;
+      return [];
     }
     const { entries } = this.syncQueue.getState();
-    return entries.find(({ id, status }) => status === 'queued' && !this.failedIds.has(id));
+    return entries
+      .filter(({ id, status }) => status === 'queued' && !this.failedIds.has(id))
+      .slice(0, BATCH_SIZE);
   }
 
   private async sendEntry(entry: QueuedEntry): Promise<void> {
@@ -111,11 +118,10 @@ function hasStatus(error: unknown, statuses: number[]): error is ApiError {
   return error instanceof ApiError && statuses.some((status) => status === error.status);
 }
 
-function getRefusal(error: ApiError): QueuedEntry['refusal'] {
+function getRefusal(error: ApiError): Refusal {
   // A reverse proxy's 413 has no error code.
   if (error.status === 413) {
     return { code: 'body_too_large', params: error.params };
   }
-  const { code, params } = error.fieldErrors[0] ?? error;
-  return { code, params };
+  return error.fieldErrors[0] ?? { code: error.code, params: error.params };
 }

@@ -1,10 +1,22 @@
+import { t } from 'i18next';
+
+import { translateErrorCode } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
 
 export type VitalsBody = Schemas['RecordVitalsRequest'];
 export type NoteBody = Schemas['AddNoteRequest'];
 
-/** Names the patient even when the visit is no longer in the cache. */
-export type EntryVisit = Pick<Schemas['Visit'], 'id' | 'ward_id' | 'bed_label' | 'patient'>;
+/** Names the patient and flags the values even when the visit is no longer in the cache. */
+export type EntryVisit = Pick<
+  Schemas['Visit'],
+  'id' | 'ward_id' | 'bed_label' | 'spo2_scale' | 'patient'
+>;
+
+export interface Refusal {
+  code: string;
+  params: Record<string, unknown>;
+  fieldName?: string;
+}
 
 export type EntryRequest =
   | { kind: 'vitals'; body: VitalsBody & { id: string; taken_at: string } }
@@ -21,9 +33,16 @@ export type QueuedEntry = EntryRequest & {
   queuedAt: string;
   /** A confirmed entry is no longer stored. It stays in memory until the screens have refetched. */
   status: 'queued' | 'refused' | 'confirmed';
-  refusal?: { code: string; params: Record<string, unknown> };
+  refusal?: Refusal;
 };
 
 export function isUnsent(entry: QueuedEntry): boolean {
   return entry.status !== 'confirmed';
+}
+
+export function getRefusalMessage({ code, params }: Refusal): string {
+  // The only state in which a visit accepts no entry is `cancelled`.
+  return code === 'invalid_state'
+    ? t('offline.queue.visitCancelled')
+    : translateErrorCode(code, params);
 }

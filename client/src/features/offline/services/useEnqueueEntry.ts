@@ -49,6 +49,6 @@ function buildRequest({ kind, body }: EntryDraft, id: string, queuedAt: string):
     : { kind, body: { ...body, id, written_at: body.written_at ?? queuedAt } };
 }
 
-function pickEntryVisit({ id, ward_id, bed_label, patient }: EntryVisit): EntryVisit {
-  return { id, ward_id, bed_label, patient };
+function pickEntryVisit({ id, ward_id, bed_label, spo2_scale, patient }: EntryVisit): EntryVisit {
+  return { id, ward_id, bed_label, spo2_scale, patient };
 }

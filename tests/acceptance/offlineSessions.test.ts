@@ -1,0 +1,129 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { readSession, writeSession } from '@/shared/session/sessionStorage';
+
+import { createFacility, fetchLatestCode, type Member } from '../support/hospital';
+import { listStorageKeys } from '../support/offlineStorage';
+import { pressButton, pressControl, typeText } from './support/actions';
+import { respondWithError } from './support/FakeNetwork';
+import {
+  addPulse,
+  createOccupiedWard,
+  fetchVitals,
+  openWardList,
+  waitForEmptyQueue,
+} from './support/offlineWard';
+
+async function signIn({ mobile }: Member) {
+  await typeText('Mobile number', mobile);
+  await pressButton('Send code');
+  await screen.findByText('Enter the code');
+  await typeText('6-digit code', await fetchLatestCode(mobile));
+}
+
+async function signOut() {
+  await pressControl('tab', 'More');
+  await pressButton(/^Settings/);
+  await pressButton('Sign out');
+  await screen.findByLabelText('Mobile number');
+}
+
+function waitForErasedCache() {
+  return waitFor(async () => expect(await listStorageKeys('cache')).toEqual([]));
+}
+
+test('an entry that gets a 401 is sent after its author signs in again', async () => {
+  const { nurse, doctor, visit } = await createOccupiedWard();
+  const { network } = await openWardList(nurse);
+  network.setAirplaneMode(true);
+  await addPulse('88');
+  await nurse.api.post('/auth/logout');
+  network.setAirplaneMode(false);
+
+  await signIn(nurse);
+  await pressButton(/^Sunrise Hospital/);
+
+  await waitForEmptyQueue();
+  expect(await fetchVitals(doctor, visit)).toMatchObject([{ pulse: 88, author_id: nurse.staffId }]);
+});
+
+test('sign-out warns of an unsent entry, keeps it and erases the cache', async () => {
+  const { nurse } = await createOccupiedWard();
+  const { network, device } = await openWardList(nurse);
+  network.setAirplaneMode(true);
+  await addPulse('88');
+
+  await signOut();
+
+  await waitForErasedCache();
+  expect(device.dialogs.shownConfirmations[0].message).toMatch(/^1 entry has not been sent/);
+  expect(await listStorageKeys('queue')).toHaveLength(1);
+});
+
+test("another user is told of a colleague's entry, and neither sees nor sends it", async () => {
+  const { nurse, doctor } = await createOccupiedWard();
+  const { network } = await openWardList(nurse);
+  network.setAirplaneMode(true);
+  await addPulse('88');
+  await signOut();
+  network.fault = undefined;
+
+  await signIn(doctor);
+  await pressButton(/^Sunrise Hospital/);
+  await pressControl('tab', 'More');
+  await pressButton(/^Unsent entries/);
+
+  await screen.findByText('Nothing waiting');
+  expect(screen.getByText(/^A colleague has unsent entries/)).toBeOnTheScreen();
+  expect(network.entryBodies).toEqual([]);
+  expect(await listStorageKeys('queue')).toHaveLength(1);
+});
+
+test('after a facility switch an entry is sent to its own facility', async () => {
+  const { nurse, visit } = await createOccupiedWard();
+  await createFacility(nurse, 'Riverside Clinic');
+  const { network } = await openWardList(nurse);
+  network.entryFault = respondWithError(500);
+  await addPulse('88');
+  await pressButton('Sunrise Hospital, switch facility');
+  await pressButton(/^Riverside Clinic/);
+  await pressControl('tab', 'More');
+  await pressButton('Riverside Clinic, switch facility');
+  await screen.findByText(/^1 entry for Sunrise Hospital has not been sent/);
+
+  network.entryFault = undefined;
+
+  await waitForEmptyQueue();
+  expect(await fetchVitals(nurse, visit)).toMatchObject([{ pulse: 88, author_id: nurse.staffId }]);
+});
+
+test('a deactivated author is told that an entry is unsent, and the cache is erased', async () => {
+  const { nurse, admin } = await createOccupiedWard();
+  const { network } = await openWardList(nurse);
+  network.setAirplaneMode(true);
+  await addPulse('88');
+
+  await admin.api.patch(`/staff/${nurse.staffId}`, { active: false });
+  network.setAirplaneMode(false);
+
+  await screen.findByText(/^1 entry was not sent, because you no longer have access to Sunrise/);
+  await waitForErasedCache();
+  expect(await listStorageKeys('queue')).toHaveLength(1);
+});
+
+test('a session that expires offline erases the cache', async () => {
+  const { nurse } = await createOccupiedWard();
+  const { network, device, terminateApp, relaunchApp } = await openWardList(nurse);
+  network.setAirplaneMode(true);
+  terminateApp();
+
+  const signedInAt = new Date(Date.now() - 15 * 3_600_000).toISOString();
+  await writeSession(device.secureStore, {
+    ...(await readSession(device.secureStore)),
+    signedInAt,
+  });
+  await relaunchApp();
+
+  expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
+  await waitForErasedCache();
+});

@@ -1,0 +1,76 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  addMember,
+  admitPatient,
+  createHospital,
+  createWard,
+  type Member,
+} from '../../support/hospital';
+import { listStorageKeys, openPersistedCache } from '../../support/offlineStorage';
+import { pressButton, typeText } from './actions';
+import { launchApp } from './app';
+import { FakeNetwork } from './FakeNetwork';
+
+export const PATIENT_NAMES = ['Ramesh Kulkarni', 'Farida Shaikh', 'Joseph Mathew'];
+
+let runningNetwork: FakeNetwork | undefined;
+
+afterEach(() => runningNetwork?.stopProxy());
+
+/** "Ward A" with the first `patientCount` of PATIENT_NAMES in bed order, and its nurse. */
+export async function createOccupiedWard(patientCount = 1) {
+  const hospital = await createHospital();
+  const nurse = await addMember(hospital.admin, 'nurse', 'Mary Thomas');
+  const ward = await createWard(hospital);
+  const visits = [];
+  for (const [index, name] of PATIENT_NAMES.slice(0, patientCount).entries()) {
+    visits.push(await admitPatient(hospital, ward.beds[index], { patient: { name } }));
+  }
+  return { ...hospital, nurse, ward, visits, visit: visits[0] };
+}
+
+/** Opens the facility's only ward through a FakeNetwork, and waits until its charts are stored. */
+export async function openWardList(account: Member) {
+  const network = new FakeNetwork();
+  runningNetwork = network;
+  await network.startProxy();
+  const launchOptions = { apiUrl: network.url, initialUrl: '/patients' };
+  let app = await launchApp({ account, ...launchOptions });
+  const { device } = app;
+
+  const cache = openPersistedCache(
+    device,
+    `${account.session.userId}.${account.session.facilityId}`,
+  );
+  await waitFor(async () => {
+    const resources = (await cache.readQueryKeys())?.map(([resource]) => resource);
+    expect(resources).toEqual(expect.arrayContaining(['visits', 'ward_charts']));
+  });
+
+  return {
+    device,
+    network,
+    terminateApp: () => app.terminateApp(),
+    relaunchApp: async () => {
+      app = await launchApp({ device, ...launchOptions });
+    },
+  };
+}
+
+/** Saves a pulse from the ward list and returns to it. */
+export async function addPulse(pulse: string, patientName = PATIENT_NAMES[0]) {
+  await pressButton(`Add vitals for ${patientName}`);
+  await typeText('Pulse', pulse);
+  await pressButton('Save vitals');
+  await screen.findByText(`Vitals saved for ${patientName}`);
+}
+
+export function waitForEmptyQueue() {
+  return waitFor(async () => expect((await listStorageKeys('queue')).length).toBe(0));
+}
+
+export async function fetchVitals(member: Member, visit: { id: string }) {
+  const { data } = await member.api.get(`/visits/${visit.id}/vitals`, { params: { limit: 500 } });
+  return data.results;
+}
