@@ -21,16 +21,16 @@ from wardbook.core.text import normalize_whitespace
 
 ATTEMPT_LIFETIME = timedelta(minutes=10)
 CODE_LIFETIME = timedelta(seconds=60)
-START_LIMIT_PERIOD = timedelta(hours=1)
 
 
 def start_attempt(
     *, code_challenge: str, return_url: str, callback_url: str, client_address: str
 ) -> str:
     """Return the URL of the provider's login page."""
-    SsoAttempt.objects.filter(created_at__lt=timezone.now() - START_LIMIT_PERIOD).delete()
-    start_count = SsoAttempt.objects.filter(client_address=client_address).count()
-    if start_count >= settings.SSO_HOURLY_START_LIMIT_PER_ADDRESS:
+    unfinished_attempts = SsoAttempt.objects.filter(
+        client_address=client_address, created_at__gt=timezone.now() - timedelta(hours=1)
+    )
+    if unfinished_attempts.count() >= settings.SSO_HOURLY_START_LIMIT_PER_ADDRESS:
         raise RateLimitError("sso_start_limit", "The client address reached its hourly limit.")
     oidc.check_provider_available()
     attempt = SsoAttempt.objects.create(
