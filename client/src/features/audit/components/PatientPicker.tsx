@@ -1,0 +1,82 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  Column,
+  EmptyState,
+  NextPageFooter,
+  QueryContent,
+  ScreenBody,
+  ScreenList,
+  SearchInput,
+} from '@/components/ui';
+import { spacing } from '@/constants/tokens';
+import { PatientCard } from '@/features/patients/components/PatientCard';
+import { usePatientSearch } from '@/features/patients/services/patients';
+import type { Schemas } from '@/shared/api/types';
+
+interface PatientPickerProps {
+  onSelect: (patient: Schemas['Patient']) => void;
+}
+
+export function PatientPicker({ onSelect }: PatientPickerProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  return (
+    <>
+      <Column style={styles.search}>
+        <SearchInput
+          autoFocus
+          label={t('audit.patientSearch')}
+          placeholder={t('audit.patientSearch')}
+          onSearch={(text) => setSearchText(text.trim())}
+        />
+      </Column>
+      {searchText ? (
+        <PatientResults searchText={searchText} onSelect={onSelect} />
+      ) : (
+        <ScreenBody>
+          <EmptyState
+            icon={UserSearch}
+            title={t('audit.patientSearchTitle')}
+            message={t('audit.patientSearchMessage')}
+          />
+        </ScreenBody>
+      )}
+    </>
+  );
+}
+
+function PatientResults({ searchText, onSelect }: PatientPickerProps & { searchText: string }) {
+  const { t } = useTranslation();
+  const hasDigit = /[0-9०-९]/.test(searchText);
+  const query = usePatientSearch({ mode: hasDigit ? 'patient_id' : 'name', query: searchText });
+  return (
+    <QueryContent query={query}>
+      {(patients) => (
+        <ScreenList
+          data={patients}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <PatientCard patient={item} onPress={() => onSelect(item)} />}
+          keyboardDismissMode="on-drag"
+          ListEmptyComponent={
+            <EmptyState
+              icon={SearchX}
+              title={t('audit.noPatientTitle')}
+              message={t('audit.noPatientMessage')}
+            />
+          }
+          ListFooterComponent={<NextPageFooter query={query} />}
+          onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

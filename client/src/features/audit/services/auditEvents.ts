@@ -1,0 +1,25 @@
+import type { DateRange } from '@/features/reports/services/dateRange';
+import { useApiPages } from '@/shared/api/hooks';
+import type { Schemas } from '@/shared/api/types';
+
+export type AuditEvent = Schemas['AuditEvent'];
+
+export interface AuditFilters {
+  actorId?: string;
+  patient?: Schemas['Patient'];
+  dateRange?: DateRange;
+}
+
+export function useAuditEvents({ actorId, patient, dateRange }: AuditFilters) {
+  const params = { actor_id: actorId, patient_id: patient?.id, ...dateRange };
+  return useApiPages<AuditEvent>({
+    queryKey: ['audit_events', params],
+    url: '/audit-events',
+    params,
+  });
+}
+
+/** An event recorded between two page requests shifts the offsets, which repeats a row. */
+export function removeRepeatedEvents(events: AuditEvent[]): AuditEvent[] {
+  return [...new Map(events.map((event) => [event.id, event])).values()];
+}
