@@ -13,3 +13,7 @@ test.each(['Lakshmi', 'Lakshmi K.R.', 'Baby of Sunita', 'Unknown male', 'रम�
     expect(formatShortName(name)).toBe(name);
   },
 );
+
+test('a surname keeps its apostrophe', () => {
+  expect(formatShortName("Thomas D'Souza")).toBe("T. D'Souza");
+});

@@ -25,6 +25,6 @@ const PLACEHOLDER_NAME_PATTERN = /^(baby|b\/o|unknown|unidentified)\b/i;
 /** `R. Kulkarni`. A name that this would make misleading, such as `Lakshmi K`, stays whole. */
 export function formatShortName(name: string): string {
   const [, initial, surname] =
-    /^([a-z]).* ([a-z]{3,})$/i.exec(name.replace(HONORIFIC_PATTERN, '')) ?? [];
+    /^([a-z]).* ([a-z'’-]{3,})$/i.exec(name.replace(HONORIFIC_PATTERN, '')) ?? [];
   return surname && !PLACEHOLDER_NAME_PATTERN.test(name) ? `${initial}. ${surname}` : name;
 }
