@@ -6,17 +6,10 @@ import { useFacility } from '@/shared/session/FacilityContext';
 import { useSession } from '@/shared/session/SessionProvider';
 
 import { getStatusChoice, type WardListFilters } from './filters';
-import { isAbnormal, sortByRisk } from './risk';
-import { expandVisitRow, type VisitRow } from './visitRows';
+import { expandVisitRow } from './visitRows';
+import { filterWard, type WardList } from './wardFilter';
 
 type VisitRowPage = Schemas['PaginatedVisitRowList'];
-
-export interface WardList {
-  rows: VisitRow[];
-  /** Null for the list of all discharged visits. */
-  totalCount: number | null;
-  overdueCount: number;
-}
 
 /**
  * The active visits of one ward are fetched whole and filtered on the phone, so that every filter
@@ -51,24 +44,5 @@ function mergePages({ pages }: { pages: VisitRowPage[] }): WardList {
     rows: [...rowsById.values()].map(expandVisitRow),
     totalCount: pages[0]?.total_count ?? null,
     overdueCount: pages[0]?.overdue_count ?? 0,
-  };
-}
-
-export function filterWard(wardRows: VisitRow[], filters: WardListFilters, now: Date): WardList {
-  const matchingRows = wardRows.filter(
-    (row) =>
-      (!filters.doctor_id || row.primary_doctor_id === filters.doctor_id) &&
-      (filters.status !== 'discharge_advised' || row.discharge_advised_at) &&
-      (!filters.my_patients || row.is_my_patient) &&
-      (!filters.abnormal || isAbnormal(row)),
-  );
-  const overdueRows = matchingRows.filter(
-    ({ vitals_due_at }) => vitals_due_at !== null && now > new Date(vitals_due_at),
-  );
-  const rows = filters.vitals_overdue ? overdueRows : matchingRows;
-  return {
-    rows: filters.ordering === 'risk' ? sortByRisk(rows) : rows,
-    totalCount: rows.length,
-    overdueCount: overdueRows.length,
   };
 }
