@@ -42,7 +42,7 @@ CONDITION_BY_STATUS: dict[str, Q] = {
     StatusFilter.DISCHARGED: Q(status=VisitStatus.DISCHARGED, discharged_at__isnull=False),
 }
 
-BED_ORDER = ("ward__name", "bed__label", "admitted_at")
+BED_ORDER = ("ward__ward_type__kind", "ward__name", "bed__label", "admitted_at")
 RISK_ORDER = (
     sort_first(Q(latest_vitals__news2_risk=News2Risk.HIGH)),
     sort_first(Q(latest_vitals__flag=Flag.RED)),
