@@ -3,7 +3,19 @@ from typing import Any
 from uuid import UUID
 
 from django.db import models
-from django.db.models import Case, Count, Exists, F, OuterRef, Q, QuerySet, Subquery, When
+from django.db.models import (
+    Case,
+    Count,
+    Exists,
+    F,
+    OuterRef,
+    Q,
+    QuerySet,
+    Subquery,
+    Value,
+    When,
+    Window,
+)
 from django.db.models.functions import Coalesce, JSONObject
 from django.utils import timezone
 
@@ -49,6 +61,7 @@ RISK_ORDER = (
     F("latest_vitals__news2_score").desc(nulls_last=True),
     *BED_ORDER,
 )
+DISCHARGE_ORDER = ("-discharged_at", "id")
 
 PENDING_TRANSFERS = (
     TransferRequest.objects.filter(visit=OuterRef("id"), status=TransferStatus.PENDING)
@@ -61,10 +74,31 @@ OPEN_OT_CASES = (
     .order_by(sort_first(Q(status=OtCaseStatus.IN_PROGRESS)), "scheduled_at")
     .values(json=JSONObject(status="status", scheduled_at="scheduled_at"))
 )
-VISIT_ROWS = Visit.objects.select_related(
-    "patient", "bed", "ward", "primary_doctor", "latest_vitals"
-).annotate(
-    pending_transfer=Subquery(PENDING_TRANSFERS[:1]), open_ot_case=Subquery(OPEN_OT_CASES[:1])
+VISIT_ROWS = (
+    Visit.objects.select_related("patient", "bed", "ward", "primary_doctor", "latest_vitals")
+    .only(
+        "status",
+        "admitted_at",
+        "cancelled_at",
+        "discharge_advised_at",
+        "discharged_at",
+        "discharge_type",
+        "spo2_scale",
+        "is_news2_excluded",
+        "patient__name",
+        "patient__sex",
+        "patient__birth_date",
+        "bed__label",
+        "ward__name",
+        "primary_doctor__name",
+        "primary_doctor__active",
+        "primary_doctor__role",
+        "primary_doctor__is_clinician",
+        "latest_vitals",
+    )
+    .annotate(
+        pending_transfer=Subquery(PENDING_TRANSFERS[:1]), open_ot_case=Subquery(OPEN_OT_CASES[:1])
+    )
 )
 
 
@@ -81,7 +115,7 @@ def annotate_vitals_due_at(visits: QuerySet, actor: StaffProfile) -> QuerySet:
 
 def build_overdue_condition() -> Q:
     """The queryset needs `annotate_vitals_due_at`."""
-    return Q(vitals_due_at__lt=timezone.now())
+    return IS_ACTIVE & Q(vitals_due_at__lt=timezone.now())
 
 
 def build_admitted_today_condition() -> Q:
@@ -143,7 +177,11 @@ def build_filter_condition(
 def list_ward_rows(
     actor: StaffProfile, *, ordering: str = Ordering.BED, **filters: Any
 ) -> QuerySet:
-    """See `build_filter_condition` for `filters`. Discharged visits come latest first."""
+    """See `build_filter_condition` for `filters`. Discharged visits come latest first.
+
+    Each row also holds `total_count` and `overdue_count` of the whole list. `total_count` is None
+    for the status discharged, whose count would scan the facility's history.
+    """
     if ordering == Ordering.RISK:
         require_permission(actor, Permission.READ_CHART)
     rows: QuerySet = (
@@ -151,19 +189,13 @@ def list_ward_rows(
         .annotate(is_my_patient=build_care_team_condition(actor))
         .filter(build_filter_condition(actor, **filters))
     )
-    if filters.get("status") == StatusFilter.DISCHARGED or filters.get("discharged_today"):
-        return rows.order_by("-discharged_at", "id")
-    return rows.order_by(*(RISK_ORDER if ordering == Ordering.RISK else BED_ORDER))
-
-
-def count_ward_rows(actor: StaffProfile, **filters: Any) -> dict[str, int | None]:
-    """`total_count` is None for all discharged visits, whose count would scan the history."""
     if filters.get("status") == StatusFilter.DISCHARGED:
-        return {"total_count": None, "overdue_count": 0}
-    return (
-        annotate_vitals_due_at(Visit.objects.all(), actor)
-        .filter(build_filter_condition(actor, **filters))
-        .aggregate(
-            total_count=Count("id"), overdue_count=Count("id", filter=build_overdue_condition())
-        )
+        rows = rows.annotate(total_count=Value(None, models.IntegerField()), overdue_count=Value(0))
+        return rows.order_by(*DISCHARGE_ORDER)
+    rows = rows.annotate(
+        total_count=Window(Count("id")),
+        overdue_count=Window(Count("id", filter=build_overdue_condition())),
     )
+    if filters.get("discharged_today"):
+        return rows.order_by(*DISCHARGE_ORDER)
+    return rows.order_by(*(RISK_ORDER if ordering == Ordering.RISK else BED_ORDER))

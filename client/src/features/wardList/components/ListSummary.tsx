@@ -38,8 +38,8 @@ export function ListSummary({ totalCount, filters, onChange }: ListSummaryProps)
     filters.abnormal && t('wardList.filters.abnormal'),
   );
   return (
-    <Row gap="md" style={styles.summary}>
-      <Column grow>
+    <Row gap="md">
+      <Column grow style={styles.count}>
         <AppText role="heading" variant="label" color="textSecondary">
           {totalCount === null
             ? t('wardList.latestFirst')
@@ -83,7 +83,7 @@ function InlineButton({ icon, label, onPress }: InlineButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { minHeight: sizes.touchTarget },
+  count: { paddingVertical: spacing.sm },
   button: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -43,7 +43,7 @@ export const VisitCard = memo(function VisitCard({ visit, now, hasWardName }: Vi
   return (
     <View>
       <Card onPress={() => router.push(`/visits/${visit.id}`)}>
-        <Row gap="md" style={[styles.identity, canAddVitals && styles.identityBesideButton]}>
+        <Row gap="md" align="flex-start" style={canAddVitals && styles.identityBesideButton}>
           <BedTag label={visit.bed_label} />
           <RowText title={visit.patient.name} subtitle={details} />
         </Row>
@@ -72,7 +72,6 @@ export const VisitCard = memo(function VisitCard({ visit, now, hasWardName }: Vi
 });
 
 const styles = StyleSheet.create({
-  identity: { minHeight: sizes.touchTarget },
   identityBesideButton: { paddingRight: sizes.touchTarget },
   time: { flexGrow: 1 },
   vitalsButton: { position: 'absolute', top: spacing.md, right: spacing.md },
