@@ -127,3 +127,14 @@ test('a session that expires offline erases the cache', async () => {
   expect(await screen.findByLabelText('Mobile number')).toBeOnTheScreen();
   await waitForErasedCache();
 });
+
+test('a change to the staff role erases the stored charts', async () => {
+  const { nurse, admin } = await createOccupiedWard();
+  const { terminateApp, relaunchApp, listStoredResources } = await openWardList(nurse);
+  terminateApp();
+
+  await admin.api.patch(`/staff/${nurse.staffId}`, { role: 'staff' });
+  await relaunchApp();
+
+  await waitFor(async () => expect(await listStoredResources()).not.toContain('ward_charts'));
+});

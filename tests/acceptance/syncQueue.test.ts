@@ -175,6 +175,18 @@ test('a backlog of 200 entries is sent with one request each', async () => {
   expect(await fetchVitals(nurse, visit)).toHaveLength(200);
 });
 
+test('an unreadable entry is reported and can be discarded', async () => {
+  const { nurse } = await createOccupiedWard();
+  await AsyncStorage.setItem(`wardbook.queue.${nurse.session.userId}.entry`, 'not a ciphertext');
+  await openWardList(nurse);
+
+  await pressButton('1 entry cannot be read');
+  await pressButton('Discard');
+
+  await screen.findByText('Discarded');
+  expect(await listStorageKeys('queue')).toEqual([]);
+});
+
 describe('a refused entry', () => {
   test('shows its reason and does not block the entries around it', async () => {
     const { nurse, admin, visits } = await createOccupiedWard(3);

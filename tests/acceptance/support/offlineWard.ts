@@ -30,8 +30,8 @@ export async function createOccupiedWard(patientCount = 1) {
   return { ...hospital, nurse, ward, visits, visit: visits[0] };
 }
 
-/** Opens the facility's only ward through a FakeNetwork, and waits until its charts are stored. */
-export async function openWardList(account: Member) {
+/** Opens the Patients tab through a FakeNetwork, and waits until `expectedResources` are stored. */
+export async function openWardList(account: Member, expectedResources = ['visits', 'ward_charts']) {
   const network = new FakeNetwork();
   runningNetwork = network;
   await network.startProxy();
@@ -43,14 +43,16 @@ export async function openWardList(account: Member) {
     device,
     `${account.session.userId}.${account.session.facilityId}`,
   );
+  const listStoredResources = async () =>
+    (await cache.readQueryKeys())?.map(([resource]) => resource);
   await waitFor(async () => {
-    const resources = (await cache.readQueryKeys())?.map(([resource]) => resource);
-    expect(resources).toEqual(expect.arrayContaining(['visits', 'ward_charts']));
+    expect(await listStoredResources()).toEqual(expect.arrayContaining(expectedResources));
   });
 
   return {
     device,
     network,
+    listStoredResources,
     terminateApp: () => app.terminateApp(),
     relaunchApp: async () => {
       app = await launchApp({ device, ...launchOptions });

@@ -12,6 +12,7 @@ import { useIsOnline } from '@/shared/api/connectivity';
 import { formatRecentTime } from '@/shared/formatting/time';
 import { useServerNow } from '@/shared/serverClock';
 
+import { useSyncQueueState } from '../services/OfflineContext';
 import { useQueuedEntries } from '../services/useQueuedEntries';
 import { useScreenDataTime } from '../services/useScreenDataTime';
 import { useQueueSender } from './QueueSenderProvider';
@@ -28,23 +29,30 @@ export function OfflineBanner() {
   const entries = useQueuedEntries();
   const queuedCount = entries.filter(({ status }) => status === 'queued').length;
   const refusedCount = entries.filter(({ status }) => status === 'refused').length;
+  const unreadableCount = useSyncQueueState().unreadableKeys.length;
+  const needsAction = refusedCount + unreadableCount > 0;
   const isRetrying = hasFailures && queuedCount > 0;
-  if (isOnline && refusedCount === 0 && !isRetrying) {
+  if (isOnline && !needsAction && !isRetrying) {
     return null;
   }
 
-  const tone = isOnline && refusedCount > 0 ? 'danger' : 'warning';
-  const onlineMessage =
-    refusedCount > 0
-      ? t('offline.banner.refused', { count: refusedCount })
+  function formatOnlineMessage(): string {
+    if (refusedCount > 0) {
+      return t('offline.banner.refused', { count: refusedCount });
+    }
+    return unreadableCount > 0
+      ? t('offline.banner.unreadable', { count: unreadableCount })
       : t('offline.banner.retrying');
-  const isLink = queuedCount + refusedCount > 0 && !isQueueOpen;
+  }
+
+  const tone = isOnline && needsAction ? 'danger' : 'warning';
+  const isLink = (queuedCount > 0 || needsAction) && !isQueueOpen;
   const content = (
     <Row style={styles.content}>
       <Icon icon={isOnline ? CloudAlert : CloudOff} size={16} color={tone} />
       <Column grow>
         <AppText variant="bodyStrong" color={tone}>
-          {isOnline ? onlineMessage : <OfflineMessage />}
+          {isOnline ? formatOnlineMessage() : <OfflineMessage />}
         </AppText>
       </Column>
       {queuedCount > 0 && (

@@ -9,6 +9,7 @@ import { getQueryWardId, WARD_CHARTS_RESOURCE } from './wardCharts';
 const KEY_PREFIX = 'wardbook.cache.';
 const MAX_STORED_BYTES = 1_500_000;
 const MAX_WARD_COUNT = 3;
+const MIN_WRITE_INTERVAL_MS = 250;
 
 // Without these no screen opens, or no ward can be chosen.
 const ESSENTIAL_RESOURCES: unknown[] = ['facility', 'wards'];
@@ -47,6 +48,7 @@ export async function erasePersistedCaches(keptKey?: string): Promise<void> {
 export class PersistedCache {
   readonly persister: Persister;
   private isWritable = false;
+  private storedText?: string;
   private readonly encryptedQueries = new Map<string, { updatedAt: number; line: string }>();
 
   constructor(
@@ -55,6 +57,7 @@ export class PersistedCache {
   ) {
     this.persister = createAsyncStoragePersister({
       key: KEY_PREFIX + cacheId,
+      throttleTime: MIN_WRITE_INTERVAL_MS,
       storage: { ...AsyncStorage, setItem: (key, text) => this.writeText(key, text) },
       serialize: (client) => this.serializeClient(client),
       deserialize: (text) => this.deserializeClient(text),
@@ -72,8 +75,9 @@ export class PersistedCache {
   private async writeText(key: string, text: string): Promise<void> {
     // A facility that was opened offline has no queries, and must not displace one that has.
     const hasQueries = text.includes('\n');
-    if (this.isWritable && hasQueries) {
+    if (this.isWritable && hasQueries && text !== this.storedText) {
       await AsyncStorage.setItem(key, text);
+      this.storedText = text;
       await erasePersistedCaches(key);
     }
   }

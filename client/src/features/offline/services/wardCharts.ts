@@ -1,8 +1,9 @@
-import type { Query, QueryCache, QueryKey } from '@tanstack/react-query';
+import { useQueryClient, type Query, type QueryCache, type QueryKey } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { ApiError } from '@/shared/api/errors';
 import { useApiQuery } from '@/shared/api/hooks';
-import type { Schemas } from '@/shared/api/types';
+import type { Permission, Schemas } from '@/shared/api/types';
 import { usePermission } from '@/shared/session/FacilityContext';
 
 export const WARD_CHARTS_RESOURCE = 'ward_charts';
@@ -15,6 +16,16 @@ export function useWardCharts(wardId: string | undefined) {
     url: `/wards/${wardId}/charts`,
     enabled: canReadChart && !!wardId,
   });
+}
+
+/** Removes the cached charts of all wards once a role change has taken `read_chart` away. */
+export function useWardChartEviction(permissions: readonly Permission[] | undefined): void {
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    if (permissions && !permissions.includes('read_chart')) {
+      queryClient.removeQueries({ queryKey: [WARD_CHARTS_RESOURCE] });
+    }
+  }, [permissions, queryClient]);
 }
 
 /** The ward to which the filters in `queryKey` confine a query, if any. */

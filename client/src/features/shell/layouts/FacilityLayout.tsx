@@ -6,6 +6,7 @@ import { useFacilityDetail } from '@/features/facilities/services/facilities';
 import { FacilityQueryProvider } from '@/features/offline/components/FacilityQueryProvider';
 import { OfflineBanner } from '@/features/offline/components/OfflineBanner';
 import { QueueSenderProvider } from '@/features/offline/components/QueueSenderProvider';
+import { useWardChartEviction } from '@/features/offline/services/wardCharts';
 import { FacilityContext } from '@/shared/session/FacilityContext';
 import { useSession } from '@/shared/session/SessionProvider';
 import { useSessionTimeout } from '@/shared/session/useSessionTimeout';
@@ -32,6 +33,7 @@ function FacilityLoader({ facilityId }: { facilityId: string }) {
   const { t } = useTranslation();
   const facilityQuery = useFacilityDetail(facilityId);
   useSessionTimeout(facilityQuery.data?.settings.session_timeout_hours);
+  useWardChartEviction(facilityQuery.data?.permissions);
   return (
     <>
       <QueryContent query={facilityQuery}>
