@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createAccount, createHospital, type Hospital } from '../support/hospital';
+import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
+import { createAccount, createHospital, fetchLatestCode, type Hospital } from '../support/hospital';
 import { pressButton, pressControl, typeText } from './support/actions';
 import { launchApp } from './support/app';
 import { advanceClock, setAppState, suspendApp } from './support/phone';
-import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
 
 const LOCK_TITLE = 'Wardbook is locked';
 
@@ -97,6 +97,19 @@ test('the timeout chosen in Settings applies after a restart', async () => {
   suspendApp(1);
 
   expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+});
+
+test('the lock screen names the person who signed in', async () => {
+  await launchApp({ device: createLockedDevice() });
+  await typeText('Mobile number', hospital.admin.mobile);
+  await pressButton('Send code');
+  await screen.findByLabelText('6-digit code');
+  await typeText('6-digit code', await fetchLatestCode(hospital.admin.mobile));
+  await screen.findByText('Sunrise Hospital');
+
+  suspendApp(5);
+
+  expect(screen.getByText('Signed in as Asha Nair')).toBeVisible();
 });
 
 test('a colleague reaches sign-in from the lock screen', async () => {

@@ -94,6 +94,7 @@ test('settings with long names', async ({ page, openApp, captureScreen }) => {
 
 test('app lock', async ({ page, t, demo, openApp, captureScreen }) => {
   await page.addInitScript(() => localStorage.setItem('preview.unlockPrompt', 'cancelled'));
+  demo.nurse.session.userLabel = LONG_NAME;
   await openApp('/patients', demo.nurse);
   await expect(page.getByText(t('auth.appLock.message'))).toBeVisible();
   await captureScreen('app-lock');

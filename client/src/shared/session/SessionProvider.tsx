@@ -6,6 +6,7 @@ import { createApiClient } from '@/shared/api/client';
 import type { ApiError } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
 import { useDevice } from '@/shared/device/DeviceContext';
+import { formatMobile } from '@/shared/formatting/text';
 import { getServerNow, restoreServerOffset } from '@/shared/serverClock';
 import { useRequiredContext } from '@/shared/useRequiredContext';
 
@@ -82,7 +83,14 @@ export function SessionProvider({ apiUrl, children }: PropsWithChildren<{ apiUrl
     async function signIn(token: string) {
       const { data: user } = await createApiClient({ apiUrl, token }).get<Schemas['User']>('/me');
       accountQueryClient.clear();
-      setState({ session: { token, userId: user.id, signedInAt: getServerNow().toISOString() } });
+      setState({
+        session: {
+          token,
+          userId: user.id,
+          userLabel: user.name || formatMobile(user.mobile ?? ''),
+          signedInAt: getServerNow().toISOString(),
+        },
+      });
     }
 
     function signOut() {

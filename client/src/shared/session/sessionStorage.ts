@@ -5,6 +5,8 @@ export const SESSION_STORAGE_KEY = 'wardbook.session';
 export interface Session {
   token: string;
   userId: string;
+  /** The name or mobile that the lock screen shows, also while offline. */
+  userLabel?: string;
   /** ISO timestamp by the server's clock. */
   signedInAt: string;
   facilityId?: string;

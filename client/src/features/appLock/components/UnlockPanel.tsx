@@ -1,11 +1,12 @@
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import LogOut from 'lucide-react-native/icons/log-out';
+import User from 'lucide-react-native/icons/user';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Button, EmptyState } from '@/components/ui';
+import { Badge, Button, EmptyState } from '@/components/ui';
 import { useSignOutConfirmation } from '@/features/offline/services/useConfirmedSignOut';
 import type { Confirmation } from '@/shared/device/adapters/dialogs';
 import { useDevice } from '@/shared/device/DeviceContext';
@@ -16,7 +17,7 @@ import { ScreenLockGate } from './ScreenLockGate';
 export function UnlockPanel({ onUnlock }: { onUnlock: () => void }) {
   const { t } = useTranslation();
   const { localAuthentication } = useDevice();
-  const { signOut } = useSession();
+  const { session, signOut } = useSession();
   const getSignOutConfirmation = useSignOutConfirmation();
   // Shown in place, because a native dialog would open under the overlay.
   const [confirmation, setConfirmation] = useState<Confirmation>();
@@ -53,11 +54,15 @@ export function UnlockPanel({ onUnlock }: { onUnlock: () => void }) {
   return (
     <>
       <ScreenLockGate>
-        <EmptyState
-          icon={Lock}
-          title={t('auth.appLock.title')}
-          message={t('auth.appLock.message')}
-        />
+        <EmptyState icon={Lock} title={t('auth.appLock.title')} message={t('auth.appLock.message')}>
+          {!!session?.userLabel && (
+            <Badge
+              icon={User}
+              tone="info"
+              label={t('auth.appLock.signedInAs', { name: session.userLabel })}
+            />
+          )}
+        </EmptyState>
         <Button
           isLarge
           variant="accent"

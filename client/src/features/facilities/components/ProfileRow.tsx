@@ -18,7 +18,7 @@ export function ProfileRow({ user }: { user?: Schemas['User'] }) {
     <ListRow
       icon={User}
       title={user?.name || fallbackTitle}
-      subtitle={user?.name ? details : t('facilities.picker.addProfileHint')}
+      subtitle={(user?.name && details) || t('facilities.picker.addProfileHint')}
       onPress={() => router.push('/profile')}
     />
   );
