@@ -17,7 +17,9 @@ class AuditEvent(BaseModel):
         "facilities.StaffProfile", models.PROTECT, null=True, related_name="+", db_index=False
     )
     user = models.ForeignKey("accounts.User", models.PROTECT, related_name="+")
-    patient = models.ForeignKey("patients.Patient", models.PROTECT, null=True, related_name="+")
+    patient = models.ForeignKey(
+        "patients.Patient", models.PROTECT, null=True, related_name="+", db_index=False
+    )
     entity = models.CharField()
     entity_id = models.UUIDField()
     action = models.CharField()
@@ -27,4 +29,5 @@ class AuditEvent(BaseModel):
         indexes = [
             models.Index(name="audit_event_facility_time", fields=["facility", "-created_at"]),
             models.Index(name="audit_event_actor_time", fields=["actor", "-created_at"]),
+            models.Index(name="audit_event_patient_time", fields=["patient", "-created_at"]),
         ]

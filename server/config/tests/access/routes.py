@@ -2,6 +2,7 @@
 
 import json
 import re
+import uuid
 from functools import cache
 
 from django.db import transaction
@@ -32,11 +33,16 @@ def list_configured_routes(resolver=None, prefix="/"):
 
 
 def send_request(client, route, body=None, row_ids=None):
-    """Send the request with its placeholders filled in, then roll its changes back."""
-    values = {"today": timezone.localdate().isoformat(), **(row_ids or {})}
+    """Send the request with its placeholders filled in, then roll its changes back.
+
+    Without `row_ids`, each placeholder gets an id that does not exist.
+    """
 
     def fill_placeholders(text):
-        return PLACEHOLDER_PATTERN.sub(lambda match: values[match[1]], text)
+        return PLACEHOLDER_PATTERN.sub(
+            lambda match: row_ids[match[1]] if row_ids else str(uuid.uuid4()),
+            text.replace("{today}", timezone.localdate().isoformat()),
+        )
 
     method, url = fill_placeholders(route).split()
     if isinstance(body, bytes):

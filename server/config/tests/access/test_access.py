@@ -5,6 +5,8 @@ import uuid
 from datetime import timedelta
 
 import pytest
+from django.db import connection
+from django.test.utils import CaptureQueriesContext
 from rest_framework.response import Response
 from rest_framework.test import APIClient, APIRequestFactory
 from rest_framework.views import APIView
@@ -82,17 +84,17 @@ def media_directory(settings, tmp_path):
     settings.MEDIA_ROOT = tmp_path
 
 
-def send_facility_requests(client, row_ids):
+def send_facility_requests(client, row_ids=None):
     return [
         (route, access, send_request(client, route, access.body, row_ids))
         for route, access in FACILITY_REQUESTS
     ]
 
 
-def list_routes_without_error(client, row_ids, expected_error):
+def list_routes_without_error(client, expected_error):
     return [
         route
-        for route, _, response in send_facility_requests(client, row_ids)
+        for route, _, response in send_facility_requests(client)
         if response.status_code < 400 or get_error(response) != expected_error
     ]
 
@@ -147,21 +149,21 @@ def test_a_role_succeeds_on_its_routes_and_is_denied_the_others(role):
 def test_facility_routes_need_a_token(admin):
     client = APIClient(headers={"X-Facility-Id": str(admin.facility_id)})
 
-    assert list_routes_without_error(client, create_rows(admin), (401, "not_authenticated")) == []
+    assert list_routes_without_error(client, (401, "not_authenticated")) == []
 
 
 def test_facility_routes_refuse_an_expired_session(admin, time_machine):
-    client, row_ids = create_client(admin), create_rows(admin)
+    client = create_client(admin)
     time_machine.shift(timedelta(hours=admin.facility.session_timeout_hours))
 
-    assert list_routes_without_error(client, row_ids, (401, "session_expired")) == []
+    assert list_routes_without_error(client, (401, "session_expired")) == []
 
 
 def test_facility_routes_refuse_a_deactivated_profile(admin):
-    client, row_ids = create_client(admin), create_rows(admin)
+    client = create_client(admin)
     update_row(admin, active=False)
 
-    assert list_routes_without_error(client, row_ids, (403, "facility_access_denied")) == []
+    assert list_routes_without_error(client, (403, "facility_access_denied")) == []
 
 
 def test_facility_routes_refuse_an_admin_of_another_facility(admin):
@@ -169,9 +171,9 @@ def test_facility_routes_refuse_an_admin_of_another_facility(admin):
         "Authorization": f"Bearer {start_session(StaffFactory(role='admin').user)}",
         "X-Facility-Id": str(admin.facility_id),
     }
-    client, row_ids = APIClient(headers=headers), create_rows(admin)
+    client = APIClient(headers=headers)
 
-    assert list_routes_without_error(client, row_ids, (403, "facility_access_denied")) == []
+    assert list_routes_without_error(client, (403, "facility_access_denied")) == []
 
 
 @pytest.mark.parametrize("route", ACCOUNT_ROUTES)
@@ -195,6 +197,19 @@ def test_the_search_for_chart_data_finds_it_for_a_doctor(doctor):
     matches = {match for _, match in find_chart_data(create_client(doctor), create_rows(doctor))}
 
     assert matches >= {f"{CHART_TEXT_MARKER}-note", '"pulse"', str(VITALS_VALUES["pulse"])}
+
+
+def test_every_change_writes_an_audit_event():
+    admin = StaffFactory(role="admin", is_clinician=True)
+    client, row_ids = create_client(admin), create_rows(admin)
+
+    def is_audited(route):
+        with CaptureQueriesContext(connection) as queries:
+            send_request(client, route, FACILITY_ROUTES[route].body, row_ids)
+        return any(query["sql"].startswith('INSERT INTO "audit_') for query in queries)
+
+    write_routes = [route for route in FACILITY_ROUTES if not route.startswith("GET")]
+    assert [route for route in write_routes if not is_audited(route)] == ["POST /patients/search"]
 
 
 class TestAdminOfAnotherFacility:
