@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
@@ -8,9 +9,10 @@ export interface ScreenCapture {
 }
 
 export const screenCapture: ScreenCapture = {
-  // Android has one flag for the app switcher and for screenshots.
+  // Android has one flag for the app switcher and for screenshots. A recreated activity needs it
+  // again, and the library ignores a call that repeats a key.
   hideInAppSwitcher: () =>
     Platform.OS === 'ios'
       ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-      : preventScreenCaptureAsync(),
+      : preventScreenCaptureAsync(randomUUID()),
 };
