@@ -212,6 +212,21 @@ test('ended visits', async ({ page, t, openApp, captureScreen }) => {
   await captureScreen('chart-state-cancelled');
 });
 
+test('queued vitals', async ({ page, t, openApp, captureScreen }) => {
+  const { nurse, chartPath } = await createDeterioratingChart();
+  await openApp(chartPath, nurse);
+  await expect(page.getByText(t('vitals.latest.percentOnAir'))).toBeVisible();
+  await page.route(`${process.env.TEST_API_URL}/**`, (route) => route.abort());
+
+  await page.getByRole('button', { name: t('chart.actions.names.addVitals') }).click();
+  await page.getByLabel(t('vitals.fields.spo2')).fill('87');
+  await page.getByRole('radio', { name: t('vitals.breathing.oxygen') }).click();
+  await page.getByRole('button', { name: t('vitals.add.submit') }).click();
+
+  await expect(page.getByText(t('vitals.latest.percentOnOxygen'))).toBeVisible();
+  await captureScreen('chart-state-queued');
+});
+
 test('failed requests', async ({ page, t, openApp, captureScreen }) => {
   const { nurse, chartPath } = await createChart();
   const chartUrl = `${process.env.TEST_API_URL}${chartPath}`;

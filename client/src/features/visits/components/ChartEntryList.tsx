@@ -2,7 +2,7 @@ import { useQueryClient, type UseInfiniteQueryResult } from '@tanstack/react-que
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ErrorState, ScreenList, SkeletonList } from '@/components/ui';
+import { ErrorState, NextPageFooter, ScreenList, SkeletonList } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
 
 import { getVisitKey } from '../services/visit';
@@ -29,22 +29,16 @@ export function ChartEntryList<Entry extends { id: string }>({
   const queryClient = useQueryClient();
 
   function renderFooter() {
-    if (query.isPending || query.isFetchingNextPage) {
+    if (query.isPending) {
       return <SkeletonList isInline />;
     }
-    if (query.isFetchNextPageError) {
-      return <ErrorState error={query.error} onRetry={query.fetchNextPage} />;
+    if (query.hasNextPage) {
+      return <NextPageFooter query={query} />;
     }
     if (query.isLoadingError) {
       return <ErrorState error={query.error} onRetry={query.refetch} />;
     }
     return entries.length === 0 ? emptyState : null;
-  }
-
-  function fetchNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
   }
 
   return (
@@ -56,7 +50,9 @@ export function ChartEntryList<Entry extends { id: string }>({
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={renderFooter()}
       ListFooterComponentStyle={styles.footer}
-      onEndReached={fetchNextPage}
+      onEndReached={() =>
+        query.hasNextPage && !query.isError && query.fetchNextPage({ cancelRefetch: false })
+      }
       onRefresh={() => queryClient.invalidateQueries({ queryKey: getVisitKey(visitId) })}
     />
   );
