@@ -6465,9 +6465,12 @@ components:
           type: string
         age:
           $ref: '#/components/schemas/Age'
+        org_patient_id:
+          type: string
       required:
       - age
       - name
+      - org_patient_id
       - sex
     RowTransfer:
       type: object
@@ -7539,6 +7542,7 @@ components:
           - 1
           - 2
           type: integer
+          description: Omitted for scale 1.
         is_news2_excluded:
           type: boolean
         pending_transfer:

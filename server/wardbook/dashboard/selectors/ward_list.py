@@ -86,6 +86,7 @@ VISIT_ROWS = (
         "spo2_scale",
         "is_news2_excluded",
         "patient__name",
+        "patient__org_patient_id",
         "patient__sex",
         "patient__birth_date",
         "bed__label",

@@ -10,7 +10,7 @@ from wardbook.facilities.scoping import ChartFieldsMixin
 from wardbook.ot_cases.models import OtCaseStatus
 from wardbook.patients.models import Sex
 from wardbook.patients.serializers import AgeSerializer
-from wardbook.visits.models import DischargeType, Spo2Scale, VisitStatus
+from wardbook.visits.models import DischargeType, Spo2Scale, Visit, VisitStatus
 from wardbook.wards.models import WardKind
 
 
@@ -47,6 +47,7 @@ class RowPatientSerializer(serializers.Serializer):
     name = serializers.CharField()
     sex = serializers.ChoiceField(Sex.choices)
     age = AgeSerializer()
+    org_patient_id = serializers.CharField()
 
 
 class RowVitalsSerializer(SparseSerializer):
@@ -107,7 +108,15 @@ class VisitRowSerializer(ChartFieldsMixin, SparseSerializer):
     last_vitals_at = serializers.DateTimeField(source="latest_vitals.taken_at", required=False)
     vitals_due_at = serializers.DateTimeField(required=False)
     latest_vitals = RowVitalsSerializer(required=False)
-    spo2_scale = serializers.ChoiceField(Spo2Scale.choices, required=False)
+    spo2_scale = serializers.ChoiceField(
+        Spo2Scale.choices, required=False, help_text="Omitted for scale 1."
+    )
     is_news2_excluded = serializers.BooleanField(required=False)
     pending_transfer = RowTransferSerializer(required=False)
     open_ot_case = RowOtCaseSerializer(required=False)
+
+    def to_representation(self, instance: Visit) -> dict[str, Any]:
+        values = super().to_representation(instance)
+        if values.get("spo2_scale") == Spo2Scale.SCALE_1:
+            del values["spo2_scale"]
+        return values

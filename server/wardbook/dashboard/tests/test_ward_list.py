@@ -1,13 +1,10 @@
 import uuid
-from datetime import timedelta
 
 import pytest
-from django.utils import timezone
 
 from testing.api import create_client, get_error, get_field_error_codes
 from testing.factories import (
     BedFactory,
-    OtRoomFactory,
     PatientFactory,
     StaffFactory,
     WardFactory,
@@ -15,14 +12,14 @@ from testing.factories import (
 )
 from testing.times import parse_ist
 from wardbook.adt.tests.transfer_helpers import create_icu_bed, post_transfer
-from wardbook.core.models import update_row
 from wardbook.dashboard.tests.visit_helpers import (
     HIGH_NEWS2_VITALS,
     NORMAL_VITALS,
+    get_past_time,
+    get_visits_page,
     post_discharge,
     post_vitals,
 )
-from wardbook.ot_cases.models import OtCase
 
 
 @pytest.fixture(autouse=True)
@@ -30,21 +27,8 @@ def freeze_time(time_machine):
     time_machine.move_to(parse_ist("2027-03-03 10:00:00.125"), tick=False)
 
 
-def get_past_time(**duration):
-    return timezone.now() - timedelta(**duration)
-
-
-def get_page(staff, **params):
-    return create_client(staff).get("/visits", params).json()
-
-
 def list_visit_ids(staff, **params):
-    return [uuid.UUID(row["id"]) for row in get_page(staff, **params)["results"]]
-
-
-def get_only_row(staff, **params):
-    [row] = get_page(staff, **params)["results"]
-    return row
+    return [uuid.UUID(row["id"]) for row in get_visits_page(staff, **params)["results"]]
 
 
 def create_ward_visits(doctor, bed_labels):
@@ -64,7 +48,11 @@ def test_list_holds_the_active_visits_of_the_facility_only(doctor):
 def test_bed_order_is_numeric(doctor):
     create_ward_visits(doctor, ["A-10", "A-2", "A-1"])
 
-    assert [row["bed_label"] for row in get_page(doctor)["results"]] == ["A-1", "A-2", "A-10"]
+    assert [row["bed_label"] for row in get_visits_page(doctor)["results"]] == [
+        "A-1",
+        "A-2",
+        "A-10",
+    ]
 
 
 def test_risk_order_is_high_news2_then_red_flag_then_score_then_bed(doctor):
@@ -169,15 +157,6 @@ def test_overdue_counts_from_admission_without_vitals(doctor):
     assert list_visit_ids(doctor, vitals_overdue=True) == [visit.id]
 
 
-def test_ward_type_overrides_the_vitals_interval(facility, doctor):
-    bed = BedFactory(facility=facility, ward__ward_type__vitals_interval_hours=1)
-    create_visit(doctor, bed=bed, admitted_at=parse_ist("2027-03-03 08:00"))
-
-    row = get_only_row(doctor, vitals_overdue=True)
-
-    assert row["vitals_due_at"] == "2027-03-03T09:00:00+05:30"
-
-
 def test_abnormal_is_a_red_flag_or_an_urgent_news2_score(doctor):
     normal, amber, red, high = create_ward_visits(doctor, "1234")
     post_vitals(doctor, normal, NORMAL_VITALS)
@@ -186,69 +165,6 @@ def test_abnormal_is_a_red_flag_or_an_urgent_news2_score(doctor):
     post_vitals(doctor, high, HIGH_NEWS2_VITALS)
 
     assert list_visit_ids(doctor, abnormal=True) == [red.id, high.id]
-
-
-def test_row_holds_the_latest_value_of_each_measurement(doctor):
-    visit = create_visit(doctor)
-    post_vitals(doctor, visit, {"spo2": 90, "taken_at": get_past_time(hours=1)})
-    post_vitals(doctor, visit, {"pulse": 72})
-
-    expected_vitals = {"pulse": 72, "spo2": 90, "flags": {"spo2": "red"}}
-    assert get_only_row(doctor)["latest_vitals"] == expected_vitals
-
-
-def test_row_keeps_a_news2_score_of_zero(doctor):
-    post_vitals(doctor, create_visit(doctor), NORMAL_VITALS)
-
-    assert get_only_row(doctor)["latest_vitals"]["news2_score"] == 0
-
-
-def test_score_older_than_the_latest_entry_has_its_time(doctor):
-    visit = create_visit(doctor)
-    post_vitals(doctor, visit, NORMAL_VITALS | {"taken_at": parse_ist("2027-03-03 08:00")})
-    post_vitals(doctor, visit, {"pulse": 72})
-
-    assert get_only_row(doctor)["latest_vitals"]["news2_taken_at"] == "2027-03-03T08:00:00+05:30"
-
-
-def test_row_holds_the_urgent_one_of_two_pending_transfers(doctor):
-    visit = create_visit(doctor)
-    post_transfer(doctor, visit, target_kind="ot")
-    post_transfer(doctor, visit, target_kind="icu", urgency="urgent")
-
-    assert get_only_row(doctor)["pending_transfer"] == {"target_kind": "icu", "urgency": "urgent"}
-
-
-def test_row_holds_a_scheduled_ot_case_before_a_requested_or_cancelled_one(facility, doctor):
-    case = {"facility": facility, "author": doctor, "surgeon": doctor}
-    case["visit"] = create_visit(doctor)
-    OtCase.objects.create(**case, status="cancelled", scheduled_at=get_past_time(hours=1))
-    OtCase.objects.create(**case, status="requested")
-    OtCase.objects.create(
-        **case,
-        status="scheduled",
-        ot_room=OtRoomFactory(facility=facility),
-        scheduled_at=parse_ist("2027-03-03 11:30"),
-        scheduled_end_at=parse_ist("2027-03-03 12:30"),
-    )
-
-    expected_case = {"status": "scheduled", "scheduled_at": "2027-03-03T06:00:00+00:00"}
-    assert get_only_row(doctor)["open_ot_case"] == expected_case
-
-
-def test_patient_of_a_deactivated_doctor_needs_a_doctor(doctor, nurse):
-    create_visit(doctor)
-    update_row(doctor, active=False)
-
-    assert get_only_row(nurse)["needs_doctor"] is True
-
-
-def test_staff_role_gets_vitals_times_but_no_values(doctor, clerk):
-    post_vitals(doctor, create_visit(doctor), {"spo2": 90})
-
-    vitals_keys = [key for key in get_only_row(clerk) if "vitals" in key or "spo2" in key]
-
-    assert vitals_keys == ["last_vitals_at", "vitals_due_at"]
 
 
 @pytest.mark.parametrize("params", [{"abnormal": True}, {"ordering": "risk"}])
@@ -268,7 +184,7 @@ def test_counts_cover_all_pages(doctor):
     create_visit(doctor)
     create_visit(doctor, admitted_at=get_past_time(hours=5))
 
-    page = get_page(doctor, limit=1)
+    page = get_visits_page(doctor, limit=1)
 
     assert (page["total_count"], page["overdue_count"]) == (2, 1)
 

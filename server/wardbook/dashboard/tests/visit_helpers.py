@@ -1,3 +1,7 @@
+from datetime import timedelta
+
+from django.utils import timezone
+
 from testing.api import create_client
 
 NORMAL_VITALS = {
@@ -21,3 +25,11 @@ def post_vitals(staff, visit, body):
 def post_discharge(staff, visit, **overrides):
     body = {"discharge_type": "routine", **overrides}
     assert create_client(staff).post(f"/visits/{visit.id}/discharge", body).status_code == 200
+
+
+def get_past_time(**duration):
+    return timezone.now() - timedelta(**duration)
+
+
+def get_visits_page(staff, **params):
+    return create_client(staff).get("/visits", params).json()
