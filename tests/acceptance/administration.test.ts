@@ -5,6 +5,16 @@ import { pressButton, pressControl, selectOption, setSwitch, typeText } from './
 import { launchApp } from './support/app';
 
 describe('Facility setup', () => {
+  test('the checklist is gone once the facility has a bed and a doctor', async () => {
+    const hospital = await createHospital();
+    await createWard(hospital);
+
+    await launchApp({ account: hospital.admin, initialUrl: '/setup' });
+
+    await screen.findByText('1 ward · 3 beds');
+    expect(screen.queryByText('Get ready to admit')).not.toBeOnTheScreen();
+  });
+
   test('a changed rate shows in the list of ward types', async () => {
     const hospital = await createHospital();
     await createWard(hospital, { name: 'Ward A', dailyRate: '1500' });

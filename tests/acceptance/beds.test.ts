@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
 
 import { admitPatient, createHospital, createWard } from '../support/hospital';
-import { pressButton, typeText } from './support/actions';
+import { pressButton, pressControl, typeText } from './support/actions';
 import { launchApp } from './support/app';
 
 async function createHospitalWithBed() {
@@ -66,4 +66,15 @@ test('"Bed ready" frees a bed after a discharge', async () => {
   await pressButton('Bed ready');
 
   expect(await screen.findByText('1 free')).toBeOnTheScreen();
+});
+
+test('selecting a ward hides the beds of the others', async () => {
+  const { hospital, doctor } = await createHospitalWithBed();
+  await createWard(hospital, { name: 'Ward B', bedLabels: ['B-01'] });
+  await launchApp({ account: doctor, initialUrl: '/beds' });
+
+  await pressControl('radio', 'Ward B');
+
+  expect(await screen.findByText('B-01')).toBeOnTheScreen();
+  expect(screen.queryByText('A-01')).not.toBeOnTheScreen();
 });

@@ -8,6 +8,10 @@ test('bed grid', async ({ page, t, demo, openApp, captureScreen }) => {
   await expect(page.getByRole('heading', { name: 'Ward A' })).toBeVisible();
   await captureScreen('beds');
 
+  await page.getByRole('radio', { name: 'Ward B' }).click();
+  await expect(page.getByRole('heading', { name: 'Ward A' })).toBeHidden();
+  await captureScreen('beds-one-ward');
+
   await page.getByRole('tab', { name: t('beds.units.icu') }).click();
   await expect(page.getByRole('heading', { name: 'ICU-A' })).toBeVisible();
   await captureScreen('beds-icu');

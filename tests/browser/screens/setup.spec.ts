@@ -100,6 +100,11 @@ test('price list', async ({ page, t, demo, openApp, captureScreen }) => {
   await page.getByText('Admission fee').click();
   await expect(page.getByText(t('setup.prices.save'))).toBeVisible();
   await captureScreen('setup-price-edit');
+
+  await page.getByRole('button', { name: t('common.close') }).click();
+  await page.getByRole('textbox', { name: t('setup.prices.search') }).fill('MRI');
+  await expect(page.getByText(t('setup.prices.noMatchTitle'))).toBeVisible();
+  await captureScreen('setup-prices-no-match');
 });
 
 test('setup fails to load', async ({ page, t, demo, openApp, captureScreen }) => {

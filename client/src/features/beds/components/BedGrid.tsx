@@ -1,15 +1,10 @@
-import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { Button, Column, EmptyState, QueryContent, Row, ScreenList } from '@/components/ui';
+import { Column, Row, ScreenList } from '@/components/ui';
 import type { Schemas } from '@/shared/api/types';
 import { useServerNow } from '@/shared/serverClock';
-import { usePermission } from '@/shared/session/FacilityContext';
 
 import { buildBedGridRows, type BedGridRow } from '../services/bedGrid';
-import { useActiveBeds } from '../services/beds';
-import { WARD_KIND_ICONS } from './bedAppearance';
 import { BedTile } from './BedTile';
 import { WardHeading } from './WardHeading';
 
@@ -17,11 +12,11 @@ import { WardHeading } from './WardHeading';
 const MIN_COLUMN_WIDTH = 112;
 
 interface BedGridProps {
-  wardKind: Schemas['Bed']['ward_kind'];
+  beds: Schemas['Bed'][];
+  onRefresh: () => Promise<unknown>;
 }
 
-export function BedGrid({ wardKind }: BedGridProps) {
-  const bedsQuery = useActiveBeds();
+export function BedGrid({ beds, onRefresh }: BedGridProps) {
   const now = useServerNow();
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.max(Math.floor(width / (MIN_COLUMN_WIDTH * fontScale)), 1);
@@ -43,41 +38,12 @@ export function BedGrid({ wardKind }: BedGridProps) {
   }
 
   return (
-    <QueryContent query={bedsQuery}>
-      {(beds) => (
-        <ScreenList
-          key={wardKind}
-          data={buildBedGridRows(
-            beds.filter((bed) => bed.ward_kind === wardKind),
-            columnCount,
-          )}
-          keyExtractor={(row) => row.key}
-          getItemType={(row) => row.type}
-          renderItem={renderRow}
-          onRefresh={bedsQuery.refetch}
-          ListEmptyComponent={<EmptyBedGrid wardKind={wardKind} />}
-        />
-      )}
-    </QueryContent>
-  );
-}
-
-function EmptyBedGrid({ wardKind }: BedGridProps) {
-  const { t } = useTranslation();
-  const canManageSetup = usePermission('manage_setup');
-  return (
-    <EmptyState
-      icon={WARD_KIND_ICONS[wardKind]}
-      title={t(`beds.empty.titles.${wardKind}`)}
-      message={t(canManageSetup ? 'beds.empty.adminMessage' : 'beds.empty.message')}
-    >
-      {canManageSetup && (
-        <Button
-          variant="accent"
-          label={t('beds.empty.action')}
-          onPress={() => router.push('/setup')}
-        />
-      )}
-    </EmptyState>
+    <ScreenList
+      data={buildBedGridRows(beds, columnCount)}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={renderRow}
+      onRefresh={onRefresh}
+    />
   );
 }

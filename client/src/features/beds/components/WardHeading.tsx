@@ -37,5 +37,5 @@ export function WardHeading({ wardName, counts }: { wardName: string; counts: Be
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  heading: { paddingVertical: spacing.xs },
 });

@@ -7,7 +7,7 @@ import { spacing } from '@/constants/tokens';
 import { OtRoomOverview } from '@/features/ot/components/OtRoomOverview';
 import { TabScreen } from '@/features/shell/components/TabScreen';
 
-import { BedGrid } from '../components/BedGrid';
+import { UnitBeds } from '../components/UnitBeds';
 
 const UNIT_KINDS = ['general', 'icu', 'ventilator', 'ot'] as const;
 
@@ -25,7 +25,7 @@ export function BedsScreen() {
           onChange={(kind) => router.setParams({ kind })}
         />
       </View>
-      {unitKind === 'ot' ? <OtRoomOverview /> : <BedGrid wardKind={unitKind} />}
+      {unitKind === 'ot' ? <OtRoomOverview /> : <UnitBeds key={unitKind} wardKind={unitKind} />}
     </TabScreen>
   );
 }

@@ -8,11 +8,14 @@ export type BedGridRow =
   | { type: 'ward'; key: string; wardName: string; counts: BedCounts }
   | { type: 'beds'; key: string; beds: Bed[] };
 
+export function getWardNamesById(beds: Bed[]): Map<string, string> {
+  return new Map(beds.map((bed) => [bed.ward_id, bed.ward_name]));
+}
+
 /** Flattens `beds` into list rows: each ward's heading, then its beds, `columnCount` to a row. */
 export function buildBedGridRows(beds: Bed[], columnCount: number): BedGridRow[] {
-  const wardNamesById = new Map(beds.map((bed) => [bed.ward_id, bed.ward_name]));
   const rows: BedGridRow[] = [];
-  for (const [wardId, wardName] of wardNamesById) {
+  for (const [wardId, wardName] of getWardNamesById(beds)) {
     const wardBeds = beds.filter((bed) => bed.ward_id === wardId);
     rows.push({ type: 'ward', key: wardId, wardName, counts: countBedsByStatus(wardBeds) });
     for (let index = 0; index < wardBeds.length; index += columnCount) {

@@ -13,7 +13,7 @@ import {
 } from '@/components/ui';
 
 interface SetupListProps<Item> {
-  query: UseQueryResult<Item[]>;
+  query: Pick<UseQueryResult<Item[]>, 'data' | 'error' | 'refetch'>;
   renderRow: (item: Item) => ReactElement;
   emptyState: ReactElement;
   addLabel: string;

@@ -25,3 +25,13 @@ export function useUpdatePriceItem(priceItemId: string) {
     api.patch<Schemas['PriceItem']>(`/price-items/${priceItemId}`, body),
   );
 }
+
+/** Whether each word of `query` is part of the item's name or code. */
+export function matchesPriceItemQuery(
+  { name, code }: Schemas['PriceItem'],
+  query: string,
+): boolean {
+  const itemText = `${name} ${code}`.toLowerCase();
+  const words = query.toLowerCase().split(/\s+/);
+  return words.every((word) => itemText.includes(word));
+}

@@ -8,7 +8,7 @@ export function useStaff() {
 /** Not cached, so that the edit form starts from the stored values. */
 export function useStaffMember(staffId: string) {
   return useApiQuery<Schemas['Staff']>({
-    queryKey: ['staff', staffId],
+    queryKey: ['staff_member', staffId],
     url: `/staff/${staffId}`,
     gcTime: 0,
   });
