@@ -4,10 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ChoiceField, FieldFrame, SelectField } from '@/components/form';
-import { Button, Chip, EmptyState, QueryContent, Row } from '@/components/ui';
+import { Button, Chip, EmptyState, QueryContent } from '@/components/ui';
+import { spacing } from '@/constants/tokens';
 import { useStaff } from '@/features/staff/services/staff';
 import type { Schemas } from '@/shared/api/types';
 import { usePermission } from '@/shared/session/FacilityContext';
@@ -66,7 +67,7 @@ function NursesField({ nurses }: { nurses: Schemas['Staff'][] }) {
 
   return (
     <FieldFrame label={t('admissions.careTeam.nurses')} errorMessage={fieldState.error?.message}>
-      <Row wrap style={styles.chips}>
+      <View style={styles.chips}>
         {nurses.map(({ id, name }) => (
           <Chip
             key={id}
@@ -76,7 +77,7 @@ function NursesField({ nurses }: { nurses: Schemas['Staff'][] }) {
             onPress={() => toggleNurse(id)}
           />
         ))}
-      </Row>
+      </View>
     </FieldFrame>
   );
 }
@@ -106,5 +107,5 @@ function NoDoctors({ onRefresh }: { onRefresh: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { rowGap: 0 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -52,7 +52,7 @@ function DischargeResult({ visit }: { visit: Schemas['Visit'] }) {
           message={t(`${textKey}.doneMessage`, { bed: visit.bed_label, time: visit.discharged_at })}
         />
         {/* A cached total dates from before the discharge, which can have changed it. */}
-        {chargesQuery.isSuccess && !chargesQuery.isFetching && (
+        {chargesQuery.isSuccess && chargesQuery.isFetchedAfterMount && (
           <TotalPanel
             label={t('admissions.discharge.finalCharges')}
             caption={t('patients.record.dayCount', { count: visit.day_count })}

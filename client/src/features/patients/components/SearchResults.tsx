@@ -3,13 +3,21 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Button, EmptyState, Notice, QueryContent, ScreenBody, ScreenList } from '@/components/ui';
+import {
+  Button,
+  NextPageFooter,
+  Notice,
+  QueryContent,
+  ScreenBody,
+  ScreenList,
+} from '@/components/ui';
 import { getErrorMessage, hasErrorCode } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
 
 import { usePatientSearch, type PatientSearch } from '../services/patients';
 import { usePatientRoutes } from '../services/routes';
 import { PatientCard } from './PatientCard';
+import { SearchMessage } from './SearchMessage';
 
 export function SearchResults({ search }: { search: PatientSearch }) {
   const { t } = useTranslation();
@@ -22,6 +30,15 @@ export function SearchResults({ search }: { search: PatientSearch }) {
       </ScreenBody>
     );
   }
+  if (searchQuery.data?.length === 0) {
+    return (
+      <SearchMessage
+        icon={SearchX}
+        title={t('patients.find.noMatchTitle')}
+        message={t('patients.find.noMatchMessage', { query: search.query })}
+      />
+    );
+  }
   return (
     <QueryContent query={searchQuery}>
       {(patients) => (
@@ -31,14 +48,10 @@ export function SearchResults({ search }: { search: PatientSearch }) {
           renderItem={({ item }) => <SearchResult patient={item} />}
           keyboardDismissMode="on-drag"
           onRefresh={searchQuery.refetch}
-          onEndReached={() => searchQuery.hasNextPage && searchQuery.fetchNextPage()}
-          ListEmptyComponent={
-            <EmptyState
-              icon={SearchX}
-              title={t('patients.find.noMatchTitle')}
-              message={t('patients.find.noMatchMessage', { query: search.query })}
-            />
+          onEndReached={() =>
+            searchQuery.hasNextPage && searchQuery.fetchNextPage({ cancelRefetch: false })
           }
+          ListFooterComponent={<NextPageFooter query={searchQuery} />}
         />
       )}
     </QueryContent>

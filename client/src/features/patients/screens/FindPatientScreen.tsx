@@ -8,19 +8,11 @@ import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  Button,
-  Column,
-  EmptyState,
-  Row,
-  Screen,
-  ScreenBody,
-  ScreenFooter,
-  SegmentedControl,
-} from '@/components/ui';
+import { Button, Column, Row, Screen, ScreenFooter, SegmentedControl } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
 
 import { SearchBox } from '../components/SearchBox';
+import { SearchMessage } from '../components/SearchMessage';
 import { SearchResults } from '../components/SearchResults';
 import type { PatientSearch } from '../services/patients';
 import { usePatientRoutes } from '../services/routes';
@@ -54,15 +46,11 @@ export function FindPatientScreen() {
         {query ? (
           <SearchResults search={search} />
         ) : (
-          <ScreenBody>
-            <Column>
-              <EmptyState
-                icon={UserSearch}
-                title={t('patients.find.promptTitle')}
-                message={t(`patients.find.modes.${mode}.prompt`)}
-              />
-            </Column>
-          </ScreenBody>
+          <SearchMessage
+            icon={UserSearch}
+            title={t('patients.find.promptTitle')}
+            message={t(`patients.find.modes.${mode}.prompt`)}
+          />
         )}
       </Column>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>

@@ -10,6 +10,7 @@ import {
   Button,
   Column,
   IconButton,
+  NextPageFooter,
   QueryContent,
   Screen,
   ScreenFooter,
@@ -52,7 +53,10 @@ export function PatientRecordScreen() {
               keyExtractor={(visit) => visit.id}
               renderItem={({ item }) => <VisitCard visit={item} />}
               onRefresh={() => Promise.all([patientQuery.refetch(), visitsQuery.refetch()])}
-              onEndReached={() => visitsQuery.hasNextPage && visitsQuery.fetchNextPage()}
+              onEndReached={() =>
+                visitsQuery.hasNextPage && visitsQuery.fetchNextPage({ cancelRefetch: false })
+              }
+              ListFooterComponent={<NextPageFooter query={visitsQuery} />}
               ListHeaderComponent={
                 <Column gap="lg" style={styles.listHeader}>
                   <PatientDetails patient={patient} />
