@@ -8,6 +8,7 @@ from dev.demo.accounts import add_demo_accounts
 from dev.demo.charges import add_demo_charges
 from dev.demo.charts import add_demo_charts
 from dev.demo.ot import add_demo_ot_cases
+from dev.demo.patients import add_demo_registrations
 from dev.demo.setup import DEMO_LICENCE_NO, create_demo_setup
 from dev.demo.staff import add_demo_staff_changes
 from dev.demo.stays import add_demo_stays
@@ -30,4 +31,5 @@ def load_demo_hospital() -> None:
     add_demo_transfers(hospital)
     add_demo_charges(hospital)
     add_demo_ot_cases(hospital)
+    add_demo_registrations(hospital)
     hospital.run_events()

@@ -1,3 +1,6 @@
+from datetime import timedelta
+from functools import partial
+
 from dev.demo.context import DemoHospital
 from wardbook.patients.models import Patient
 from wardbook.patients.services import register_patient
@@ -13,6 +16,7 @@ NAME_GROUPS = [
     ("Pankaj Amit Rajesh Manoj", "Geeta Poonam Nisha Rita", "Yadav Sharma Jain Das Shah"),
 ]
 ALLERGIES = ["Penicillin", "Sulpha drugs", "Diclofenac", *[""] * 14]
+FAMILY_MOBILE = "9000200000"
 
 
 def register_demo_patient(hospital: DemoHospital) -> Patient:
@@ -28,3 +32,17 @@ def register_demo_patient(hospital: DemoHospital) -> Patient:
         abha=f"91{random.randrange(10**12):012d}" if random.random() < 0.5 else None,
         allergies=random.choice(ALLERGIES),
     )
+
+
+def add_demo_registrations(hospital: DemoHospital) -> None:
+    """Register patients who await admission: a family on one mobile, and an unidentified man."""
+    infant_dob = hospital.now.date() - timedelta(days=250)
+    register = partial(register_patient, hospital.clerk)
+    register_relative = partial(register, mobile=FAMILY_MOBILE, address="12 Shivaji Nagar, Pune")
+    for run_registration in (
+        partial(register_relative, name="Sunita Deshmukh", sex="female", age_years=52),
+        partial(register_relative, name="Vijay Deshmukh", sex="male", age_years=57),
+        partial(register_relative, name="Aarav Deshmukh", sex="male", dob=infant_dob),
+        partial(register, name="Unknown", sex="male", age_years=35),
+    ):
+        hospital.schedule_event(hospital.now - timedelta(minutes=20), run_registration)
