@@ -121,6 +121,27 @@ test('a nurse can reschedule a case but not start or cancel it', async () => {
   expect(screen.queryByText(/Start case|Cancel case/)).not.toBeOnTheScreen();
 });
 
+test('a case that waits behind an overrun stays the next case of its room', async () => {
+  const hospital = await createSurgicalHospital();
+  await startOtCase(hospital);
+  await scheduleOtCase(hospital, getTimeFromNow(-90), { procedure: 'Biopsy' });
+
+  await launchApp({ account: hospital.doctor, initialUrl: '/beds?kind=ot' });
+
+  expect(await screen.findByText('Biopsy')).toBeOnTheScreen();
+});
+
+test('a blocked room shows its reason on the overview', async () => {
+  const { doctor } = await createSurgicalHospital();
+  await launchApp({ account: doctor, initialUrl: '/beds?kind=ot' });
+
+  await pressButton('Block');
+  await typeText('Reason', 'Fumigation');
+  await pressButton('Block OT 1');
+
+  expect(await screen.findByText('Fumigation')).toBeOnTheScreen();
+});
+
 test('an admin adds an OT room', async () => {
   const { admin } = await createHospital();
   await launchApp({ account: admin, initialUrl: '/setup/ot-rooms' });

@@ -7,7 +7,6 @@ import { formatRecentTime } from '@/shared/formatting/time';
 import { useServerNow } from '@/shared/serverClock';
 import { usePermission } from '@/shared/session/FacilityContext';
 
-import { hasMissedSlot } from '../services/caseTimes';
 import type { OtCase } from '../services/otCases';
 import { useUnblockOtRoom, type OtRoom } from '../services/otRooms';
 import { OtCaseLink } from './OtCaseLink';
@@ -19,9 +18,7 @@ export function OtRoomCard({ room, openCases }: { room: OtRoom; openCases: OtCas
   const now = useServerNow();
   const canBlock = usePermission('change_bed_status');
   const currentCase = openCases.find((otCase) => otCase.status === 'in_progress');
-  const nextCase = openCases.find(
-    (otCase) => otCase.status === 'scheduled' && !hasMissedSlot(otCase, now),
-  );
+  const nextCase = openCases.find((otCase) => otCase.status === 'scheduled');
 
   return (
     <Card>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Column, Dialog, ListRow, QueryContent, SearchInput } from '@/components/ui';
+import { filterPriceItems } from '@/features/charges/services/filterPriceItems';
 import { usePriceItems } from '@/features/setup/services/priceItems';
 import type { Schemas } from '@/shared/api/types';
 import { formatCurrency } from '@/shared/formatting/currency';
@@ -10,7 +11,6 @@ import { formatCurrency } from '@/shared/formatting/currency';
 type PriceItem = Schemas['PriceItem'];
 
 const MAX_VISIBLE_ITEMS = 30;
-const BILLABLE_CATEGORIES: PriceItem['category'][] = ['procedure', 'other', 'bed'];
 
 interface PriceItemDialogProps {
   onSelect: (item: PriceItem) => void;
@@ -21,7 +21,8 @@ export function PriceItemDialog({ onSelect, onClose }: PriceItemDialogProps) {
   const { t } = useTranslation();
   const itemsQuery = usePriceItems();
   const [searchText, setSearchText] = useState('');
-  const matchingItems = itemsQuery.data && findBillableItems(itemsQuery.data, searchText);
+  const matchingItems =
+    itemsQuery.data && sortProceduresFirst(filterPriceItems(itemsQuery.data, searchText));
   return (
     <Dialog title={t('ot.priceList.title')} onClose={onClose}>
       <Column gap="sm" style={styles.content}>
@@ -57,15 +58,11 @@ export function PriceItemDialog({ onSelect, onClose }: PriceItemDialogProps) {
   );
 }
 
-/** Procedures come first. */
-function findBillableItems(items: PriceItem[], searchText: string): PriceItem[] {
-  const query = searchText.trim().toLowerCase();
-  const matches = items.filter(
-    ({ active, name, code }) => active && `${name} ${code}`.toLowerCase().includes(query),
-  );
-  return BILLABLE_CATEGORIES.flatMap((category) =>
-    matches.filter((item) => item.category === category),
-  );
+function sortProceduresFirst(items: PriceItem[]): PriceItem[] {
+  return [
+    ...items.filter((item) => item.category === 'procedure'),
+    ...items.filter((item) => item.category !== 'procedure'),
+  ];
 }
 
 const styles = StyleSheet.create({

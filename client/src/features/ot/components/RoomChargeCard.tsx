@@ -6,7 +6,6 @@ import { AppText, Button, Card, Column, Notice, Row, RowText } from '@/component
 import { ApiError, getErrorMessage } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
 import { formatAmountInput, formatCurrency } from '@/shared/formatting/currency';
-import { formatDuration } from '@/shared/formatting/time';
 import { usePermission } from '@/shared/session/FacilityContext';
 
 import type { CompletionForm } from '../services/completionForm';
@@ -35,7 +34,7 @@ export function RoomChargeCard({ form, query }: RoomChargeCardProps) {
   const basis =
     roomCharge &&
     t('ot.complete.roomChargeBasis', {
-      duration: formatDuration(roomCharge.duration_minutes),
+      minutes: roomCharge.duration_minutes,
       rate: formatCurrency(roomCharge.hourly_rate),
     });
   return (

@@ -45,7 +45,7 @@ export function isLate({ status, scheduled_at }: OtCase, now: Date): boolean {
   return status === 'scheduled' && !!scheduled_at && isBefore(scheduled_at, now);
 }
 
-export function hasMissedSlot({ status, scheduled_end_at }: OtCase, now: Date): boolean {
+function hasMissedSlot({ status, scheduled_end_at }: OtCase, now: Date): boolean {
   return status === 'scheduled' && !!scheduled_end_at && isBefore(scheduled_end_at, now);
 }
 
