@@ -55,7 +55,7 @@ export function AlertBanner({ alert, earlierAlertCount, onDismiss }: AlertBanner
               earlierAlertCount > 0 && t('live.alerts.more', { count: earlierAlertCount }),
             )}
           </AppText>
-          <AppText variant="caption" numberOfLines={2}>
+          <AppText variant="caption">
             {visit
               ? joinDetails(visit.bed_label, visit.patient.name, visit.ward_name)
               : t('live.alerts.openHint')}

@@ -20,7 +20,7 @@ interface LiveUpdateOptions {
   onAlert: (alert: Alert) => void;
 }
 
-/** Keeps the cache current while the app is in the foreground. Returns the function that stops it. */
+/** Keeps the cache current in the foreground, until the returned function is called. */
 export function startLiveUpdates({
   credentials,
   queryClient,
