@@ -1,4 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, useColors } from '@/constants/theme';
@@ -27,6 +28,7 @@ export function Input({
   style,
   ...inputProps
 }: InputProps) {
+  const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -46,6 +48,10 @@ export function Input({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
+        // An iOS number pad has no return key, so React Native shows this button above it.
+        inputAccessoryViewButtonLabel={
+          inputProps.returnKeyType === 'next' ? t('common.next') : t('common.done')
+        }
         {...inputProps}
         onChangeText={(text) => {
           // Touches on the keyboard do not reach the app lock's idle detection.
