@@ -4,6 +4,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
+import { createWard } from '../support/hospital';
 import {
   buildQueuedEntry,
   dumpStorage,
@@ -49,6 +50,19 @@ describe('the cache', () => {
     expect(await screen.findByText('Fever for three days')).toBeOnTheScreen();
     await pressControl('tab', 'Notes');
     expect(await screen.findByText('Chest is clearer')).toBeOnTheScreen();
+  });
+
+  test('allows vitals from the list of all wards, without any ward having been opened', async () => {
+    const { nurse, admin, doctor, visit } = await createOccupiedWard();
+    await createWard({ admin, doctor }, { name: 'Ward B', bedLabels: [] });
+    const { network } = await openWardList(nurse, ['visits']);
+    network.setAirplaneMode(true);
+
+    await addPulse('88');
+    network.setAirplaneMode(false);
+
+    await waitForEmptyQueue();
+    expect(await fetchVitals(nurse, visit)).toMatchObject([{ pulse: 88 }]);
   });
 
   test("holds no readable patient's name, and neither does the queue", async () => {

@@ -12,7 +12,7 @@ export function formatAgeAndSex({ age, sex }: Pick<PatientSummary, 'age' | 'sex'
 }
 
 /** `64 M · ID 004182` */
-export function formatPatientIdentity(patient: PatientSummary): string {
+export function formatPatientIdentity(patient: Omit<PatientSummary, 'id'>): string {
   return joinDetails(
     formatAgeAndSex(patient),
     t('common.patientId', { id: patient.org_patient_id }),

@@ -19,7 +19,7 @@ const MAX_NOTE_LENGTH = 10_000;
 const noteSchema = z.object({ kind: z.enum(NOTE_KINDS), text: requiredText.max(MAX_NOTE_LENGTH) });
 
 interface NoteFormProps<Result> extends PropsWithChildren {
-  visit: Pick<Schemas['Visit'], 'patient' | 'bed_label'>;
+  visit: Pick<Schemas['VisitRow'], 'patient' | 'bed_label'>;
   submitLabel: string;
   /** Prefills the form. Its `written_at` and `corrects_note_id` pass through to `onSubmit`. */
   initialBody?: Partial<NoteBody>;

@@ -8,7 +8,7 @@ export type NoteBody = Schemas['AddNoteRequest'];
 
 /** Names the patient and flags the values even when the visit is no longer in the cache. */
 export type EntryVisit = Pick<
-  Schemas['Visit'],
+  Schemas['VisitRow'],
   'id' | 'ward_id' | 'bed_label' | 'spo2_scale' | 'patient'
 >;
 

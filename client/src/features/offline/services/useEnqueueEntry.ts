@@ -49,6 +49,8 @@ function buildRequest({ kind, body }: EntryDraft, id: string, queuedAt: string):
     : { kind, body: { ...body, id, written_at: body.written_at ?? queuedAt } };
 }
 
+/** An entry outlives the session, so it holds no more of the patient's record than it needs. */
 function pickEntryVisit({ id, ward_id, bed_label, spo2_scale, patient }: EntryVisit): EntryVisit {
-  return { id, ward_id, bed_label, spo2_scale, patient };
+  const { name, sex, age, org_patient_id } = patient;
+  return { id, ward_id, bed_label, spo2_scale, patient: { name, sex, age, org_patient_id } };
 }

@@ -1,9 +1,11 @@
 import { useQueryClient, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ErrorState, NextPageFooter, ScreenList, SkeletonList } from '@/components/ui';
+import { ErrorState, NextPageFooter, Notice, ScreenList, SkeletonList } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
+import { useIsOnline } from '@/shared/api/connectivity';
 
 import { getVisitKey } from '../services/visit';
 
@@ -26,6 +28,8 @@ export function ChartEntryList<Entry extends { id: string }>({
   emptyState,
   renderEntry,
 }: ChartEntryListProps<Entry>) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const queryClient = useQueryClient();
 
   function renderFooter() {
@@ -38,7 +42,10 @@ export function ChartEntryList<Entry extends { id: string }>({
     if (query.isLoadingError) {
       return <ErrorState error={query.error} onRetry={query.refetch} />;
     }
-    return entries.length === 0 ? emptyState : null;
+    if (entries.length === 0) {
+      return emptyState;
+    }
+    return isOnline ? null : <Notice tone="neutral" message={t('offline.notices.partialChart')} />;
   }
 
   return (

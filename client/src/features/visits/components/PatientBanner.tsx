@@ -5,7 +5,7 @@ import type { Schemas } from '@/shared/api/types';
 import { formatPatientIdentity } from '@/shared/formatting/patient';
 
 interface PatientBannerProps {
-  visit: { patient: Schemas['PatientSummary']; bed_label: string };
+  visit: { patient: Omit<Schemas['PatientSummary'], 'id'>; bed_label: string };
   trailing?: ReactNode;
 }
 

@@ -6,10 +6,14 @@ import { StyleSheet } from 'react-native';
 import { AppText, Column, Input } from '@/components/ui';
 import { useColors } from '@/constants/theme';
 import { typography } from '@/constants/tokens';
-import type { Schemas } from '@/shared/api/types';
 
 import { formatUnit, toDisplayValue, TONE_BY_FLAG } from '../services/formatting';
-import { NUMERIC_NAMES, parseNumber, type VitalsFormValues } from '../services/formValues';
+import {
+  NUMERIC_NAMES,
+  parseNumber,
+  type VitalsFormValues,
+  type VitalsFormVisit,
+} from '../services/formValues';
 import { getFlagThreshold } from '../services/ranges';
 import type { Flag, NumericName } from '../services/types';
 import { useVitalsSettings } from '../services/useVitalsSettings';
@@ -19,7 +23,7 @@ const MAX_TEXT_LENGTH = 12;
 interface MeasurementFieldProps {
   form: UseFormReturn<VitalsFormValues>;
   name: NumericName;
-  visit: Schemas['Visit'];
+  visit: VitalsFormVisit;
   flag: Flag | undefined;
 }
 

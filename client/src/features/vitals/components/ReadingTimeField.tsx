@@ -5,17 +5,20 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, Chip, Column, Row } from '@/components/ui';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
-import type { Schemas } from '@/shared/api/types';
 import { useDevice } from '@/shared/device/DeviceContext';
 import { formatDateTime, formatTime } from '@/shared/formatting/time';
 import { getServerNow } from '@/shared/serverClock';
 
-import { getEarliestTime, type VitalsFormValues } from '../services/formValues';
+import {
+  getEarliestTime,
+  type VitalsFormValues,
+  type VitalsFormVisit,
+} from '../services/formValues';
 import { useVitalsSettings } from '../services/useVitalsSettings';
 
 interface ReadingTimeFieldProps {
   form: UseFormReturn<VitalsFormValues>;
-  visit: Schemas['Visit'];
+  visit: VitalsFormVisit;
 }
 
 /** The patient banner, with a chip that sets an earlier time of reading. */

@@ -6,18 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { AppText, Button, Card, useToast } from '@/components/ui';
 import { useEnqueueEntry } from '@/features/offline/services/useEnqueueEntry';
 import { getErrorMessage } from '@/shared/api/errors';
-import type { Schemas } from '@/shared/api/types';
 import { formatDateTime } from '@/shared/formatting/time';
 import { getServerNow } from '@/shared/serverClock';
 
 import { formatUnit } from '../services/formatting';
-import { NUMERIC_NAMES, type VitalsFormValues } from '../services/formValues';
+import { NUMERIC_NAMES, type VitalsFormValues, type VitalsFormVisit } from '../services/formValues';
 import type { NumericName } from '../services/types';
 import { useVitalsSettings } from '../services/useVitalsSettings';
 
 interface RejectedReadingCardProps {
   form: UseFormReturn<VitalsFormValues>;
-  visit: Schemas['Visit'];
+  visit: VitalsFormVisit;
 }
 
 /** Moves the values that the form rejected into a note, and leaves the others to be saved. */

@@ -4,7 +4,6 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { Form } from '@/components/form';
 import { Column, Row } from '@/components/ui';
-import type { Schemas } from '@/shared/api/types';
 import { useDevice } from '@/shared/device/DeviceContext';
 
 import {
@@ -13,6 +12,7 @@ import {
   parseMeasurements,
   type VitalsBody,
   type VitalsFormValues,
+  type VitalsFormVisit,
 } from '../services/formValues';
 import { assessVitals, isCritical } from '../services/scoring';
 import { useVitalsSettings } from '../services/useVitalsSettings';
@@ -29,7 +29,7 @@ const FIELD_ROWS = [
 ] as const;
 
 interface VitalsFormProps<Result> {
-  visit: Schemas['Visit'];
+  visit: VitalsFormVisit;
   submitLabel: string;
   /** The body of a refused entry that is being fixed. A new entry starts empty. */
   initialBody?: VitalsBody;
@@ -66,7 +66,7 @@ export function VitalsForm<Result>({
 
 interface VitalsFieldsProps {
   form: UseFormReturn<VitalsFormValues>;
-  visit: Schemas['Visit'];
+  visit: VitalsFormVisit;
 }
 
 function VitalsFields({ form, visit }: VitalsFieldsProps) {

@@ -1,8 +1,10 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '@/components/ui';
+import { QueryContent, Screen, useToast } from '@/components/ui';
 import { useEnqueueEntry } from '@/features/offline/services/useEnqueueEntry';
-import { VisitScreen } from '@/features/visits/components/VisitScreen';
+import { useListedVisit } from '@/features/offline/services/useListedVisit';
+import { useVisit } from '@/features/visits/services/visit';
 import { goBack } from '@/shared/navigation';
 
 import { VitalsForm } from '../components/VitalsForm';
@@ -11,19 +13,24 @@ export function AddVitalsScreen() {
   const { t } = useTranslation();
   const showToast = useToast();
   const enqueueEntry = useEnqueueEntry();
+  const { visitId } = useLocalSearchParams<{ visitId: string }>();
+  const { data: header, error, refetch } = useVisit(visitId);
+  const listedVisit = useListedVisit(visitId);
   return (
-    <VisitScreen title={t('vitals.add.title')}>
-      {(visit) => (
-        <VitalsForm
-          visit={visit}
-          submitLabel={t('vitals.add.submit')}
-          onSubmit={(body) => enqueueEntry({ kind: 'vitals', visit, body })}
-          onSuccess={() => {
-            showToast(t('vitals.add.done', { name: visit.patient.name }));
-            goBack();
-          }}
-        />
-      )}
-    </VisitScreen>
+    <Screen title={t('vitals.add.title')}>
+      <QueryContent query={{ data: header ?? listedVisit, error, refetch }}>
+        {(visit) => (
+          <VitalsForm
+            visit={visit}
+            submitLabel={t('vitals.add.submit')}
+            onSubmit={(body) => enqueueEntry({ kind: 'vitals', visit, body })}
+            onSuccess={() => {
+              showToast(t('vitals.add.done', { name: visit.patient.name }));
+              goBack();
+            }}
+          />
+        )}
+      </QueryContent>
+    </Screen>
   );
 }

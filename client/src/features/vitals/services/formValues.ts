@@ -4,6 +4,7 @@ import { subHours } from 'date-fns/subHours';
 import { t } from 'i18next';
 import { z } from 'zod';
 
+import type { EntryVisit } from '@/features/offline/services/queuedEntry';
 import { translateErrorCode } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
 import { normalizeDigits } from '@/shared/formatting/text';
@@ -28,7 +29,12 @@ interface ParsedNumber {
   errorMessage?: string;
 }
 
-type Stay = Pick<Schemas['Visit'], 'admitted_at' | 'discharged_at'>;
+type Stay = { admitted_at: string; discharged_at?: string | null };
+
+/** A chart header or a ward list row. */
+export type VitalsFormVisit = EntryVisit &
+  Stay &
+  Pick<Schemas['Visit'], 'latest_vitals' | 'is_news2_excluded'>;
 
 /** In the order of the form's fields. */
 export const NUMERIC_NAMES: NumericName[] = [
