@@ -33,7 +33,7 @@ from wardbook.reports.serializers.transfers import (
 from wardbook.visits.models import Visit
 
 SCREEN_PAGE_SIZE = 30
-EXPORT_PAGE_SIZE = 2000
+EXPORT_PAGE_SIZE = 1000
 
 
 class ReportViewSet(FacilityViewSet):

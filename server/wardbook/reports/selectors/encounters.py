@@ -1,11 +1,11 @@
 from collections import Counter
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Avg, Count, Exists, F, OuterRef, Q, QuerySet, Subquery, Sum, Value
-from django.db.models.functions import Coalesce, Greatest, Least
+from django.db.models import Avg, Count, F, Q, QuerySet, Sum, Value
+from django.db.models.functions import Greatest, Least
 from django.utils import timezone
 
 from wardbook.reports.date_range import DateRange
@@ -118,26 +118,25 @@ def calculate_average_occupancy(facility_id: UUID, date_range: DateRange) -> int
 
 def count_icu_returns(facility_id: UUID, date_range: DateRange) -> int:
     """Count the entries into critical care of a patient who had left it within the window."""
-    critical_assignments = BedAssignment.objects.filter(
-        ward_type__kind__in=CRITICAL_CARE_KINDS, is_cancelled=False
+    lookback_range = DateRange(date_range.first_date - ICU_RETURN_WINDOW, date_range.last_date)
+    critical_care_stays = list_stays(facility_id, lookback_range).filter(
+        bed_assignments__ward_type__kind__in=CRITICAL_CARE_KINDS
     )
-    recent_exits = critical_assignments.filter(
-        visit__patient_id=OuterRef("visit__patient_id"),
-        ended_at__gte=OuterRef("started_at") - ICU_RETURN_WINDOW,
-        ended_at__lt=OuterRef("started_at"),
+    assignments = (
+        BedAssignment.objects.filter(visit__in=critical_care_stays)
+        .order_by("started_at")
+        .values_list("visit__patient_id", "visit_id", "ward_type__kind", "started_at", "ended_at")
     )
-    earlier_assignments = BedAssignment.objects.filter(
-        visit_id=OuterRef("visit_id"), started_at__lt=OuterRef("started_at")
-    ).order_by("-started_at")
-    previous_kind = Coalesce(Subquery(earlier_assignments.values("ward_type__kind")[:1]), Value(""))
-    return (
-        critical_assignments.filter(
-            Exists(recent_exits),
-            visit__in=list_stays(facility_id, date_range),
-            started_at__gte=date_range.start,
-            started_at__lt=date_range.end,
-        )
-        .alias(previous_kind=previous_kind)
-        .exclude(previous_kind__in=CRITICAL_CARE_KINDS)
-        .count()
-    )
+    return_count = 0
+    exit_time_by_patient_id: dict[UUID, datetime | None] = {}
+    previous_kind_by_visit_id: dict[UUID, str] = {}
+    for patient_id, visit_id, kind, started_at, ended_at in assignments:
+        if kind in CRITICAL_CARE_KINDS:
+            exited_at = exit_time_by_patient_id.get(patient_id)
+            is_entry = previous_kind_by_visit_id.get(visit_id) not in CRITICAL_CARE_KINDS
+            is_return = exited_at is not None and started_at - exited_at <= ICU_RETURN_WINDOW
+            if is_entry and is_return and date_range.start <= started_at < date_range.end:
+                return_count += 1
+            exit_time_by_patient_id[patient_id] = ended_at
+        previous_kind_by_visit_id[visit_id] = kind
+    return return_count

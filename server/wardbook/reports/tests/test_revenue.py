@@ -3,7 +3,7 @@ from decimal import Decimal
 import pytest
 
 from testing.api import create_client
-from testing.factories import PriceItemFactory
+from testing.factories import PriceItemFactory, StaffFactory
 from testing.stays import (
     admit_at,
     create_icu_bed,
@@ -54,6 +54,20 @@ def test_transfer_leaves_past_revenue_with_the_earlier_ward(facility, admin, doc
 
     expected_amounts = {visit.ward.name: "3000.00", icu_bed.ward.name: "5000.00"}
     assert get_amounts(report["by_ward"], "name") == expected_amounts
+
+
+def test_new_doctor_takes_no_past_revenue(facility, admin, doctor):
+    visit = admit_at("2027-03-02 10:00", doctor)
+    new_doctor = StaffFactory(facility=facility, role="doctor")
+    with freeze_time("2027-03-03 10:00"):
+        care_team = {"primary_doctor_id": new_doctor.id, "nurse_ids": []}
+        create_client(admin).post(f"/visits/{visit.id}/care-team", care_team)
+    discharge_at("2027-03-04 10:00", visit)
+
+    report = get_report(admin, "revenue", "2027-03-02", "2027-03-04")
+
+    expected_amounts = {doctor.name: "3000.00", new_doctor.name: "1500.00"}
+    assert get_amounts(report["by_doctor"], "name") == expected_amounts
 
 
 def test_rows_include_dates_that_no_job_posted(admin, doctor):
