@@ -10,6 +10,7 @@ import type { Schemas } from '@/shared/api/types';
 import { formatCurrency } from '@/shared/formatting/currency';
 import { joinDetails, normalizeDigits } from '@/shared/formatting/text';
 import { requiredText } from '@/shared/forms/schemas';
+import { useConfirmDiscardChanges } from '@/shared/forms/useUnsavedChangesGuard';
 import { goBack } from '@/shared/navigation';
 
 import { useAddCharge } from '../services/charges';
@@ -32,6 +33,7 @@ export function ChargeForm({ visit, priceItem, onBack }: ChargeFormProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const addCharge = useAddCharge(visit.id);
+  const confirmDiscardChanges = useConfirmDiscardChanges();
   const form = useForm({
     resolver: zodResolver(chargeSchema),
     defaultValues: priceItem ? { quantity: '1' } : { description: '', amount: '', quantity: '1' },
@@ -44,11 +46,18 @@ export function ChargeForm({ visit, priceItem, onBack }: ChargeFormProps) {
         })
       : t('charges.add.submit');
 
+  async function returnToList() {
+    const hasTypedText = form.getValues(['description', 'amount']).some(Boolean);
+    if (!hasTypedText || (await confirmDiscardChanges())) {
+      onBack();
+    }
+  }
+
   return (
     <Form
       form={form}
       submitLabel={submitLabel}
-      secondaryAction={<Button label={t('charges.add.backToList')} onPress={onBack} />}
+      secondaryAction={<Button label={t('charges.add.backToList')} onPress={returnToList} />}
       onSubmit={(values) => addCharge.mutateAsync({ ...values, price_item_id: priceItem?.id })}
       onSuccess={(line) => {
         const amount = formatCurrency(line.total_amount);

@@ -48,7 +48,6 @@ function ChargesHeader({ visit, totalAmount }: { visit: BilledVisit; totalAmount
   const { t } = useTranslation();
   const canOverride = usePermission('override_charges');
   const canAdd = usePermission('add_charges') && (visit.status === 'active' || canOverride);
-  const openDocuments = () => router.push(`/visits/${visit.id}/documents`);
 
   if (visit.status === 'cancelled') {
     return <Notice tone="neutral" message={t('charges.cancelledVisit')} />;
@@ -60,7 +59,7 @@ function ChargesHeader({ visit, totalAmount }: { visit: BilledVisit; totalAmount
         caption={t('charges.dayCount', { count: visit.day_count })}
         amount={totalAmount}
       />
-      {canAdd ? (
+      {canAdd && (
         <Row wrap>
           <Button
             grow
@@ -76,10 +75,12 @@ function ChargesHeader({ visit, totalAmount }: { visit: BilledVisit; totalAmount
               onPress={() => router.push(`/visits/${visit.id}/add-discount`)}
             />
           )}
-          <IconButton icon={Printer} label={t('charges.printStatement')} onPress={openDocuments} />
+          <IconButton
+            icon={Printer}
+            label={t('charges.printStatement')}
+            onPress={() => router.push(`/visits/${visit.id}/documents`)}
+          />
         </Row>
-      ) : (
-        <Button icon={Printer} label={t('charges.printStatement')} onPress={openDocuments} />
       )}
     </Column>
   );

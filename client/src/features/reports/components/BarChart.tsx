@@ -52,11 +52,11 @@ export function BarChart({ days, formatValue }: BarChartProps) {
           {highestText}
         </AppText>
       )}
-      <Row align="flex-end" style={!hasBarLabels && styles.denseBars}>
+      <Row align="flex-end" style={!hasBarLabels && styles.denseRow}>
         {bars.map((bar) => (
           <Column key={bar.from} gap="xs" grow>
             {hasBarLabels && <ChartLabel text={formatCompactNumber(bar.value)} />}
-            <View style={[styles.bar, getBarStyle(bar)]} />
+            <View style={[hasBarLabels ? styles.bar : styles.denseBar, getBarStyle(bar)]} />
             {hasBarLabels && <ChartLabel text={formatWeekday(bar.from)} />}
           </Column>
         ))}
@@ -88,6 +88,7 @@ function ChartLabel({ text }: { text: string }) {
 
 const styles = StyleSheet.create({
   chart: { paddingTop: spacing.xs },
-  denseBars: { gap: 2, paddingTop: spacing.sm },
+  denseRow: { gap: 2, paddingTop: spacing.sm },
   bar: { borderRadius: radius.badge },
+  denseBar: { borderRadius: 2 },
 });

@@ -8,11 +8,10 @@ import {
   AppText,
   Column,
   EmptyState,
-  ErrorState,
+  NextPageFooter,
   QueryContent,
   ScreenBody,
   ScreenList,
-  SkeletonList,
 } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
 import { getErrorMessage, hasErrorCode } from '@/shared/api/errors';
@@ -51,14 +50,6 @@ export function ReportLayout<Name extends ReportName>({
   const rowsQuery = useReportRows(name, range);
   const refreshReport = () => Promise.all([reportQuery.refetch(), rowsQuery.refetch()]);
 
-  function renderRowStatus() {
-    if (rowsQuery.isError) {
-      const retry = rowsQuery.isFetchNextPageError ? rowsQuery.fetchNextPage : rowsQuery.refetch;
-      return <ErrorState error={rowsQuery.error} onRetry={retry} />;
-    }
-    return (rowsQuery.isPending || rowsQuery.isFetchingNextPage) && <SkeletonList isInline />;
-  }
-
   if (hasErrorCode(reportQuery.error, 'validation_error')) {
     return (
       <EmptyState
@@ -90,17 +81,27 @@ export function ReportLayout<Name extends ReportName>({
             renderItem={({ item }) => renderRow(item)}
             onRefresh={refreshReport}
             onEndReached={() =>
-              rowsQuery.hasNextPage && !rowsQuery.isFetching && rowsQuery.fetchNextPage()
+              rowsQuery.hasNextPage && rowsQuery.fetchNextPage({ cancelRefetch: false })
             }
             ListHeaderComponent={
               <Column gap="md" style={styles.header}>
                 {renderSummary(report)}
-                <AppText role="heading" variant="label" color="textSecondary" style={styles.spaced}>
+                <AppText
+                  role="heading"
+                  variant="label"
+                  color="textSecondary"
+                  style={styles.rowHeading}
+                >
                   {t(`reports.${reportName}.rowCount`, { count: report.row_count })}
                 </AppText>
               </Column>
             }
-            ListFooterComponent={<Column style={styles.spaced}>{renderRowStatus()}</Column>}
+            ListEmptyComponent={
+              <QueryContent isInline query={rowsQuery}>
+                {() => null}
+              </QueryContent>
+            }
+            ListFooterComponent={<NextPageFooter query={rowsQuery} />}
           />
           <ExportFooter
             name={name}
@@ -116,5 +117,5 @@ export function ReportLayout<Name extends ReportName>({
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.sm },
-  spaced: { paddingTop: spacing.sm },
+  rowHeading: { paddingTop: spacing.sm },
 });
