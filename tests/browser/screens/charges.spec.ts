@@ -92,3 +92,15 @@ test('empty price list', async ({ page, t, openApp, captureScreen }) => {
   await expect(page.getByText(t('charges.add.emptyTitle'))).toBeVisible();
   await captureScreen('charges-add-empty');
 });
+
+test('cancelled admission', async ({ page, t, openApp, captureScreen }) => {
+  const { admin, visitPath } = await createBilledVisit();
+  await admin.api.post(`${visitPath}/cancel`, { reason: 'Wrong patient' });
+  await openApp(`${visitPath}?tab=charges`, admin);
+  await expect(page.getByText(t('charges.cancelledVisit'))).toBeVisible();
+  await captureScreen('charges-tab-cancelled');
+
+  await openApp(`${visitPath}/documents`, admin);
+  await expect(page.getByText(t('documents.cancelledTitle'))).toBeVisible();
+  await captureScreen('documents-cancelled');
+});

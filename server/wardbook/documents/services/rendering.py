@@ -37,7 +37,7 @@ class PageLayout:
     margin: int
 
 
-A4_PAGE = PageLayout(width=595, height=842, margin=40)
+A4_PAGE = PageLayout(width=595, height=842, margin=36)
 # 100 by 25 mm.
 WRISTBAND_PAGE = PageLayout(width=283, height=71, margin=0)
 

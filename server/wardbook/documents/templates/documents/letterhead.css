@@ -15,7 +15,7 @@ th, td { padding: 3pt 8pt 3pt 0; text-align: left; vertical-align: top; }
 td { border-top: 0.5pt solid #d0d8e5; }
 tr, .unbroken { break-inside: avoid; }
 header { display: flex; align-items: center; gap: 12pt; padding-bottom: 10pt; border-bottom: 2pt solid #1b2a4a; }
-header img { max-width: 130pt; max-height: 48pt; }
+header img { max-width: 130pt; max-height: 42pt; }
 footer { margin-top: 8pt; font-size: 8pt; color: #5b6b8a; }
 .facility-name { font-size: 17pt; font-weight: 700; line-height: 1.25; color: #1b2a4a; }
 .title { display: flex; align-items: center; justify-content: space-between; margin: 12pt 0 8pt; }
