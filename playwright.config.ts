@@ -19,6 +19,10 @@ export default defineConfig({
     { name: 'flows', testDir: 'tests/browser/flows' },
     { name: 'light', testDir: SCREEN_TESTS },
     { name: 'dark', testDir: SCREEN_TESTS, use: { colorScheme: 'dark' } },
-    { name: 'small', testDir: SCREEN_TESTS, use: { viewport: { width: 360, height: 640 } } },
+    {
+      name: 'hindi',
+      testDir: SCREEN_TESTS,
+      use: { locale: 'hi-IN', viewport: { width: 360, height: 640 } },
+    },
   ],
 });

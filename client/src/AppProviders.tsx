@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { OfflineProvider } from '@/features/offline/components/OfflineProvider';
 import { createQueryClient } from '@/shared/api/queryClient';
 import { DeviceContext, type DeviceAdapters } from '@/shared/device/DeviceContext';
+import { LanguageProvider } from '@/shared/i18n/LanguageProvider';
 import { SessionProvider } from '@/shared/session/SessionProvider';
 
 export interface AppDependencies {
@@ -29,9 +30,11 @@ export function AppProviders({
       <KeyboardProvider>
         <DeviceContext value={deviceAdapters}>
           <QueryClientProvider client={accountQueryClient}>
-            <SessionProvider apiUrl={apiUrl}>
-              <OfflineProvider>{children}</OfflineProvider>
-            </SessionProvider>
+            <LanguageProvider>
+              <SessionProvider apiUrl={apiUrl}>
+                <OfflineProvider>{children}</OfflineProvider>
+              </SessionProvider>
+            </LanguageProvider>
           </QueryClientProvider>
         </DeviceContext>
       </KeyboardProvider>

@@ -1,9 +1,23 @@
+import { use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
-import { darkColors, lightColors, type Colors } from './tokens';
+import { LanguageContext } from '@/shared/i18n/LanguageContext';
+
+import {
+  darkColors,
+  devanagariTypography,
+  lightColors,
+  typography,
+  type Colors,
+  type Typography,
+} from './tokens';
 
 export function useColors(): Colors {
   return useColorScheme() === 'dark' ? darkColors : lightColors;
+}
+
+export function useTypography(): Typography {
+  return use(LanguageContext)?.language === 'hi' ? devanagariTypography : typography;
 }
 
 /** Builds the style sheet once per colour scheme and returns the hook that selects it. */

@@ -95,3 +95,22 @@ export const typography = {
     textTransform: 'uppercase',
   },
 } as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;
+export type Typography = Record<TextVariant, TextStyle>;
+
+// Devanagari has vowel signs above and below its letters, which a tight line clips. Letter spacing
+// would break the stroke that joins a word, and without capitals a label needs a larger size.
+export const devanagariTypography: Typography = {
+  display: typography.display,
+  title: { ...typography.title, lineHeight: 42 },
+  figure: { ...typography.figure, lineHeight: 36 },
+  heading: { ...typography.heading, lineHeight: 30 },
+  rowTitle: { ...typography.rowTitle, lineHeight: 24 },
+  button: { ...typography.button, lineHeight: 24 },
+  body: { ...typography.body, lineHeight: 22 },
+  bodyStrong: { ...typography.bodyStrong, lineHeight: 22 },
+  caption: { ...typography.caption, lineHeight: 20 },
+  small: { ...typography.small, lineHeight: 18 },
+  label: { fontSize: 13, lineHeight: 20, fontWeight: '500' },
+};

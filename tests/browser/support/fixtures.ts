@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test as baseTest } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 
-import { en } from '../../../client/src/shared/i18n/en';
+import { resources } from '../../../client/src/shared/i18n/resources';
 import { SESSION_STORAGE_KEY } from '../../../client/src/shared/session/sessionStorage';
 import { selectFacility, type Account, type Member } from '../../support/hospital';
 
@@ -27,7 +27,6 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   t: async ({ locale }, provideFixture) => {
-    const resources = { en: { translation: en } };
     await provideFixture(
       await createInstance().init({
         lng: locale,

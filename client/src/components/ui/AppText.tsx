@@ -1,10 +1,10 @@
 import { Text, type TextProps } from 'react-native';
 
-import { useColors } from '@/constants/theme';
-import { typography, type ColorName } from '@/constants/tokens';
+import { useColors, useTypography } from '@/constants/theme';
+import type { ColorName, TextVariant } from '@/constants/tokens';
 
 interface AppTextProps extends TextProps {
-  variant?: keyof typeof typography;
+  variant?: TextVariant;
   color?: ColorName;
   align?: 'center' | 'right';
 }
@@ -17,6 +17,7 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const colors = useColors();
+  const typography = useTypography();
   return (
     <Text
       {...textProps}

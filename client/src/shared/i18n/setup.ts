@@ -7,7 +7,9 @@ import { initReactI18next } from 'react-i18next';
 import { formatCurrency } from '@/shared/formatting/currency';
 import { formatDateTime, formatDuration, formatTime } from '@/shared/formatting/time';
 
-import { en } from './en';
+import type { en } from './en';
+import { DEFAULT_LANGUAGE } from './languages';
+import { resources } from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,8 +18,9 @@ declare module 'i18next' {
 }
 
 void i18next.use(initReactI18next).init({
-  lng: 'en',
-  resources: { en: { translation: en } },
+  lng: DEFAULT_LANGUAGE,
+  fallbackLng: DEFAULT_LANGUAGE,
+  resources,
   initAsync: false,
   // React Native renders strings as text, never as markup.
   interpolation: { escapeValue: false },

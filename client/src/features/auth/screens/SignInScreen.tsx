@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Column, Divider, Icon, Row } from '@/components/ui';
 import { sizes, spacing } from '@/constants/tokens';
 import { ScreenLockGate } from '@/features/appLock/components/ScreenLockGate';
+import { LanguageSwitch } from '@/features/settings/components/LanguageSwitch';
 
 import { AccessErrorNotice } from '../components/AccessErrorNotice';
 import { BrandPanel } from '../components/BrandPanel';
@@ -47,9 +48,12 @@ export function SignInScreen() {
       </ScreenLockGate>
       <Row style={styles.footer}>
         <Icon icon={Lock} size={14} color="textSecondary" />
-        <AppText variant="caption" color="textSecondary">
-          {t('auth.authorisedOnly')}
-        </AppText>
+        <Column grow>
+          <AppText variant="caption" color="textSecondary">
+            {t('auth.authorisedOnly')}
+          </AppText>
+        </Column>
+        <LanguageSwitch />
       </Row>
     </KeyboardAwareScrollView>
   );

@@ -14,6 +14,8 @@ import { formatDateTime } from '@/shared/formatting/time';
 import { useFacility } from '@/shared/session/FacilityContext';
 import { useSession } from '@/shared/session/SessionProvider';
 
+import { LanguageCard } from '../components/LanguageCard';
+
 export function SettingsScreen() {
   const { t } = useTranslation();
   const facility = useFacility();
@@ -37,6 +39,7 @@ export function SettingsScreen() {
           </ListGroup>
         </Section>
         <Section title={t('settings.thisPhone')}>
+          <LanguageCard />
           <LockTimeoutCard />
         </Section>
         <Button icon={LogOut} label={t('offline.signOut.action')} onPress={confirmSignOut} />
