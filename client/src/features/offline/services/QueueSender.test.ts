@@ -81,6 +81,15 @@ test('a 403 pauses the entries of its facility only', async () => {
   expect(postEntry.mock.calls.flat()).toEqual([...firstBatch, otherEntry]);
 });
 
+test('an entry stays queued when its removal from storage fails', async () => {
+  const entry = buildQueuedEntry();
+  jest.mocked(AsyncStorage.multiRemove).mockRejectedValueOnce(new Error('The disk is full.'));
+
+  const { readStoredEntries } = await flushEntries([entry], jest.fn());
+
+  expect(await readStoredEntries()).toEqual([entry]);
+});
+
 test('the retry delay doubles from 1 second up to 60', async () => {
   const startTimeMs = Date.now();
   const attemptSeconds = [];

@@ -59,11 +59,8 @@ export class QueueSender {
     }
     this.isFlushing = true;
     for (let batch = this.getNextBatch(); batch.length > 0; batch = this.getNextBatch()) {
-      await Promise.all(
-        batch.map((entry) =>
-          this.sendEntry(entry).catch((error) => this.recordFailure(entry, error)),
-        ),
-      );
+      // Only a storage failure rejects. Resending an entry that the server has stored is harmless.
+      await this.sendBatch(batch).catch(() => this.postponeEntries(batch));
     }
     this.isFlushing = false;
     if (this.isActive) {
@@ -82,25 +79,38 @@ export class QueueSender {
       .slice(0, BATCH_SIZE);
   }
 
-  private async sendEntry(entry: QueuedEntry): Promise<void> {
-    try {
-      await this.options.postEntry(entry);
-      await this.syncQueue.confirmEntry(entry);
-    } catch (error) {
-      if (!hasStatus(error, REFUSAL_STATUSES)) {
-        throw error;
-      }
-      await this.syncQueue.saveEntry({ ...entry, status: 'refused', refusal: getRefusal(error) });
+  private async sendBatch(batch: QueuedEntry[]): Promise<void> {
+    const confirmations = await Promise.all(batch.map((entry) => this.sendEntry(entry)));
+    const confirmedEntries = batch.filter((_entry, index) => confirmations[index]);
+    if (confirmedEntries.length > 0) {
+      await this.syncQueue.confirmEntries(confirmedEntries);
     }
   }
 
-  private recordFailure(failedEntry: QueuedEntry, error: unknown): void {
-    const affectedEntries = hasStatus(error, FACILITY_WIDE_STATUSES)
-      ? this.syncQueue
-          .getState()
-          .entries.filter((entry) => entry.facilityId === failedEntry.facilityId)
-      : [failedEntry];
-    affectedEntries.forEach(({ id }) => this.failedIds.add(id));
+  /** Returns whether the server confirmed `entry`. */
+  private async sendEntry(entry: QueuedEntry): Promise<boolean> {
+    try {
+      await this.options.postEntry(entry);
+      return true;
+    } catch (error) {
+      await this.handleFailure(entry, error);
+      return false;
+    }
+  }
+
+  private async handleFailure(entry: QueuedEntry, error: unknown): Promise<void> {
+    if (hasStatus(error, REFUSAL_STATUSES)) {
+      await this.syncQueue.saveEntry({ ...entry, status: 'refused', refusal: getRefusal(error) });
+    } else if (hasStatus(error, FACILITY_WIDE_STATUSES)) {
+      const { entries } = this.syncQueue.getState();
+      this.postponeEntries(entries.filter(({ facilityId }) => facilityId === entry.facilityId));
+    } else {
+      this.postponeEntries([entry]);
+    }
+  }
+
+  private postponeEntries(entries: QueuedEntry[]): void {
+    entries.forEach(({ id }) => this.failedIds.add(id));
   }
 
   private scheduleRetry(): void {

@@ -56,9 +56,11 @@ export class SyncQueue {
     this.setState({ entries: this.mergeEntries([entry]) });
   }
 
-  async confirmEntry(entry: QueuedEntry): Promise<void> {
-    await AsyncStorage.removeItem(getStorageKey(entry));
-    this.setState({ entries: this.mergeEntries([{ ...entry, status: 'confirmed' }]) });
+  async confirmEntries(entries: QueuedEntry[]): Promise<void> {
+    await AsyncStorage.multiRemove(entries.map(getStorageKey));
+    this.setState({
+      entries: this.mergeEntries(entries.map((entry) => ({ ...entry, status: 'confirmed' }))),
+    });
   }
 
   async discardEntry(entry: QueuedEntry): Promise<void> {
