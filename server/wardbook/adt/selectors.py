@@ -1,6 +1,7 @@
-from django.db.models import Case, F, Q, QuerySet, When
+from django.db.models import F, Q, QuerySet
 
 from wardbook.adt.models import TransferRequest, TransferStatus, TransferUrgency
+from wardbook.core.models import order_matches_first
 
 
 def list_transfers() -> QuerySet[TransferRequest]:
@@ -16,6 +17,6 @@ def list_transfers() -> QuerySet[TransferRequest]:
         "decided_by",
     ).order_by(
         F("decided_at").desc(nulls_first=True),
-        Case(When(is_urgent, then=0), default=1),
+        order_matches_first(is_urgent),
         "created_at",
     )

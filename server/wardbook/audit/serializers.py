@@ -3,10 +3,10 @@ from typing import Any
 from rest_framework import serializers
 
 from wardbook.audit.models import AuditEvent
+from wardbook.core.fields import FilterDateField
 from wardbook.facilities.models import StaffProfile
 from wardbook.facilities.scoping import FacilityRelatedField
 from wardbook.patients.models import Patient
-from wardbook.reports.serializers.common import ReportDateField
 
 
 class AuditEventSerializer(serializers.ModelSerializer):
@@ -48,6 +48,6 @@ class AuditEventQuerySerializer(serializers.Serializer):
         # A declared field cannot be named `from`, which is a Python keyword.
         return {
             **super().get_fields(),
-            "from": ReportDateField(source="first_date", required=False),
-            "to": ReportDateField(source="last_date", required=False),
+            "from": FilterDateField(source="first_date", required=False),
+            "to": FilterDateField(source="last_date", required=False),
         }

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
-from typing import cast
+from typing import Any, cast
 
 import psycopg
 from django.db import IntegrityError
@@ -58,3 +58,10 @@ def map_constraint_errors(error_by_constraint: Mapping[str, ApiError]) -> Iterat
         if constraint_name not in error_by_constraint:
             raise
         raise error_by_constraint[constraint_name] from None
+
+
+def require_status(row: Any, *expected_statuses: str) -> None:
+    """Raise 409 `invalid_state` unless `row.status` is one of `expected_statuses`."""
+    if row.status not in expected_statuses:
+        detail = f"{type(row).__name__} {row.id} has status {row.status}."
+        raise ConflictError("invalid_state", detail, status=row.status)

@@ -30,6 +30,16 @@ class Resource(StrEnum):
     STAFF = "staff"
 
 
+# The resources that show a visit or its patient.
+VISIT_RESOURCES = (
+    Resource.DASHBOARD,
+    Resource.VISITS,
+    Resource.BEDS,
+    Resource.TRANSFERS,
+    Resource.OT_CASES,
+)
+
+
 class AlertKind(StrEnum):
     URGENT_TRANSFER = "urgent_transfer"
     RED_VITALS = "red_vitals"

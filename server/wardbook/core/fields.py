@@ -1,6 +1,7 @@
 """Serializer fields that hold the input rules shared by several apps."""
 
 import re
+from datetime import date
 from decimal import Decimal
 from typing import Any
 
@@ -9,6 +10,7 @@ from rest_framework import serializers
 from wardbook.core.limits import MAX_AMOUNT, MAX_NAME_LENGTH
 from wardbook.core.text import normalize_digits, normalize_mobile, normalize_whitespace
 
+SUPPORTED_YEARS = range(2000, 2100)
 CURRENCY_MARKER_PATTERN = re.compile(r"^(₹|rs\.?|inr)\s*|\s*/-$", re.IGNORECASE)
 GROUPED_AMOUNT_PATTERN = re.compile(r"\d{1,3}(,\d{2,3})*,\d{3}(\.\d*)?")
 
@@ -50,3 +52,13 @@ class TotalAmountField(serializers.DecimalField):
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_digits=20, decimal_places=2, **kwargs)
+
+
+class FilterDateField(serializers.DateField):
+    """A date in a query string, bounded so that date arithmetic on it cannot overflow."""
+
+    default_error_messages = {"unsupported_year": "Expected a year from 2000 to 2099."}
+
+    def to_internal_value(self, data: Any) -> date:
+        value = super().to_internal_value(data)
+        return value if value.year in SUPPORTED_YEARS else self.fail("unsupported_year")

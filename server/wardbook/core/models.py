@@ -41,3 +41,8 @@ def lock_row(row: Row) -> Row:
 
 def get_changed_values(row: models.Model, values: Mapping[str, object]) -> dict[str, object]:
     return {name: value for name, value in values.items() if getattr(row, name) != value}
+
+
+def order_matches_first(condition: models.Q) -> models.Case:
+    """Return an `order_by` expression that puts the rows that match `condition` first."""
+    return models.Case(models.When(condition, then=0), default=1)

@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from typing import Any, ClassVar, TypeVar, cast
+from uuid import UUID
 
 from django.db import IntegrityError
 from django.db.models import QuerySet
@@ -18,6 +19,14 @@ from wardbook.facilities.roles import Permission, has_permission
 
 Row = TypeVar("Row", bound=AuthoredModel)
 
+# Every role reads the rows of Facility setup, and only an admin writes them.
+SETUP_PERMISSIONS = {
+    "list": Permission.VIEW_FACILITY,
+    "retrieve": Permission.VIEW_FACILITY,
+    "create": Permission.MANAGE_SETUP,
+    "partial_update": Permission.MANAGE_SETUP,
+}
+
 
 class FacilityViewSet(GenericViewSet):
     # Maps each action to its permission. An action that is not listed is denied.
@@ -32,6 +41,10 @@ class FacilityViewSet(GenericViewSet):
     def get_serializer_context(self) -> dict[str, Any]:
         # There is no actor while the OpenAPI file is generated.
         return {**super().get_serializer_context(), "actor": getattr(self, "actor", None)}
+
+    def require_actor_facility(self, facility_id: UUID) -> None:
+        if facility_id != self.actor.facility_id:
+            raise Http404
 
     def parse_body(self, serializer_class: type[serializers.Serializer]) -> dict[str, Any]:
         return validate_input(

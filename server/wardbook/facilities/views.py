@@ -2,7 +2,6 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from django.http import Http404
 from drf_spectacular.utils import extend_schema
 from rest_framework import status
 from rest_framework.decorators import action
@@ -13,7 +12,7 @@ from rest_framework.response import Response
 from wardbook.accounts.authentication import get_session
 from wardbook.core.errors import ConflictError
 from wardbook.core.pagination import SinglePagePagination
-from wardbook.dashboard.setup_summary import count_setup_rows
+from wardbook.dashboard.selectors.setup_summary import count_setup_rows
 from wardbook.facilities.models import Facility, StaffProfile
 from wardbook.facilities.permissions import HasAccountAccess
 from wardbook.facilities.roles import Permission
@@ -89,10 +88,6 @@ class UserFacilityViewSet(FacilityViewSet):
     def get_setup_summary(self, request: Request, pk: UUID) -> Response:
         self.require_actor_facility(pk)
         return Response(SetupSummarySerializer(count_setup_rows(pk)).data)
-
-    def require_actor_facility(self, facility_id: UUID) -> None:
-        if facility_id != self.actor.facility_id:
-            raise Http404
 
 
 class StaffViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):

@@ -40,7 +40,9 @@ class OtCaseStatus(models.TextChoices):
     CANCELLED = "cancelled"
 
 
-IS_OPEN = Q(status__in=["requested", "scheduled", "in_progress"])
+UNSTARTED_STATUSES = ["requested", "scheduled"]
+OPEN_STATUSES = [*UNSTARTED_STATUSES, "in_progress"]
+IS_OPEN = Q(status__in=OPEN_STATUSES)
 HOLDS_SLOT = Q(status__in=["scheduled", "in_progress"])
 SLOT_OVERLAPS = (TimestampRange("scheduled_at", "scheduled_end_at"), RangeOperators.OVERLAPS)
 

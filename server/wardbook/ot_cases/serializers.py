@@ -1,4 +1,3 @@
-import datetime
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -7,7 +6,7 @@ from rest_framework import serializers
 from wardbook.billing.models import PriceCategory, PriceItem
 from wardbook.billing.selectors import calculate_total_amount
 from wardbook.billing.serializers.charges import MAX_QUANTITY, ChargeLineSerializer
-from wardbook.core.fields import MoneyField, NameField, TotalAmountField
+from wardbook.core.fields import FilterDateField, MoneyField, NameField, TotalAmountField
 from wardbook.core.limits import MAX_NOTE_LENGTH
 from wardbook.core.serializers import ClientIdSerializer
 from wardbook.facilities.models import StaffProfile
@@ -18,7 +17,6 @@ from wardbook.visits.models import Visit
 from wardbook.visits.serializers import VisitSummarySerializer
 
 MAX_CHARGE_ITEM_COUNT = 50
-BOARD_YEARS = range(2000, 2100)
 
 
 class OtRoomSerializer(serializers.ModelSerializer):
@@ -86,18 +84,13 @@ class OtCaseSerializer(ChartFieldsMixin, serializers.ModelSerializer):
 
 
 class OtCaseFilterSerializer(serializers.Serializer):
-    date = serializers.DateField(required=False)
+    date = FilterDateField(required=False)
     ot_room_id = serializers.UUIDField(required=False)
     visit_id = serializers.UUIDField(required=False)
     status = serializers.ChoiceField(OtCaseStatus.choices, required=False)
     is_open = serializers.BooleanField(
         required=False, help_text="Whether the status is requested, scheduled or in_progress."
     )
-
-    def validate_date(self, value: datetime.date) -> datetime.date:
-        if value.year not in BOARD_YEARS:
-            raise serializers.ValidationError(f"The year of date must be in {BOARD_YEARS}.")
-        return value
 
 
 class UpdateOtCaseSerializer(serializers.Serializer):

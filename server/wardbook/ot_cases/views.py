@@ -12,7 +12,7 @@ from wardbook.billing.models import ChargeLine
 from wardbook.core.pagination import SinglePagePagination
 from wardbook.core.serializers import ReasonSerializer
 from wardbook.facilities.roles import Permission
-from wardbook.facilities.scoping import FacilityViewSet
+from wardbook.facilities.scoping import SETUP_PERMISSIONS, FacilityViewSet
 from wardbook.ot_cases.models import OtCase, OtRoom
 from wardbook.ot_cases.selectors import filter_ot_cases
 from wardbook.ot_cases.serializers import (
@@ -46,10 +46,7 @@ class OtRoomViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):
     serializer_class = OtRoomSerializer
     pagination_class = SinglePagePagination
     required_permissions = {
-        "list": Permission.VIEW_FACILITY,
-        "retrieve": Permission.VIEW_FACILITY,
-        "create": Permission.MANAGE_SETUP,
-        "partial_update": Permission.MANAGE_SETUP,
+        **SETUP_PERMISSIONS,
         "block": Permission.CHANGE_BED_STATUS,
         "unblock": Permission.CHANGE_BED_STATUS,
     }

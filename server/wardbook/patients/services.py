@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from wardbook.audit.services import record_audit_event
 from wardbook.core.errors import ConflictError, InvalidFieldError
+from wardbook.core.models import get_changed_values
 from wardbook.facilities.models import Facility, StaffProfile
 from wardbook.patients.models import GENERATED_ID_LENGTH, Patient, PatientIdSequence
 
@@ -71,7 +72,7 @@ def update_patient(
     if dob is not None or (age_years is not None and not is_same_typed_age):
         values["birth_date"] = resolve_birth_date(dob, age_years)
         values["is_birth_date_estimated"] = dob is None
-    changes = {name: value for name, value in values.items() if getattr(patient, name) != value}
+    changes = get_changed_values(patient, values)
     if not changes:
         return patient
     for field_name, value in changes.items():

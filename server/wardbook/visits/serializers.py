@@ -7,7 +7,7 @@ from wardbook.accounts.models import Role
 from wardbook.adt.models import TransferRequest
 from wardbook.clinical.serializers.vitals import VITALS_STATUS_FIELDS, VitalsStatusMixin
 from wardbook.core.limits import MAX_REASON_LENGTH
-from wardbook.dashboard.chart_headers import list_header_prefetches
+from wardbook.dashboard.selectors.chart_headers import list_header_prefetches
 from wardbook.ot_cases.models import OtCase
 from wardbook.patients.models import Patient
 from wardbook.patients.serializers import PatientSummarySerializer

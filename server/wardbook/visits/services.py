@@ -11,7 +11,12 @@ from uuid import UUID
 from django.shortcuts import get_object_or_404
 
 from wardbook.accounts.models import Role
-from wardbook.core.errors import ConflictError, InvalidFieldError, map_constraint_errors
+from wardbook.core.errors import (
+    ConflictError,
+    InvalidFieldError,
+    map_constraint_errors,
+    require_status,
+)
 from wardbook.facilities.models import StaffProfile
 from wardbook.visits.models import BedAssignment, Visit, VisitStatus
 from wardbook.wards.models import Bed, BedStatus
@@ -26,10 +31,7 @@ def lock_visit(facility_id: UUID, visit_id: UUID) -> Visit:
 
 def lock_active_visit(facility_id: UUID, visit_id: UUID) -> Visit:
     visit = lock_visit(facility_id, visit_id)
-    if visit.status != VisitStatus.ACTIVE:
-        raise ConflictError(
-            "invalid_state", f"Visit {visit.id} has status {visit.status}.", status=visit.status
-        )
+    require_status(visit, VisitStatus.ACTIVE)
     return visit
 
 

@@ -8,7 +8,7 @@ from wardbook.adt.serializers.admissions import AdmitPatientSerializer
 from wardbook.adt.services.admissions import admit_patient
 from wardbook.audit.services import record_read_event
 from wardbook.clinical.services.clinical_details import update_clinical_details
-from wardbook.dashboard.chart_headers import select_chart_headers
+from wardbook.dashboard.selectors.chart_headers import select_chart_headers
 from wardbook.dashboard.views.ward_list import WardListMixin
 from wardbook.facilities.roles import Permission
 from wardbook.facilities.scoping import FacilityViewSet

@@ -10,9 +10,9 @@ from rest_framework.response import Response
 
 from wardbook.core.pagination import SinglePagePagination
 from wardbook.core.serializers import ReasonSerializer
-from wardbook.dashboard.bed_grid import list_bed_rows
+from wardbook.dashboard.selectors.bed_grid import list_bed_rows
 from wardbook.facilities.roles import Permission
-from wardbook.facilities.scoping import FacilityViewSet
+from wardbook.facilities.scoping import SETUP_PERMISSIONS, FacilityViewSet
 from wardbook.wards.filters import BedFilterSet
 from wardbook.wards.models import Bed, Ward, WardType
 from wardbook.wards.serializers import (
@@ -37,13 +37,6 @@ from wardbook.wards.services.setup import (
     update_ward,
     update_ward_type,
 )
-
-SETUP_PERMISSIONS = {
-    "list": Permission.VIEW_FACILITY,
-    "retrieve": Permission.VIEW_FACILITY,
-    "create": Permission.MANAGE_SETUP,
-    "partial_update": Permission.MANAGE_SETUP,
-}
 
 
 class WardTypeViewSet(ListModelMixin, FacilityViewSet):

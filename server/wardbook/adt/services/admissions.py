@@ -13,6 +13,7 @@ from wardbook.billing.services.bed_days import reconcile_bed_day_charges
 from wardbook.clinical.models import Complaint
 from wardbook.core.errors import ConflictError
 from wardbook.core.events import Resource, publish_change
+from wardbook.core.models import lock_row
 from wardbook.facilities.models import StaffProfile
 from wardbook.facilities.roles import Permission, require_permission
 from wardbook.patients.models import Patient
@@ -41,7 +42,7 @@ def admit_patient(
         require_permission(actor, Permission.OVERRIDE_CHARGES)
     validate_care_team(primary_doctor, nurses)
 
-    patient = Patient.objects.select_for_update(no_key=True).get(id=patient.id)
+    patient = lock_row(patient)
     bed = lock_beds(bed.id)[bed.id]
     require_free_bed(bed)
     require_admissible_patient(patient)

@@ -10,8 +10,8 @@ from django.utils import timezone
 from wardbook.adt.services.discharges import cancel_open_requests, require_no_ot_case_in_progress
 from wardbook.audit.services import record_audit_event
 from wardbook.billing.services.bed_days import reconcile_bed_day_charges
-from wardbook.core.errors import ConflictError
-from wardbook.core.events import Resource, publish_change
+from wardbook.core.errors import ConflictError, require_status
+from wardbook.core.events import VISIT_RESOURCES, Resource, publish_change
 from wardbook.core.models import update_row
 from wardbook.facilities.models import StaffProfile
 from wardbook.patients.models import Patient
@@ -26,8 +26,7 @@ REOPEN_WINDOW_HOURS = 24
 @transaction.atomic
 def cancel_admission(actor: StaffProfile, visit_id: UUID, *, reason: str) -> Visit:
     visit = lock_visit(actor.facility_id, visit_id)
-    if visit.status == VisitStatus.CANCELLED:
-        raise ConflictError("invalid_state", f"Visit {visit.id} is already cancelled.")
+    require_status(visit, VisitStatus.ACTIVE, VisitStatus.DISCHARGED)
     now = timezone.now()
     if visit.status == VisitStatus.ACTIVE:
         require_no_ot_case_in_progress(visit)
@@ -40,7 +39,7 @@ def cancel_admission(actor: StaffProfile, visit_id: UUID, *, reason: str) -> Vis
     )
     update_row(visit, status=VisitStatus.CANCELLED, cancelled_at=now, cancel_reason=reason)
     record_audit_event(actor, "visit.cancelled", visit, patient_id=visit.patient_id, reason=reason)
-    publish_change(actor.facility_id, Resource, visit_id=visit.id)
+    publish_change(actor.facility_id, VISIT_RESOURCES, visit_id=visit.id)
     return visit
 
 
@@ -85,7 +84,7 @@ def reopen_discharge(
         **cleared_values,
     )
     reconcile_bed_day_charges(visit)
-    publish_change(actor.facility_id, Resource, visit_id=visit.id)
+    publish_change(actor.facility_id, VISIT_RESOURCES, visit_id=visit.id)
     return visit
 
 
@@ -117,8 +116,7 @@ def lock_discharged_visit(facility_id: UUID, visit_id: UUID) -> Visit:
     patients = Patient.objects.select_for_update(of=["self"], no_key=True)
     get_object_or_404(patients, facility_id=facility_id, visits=visit_id)
     visit = lock_visit(facility_id, visit_id)
-    if visit.status != VisitStatus.DISCHARGED:
-        raise ConflictError("invalid_state", f"Visit {visit.id} is not discharged.")
+    require_status(visit, VisitStatus.DISCHARGED)
     return visit
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 from django.db import transaction
 
 from wardbook.clinical.services.latest_vitals import rebuild_latest_vitals
-from wardbook.core.events import Resource, publish_change
+from wardbook.core.events import VISIT_RESOURCES, publish_change
 from wardbook.facilities.models import StaffProfile
 from wardbook.patients.services import update_patient
 from wardbook.visits.models import VisitStatus
@@ -17,4 +17,4 @@ def edit_patient(actor: StaffProfile, patient_id: UUID, **values: Any) -> None:
     patient = update_patient(actor, patient_id, **values)
     if visit := patient.visits.filter(status=VisitStatus.ACTIVE).first():
         rebuild_latest_vitals(lock_visit(actor.facility_id, visit.id))
-        publish_change(actor.facility_id, Resource, visit_id=visit.id)
+        publish_change(actor.facility_id, VISIT_RESOURCES, visit_id=visit.id)

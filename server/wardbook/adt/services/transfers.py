@@ -11,7 +11,7 @@ from wardbook.adt.services.bed_moves import BED_TARGETS, move_to_bed, validate_t
 from wardbook.audit.services import record_audit_event
 from wardbook.clinical.models import NoteKind
 from wardbook.clinical.services.notes import add_note
-from wardbook.core.errors import ConflictError, map_constraint_errors
+from wardbook.core.errors import ConflictError, map_constraint_errors, require_status
 from wardbook.core.events import AlertKind, Resource, publish_alert, publish_change
 from wardbook.core.models import update_row
 from wardbook.facilities.models import StaffProfile
@@ -130,12 +130,7 @@ def cancel_pending_bed_transfer(actor: StaffProfile, visit: Visit) -> None:
 def lock_pending_transfer(transfer: TransferRequest) -> TransferRequest:
     """Lock the visit of `transfer` and return the transfer's current row."""
     transfer = lock_visit(transfer.facility_id, transfer.visit_id).transfers.get(id=transfer.id)
-    if transfer.status != TransferStatus.PENDING:
-        raise ConflictError(
-            "invalid_state",
-            f"Transfer {transfer.id} has status {transfer.status}.",
-            status=transfer.status,
-        )
+    require_status(transfer, TransferStatus.PENDING)
     return transfer
 
 

@@ -1,13 +1,13 @@
 from uuid import UUID
 
-from django_filters import rest_framework as filters
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from wardbook.adt.models import TransferRequest, TransferStatus, TransferTarget
+from wardbook.adt.filters import TransferFilterSet
+from wardbook.adt.models import TransferRequest
 from wardbook.adt.selectors import list_transfers
 from wardbook.adt.serializers.transfers import (
     AcceptTransferSerializer,
@@ -18,14 +18,6 @@ from wardbook.adt.services import transfers
 from wardbook.core.serializers import ReasonSerializer
 from wardbook.facilities.roles import Permission
 from wardbook.facilities.scoping import FacilityViewSet
-
-
-class TransferFilterSet(filters.FilterSet):
-    status = filters.MultipleChoiceFilter(choices=TransferStatus.choices, distinct=False)
-    target_kind = filters.ChoiceFilter(choices=TransferTarget.choices)
-    target_ward_id = filters.UUIDFilter()
-    visit_id = filters.UUIDFilter()
-    requested_by_id = filters.UUIDFilter("author_id")
 
 
 class TransferViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):

@@ -11,7 +11,7 @@ from wardbook.billing.models import ChargeLine, ChargeSource, PriceItem
 from wardbook.billing.selectors import calculate_total_amount
 from wardbook.billing.services.bed_days import reconcile_bed_day_charges
 from wardbook.billing.services.charges import create_charge_line
-from wardbook.core.errors import ConflictError, InvalidFieldError
+from wardbook.core.errors import ConflictError, InvalidFieldError, require_status
 from wardbook.core.events import publish_change
 from wardbook.core.models import update_row
 from wardbook.facilities.models import StaffProfile
@@ -116,8 +116,7 @@ def void_charge(actor: StaffProfile, line: ChargeLine, *, reason: str) -> Charge
 def lock_editable_visit(actor: StaffProfile, visit_id: UUID) -> Visit:
     """Lock a visit whose bill `actor` may change, and bring its bed-day lines up to date."""
     visit = lock_visit(actor.facility_id, visit_id)
-    if visit.status == VisitStatus.CANCELLED:
-        raise ConflictError("invalid_state", f"Visit {visit.id} is cancelled.", status=visit.status)
+    require_status(visit, VisitStatus.ACTIVE, VisitStatus.DISCHARGED)
     if visit.status == VisitStatus.ACTIVE:
         reconcile_bed_day_charges(visit)
     elif not has_permission(actor, Permission.OVERRIDE_CHARGES):

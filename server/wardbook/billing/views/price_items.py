@@ -14,8 +14,7 @@ from wardbook.billing.serializers.price_items import (
 )
 from wardbook.billing.services.price_items import create_price_item, update_price_item
 from wardbook.core.pagination import SinglePagePagination
-from wardbook.facilities.scoping import FacilityViewSet
-from wardbook.wards.views import SETUP_PERMISSIONS
+from wardbook.facilities.scoping import SETUP_PERMISSIONS, FacilityViewSet
 
 
 class PriceItemViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):

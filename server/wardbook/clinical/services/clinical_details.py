@@ -6,7 +6,7 @@ from wardbook.audit.services import record_audit_event
 from wardbook.clinical.services.entries import lock_chart
 from wardbook.clinical.services.latest_vitals import rebuild_latest_vitals
 from wardbook.core.events import Resource, publish_change
-from wardbook.core.models import update_row
+from wardbook.core.models import get_changed_values, update_row
 from wardbook.facilities.models import StaffProfile
 from wardbook.facilities.roles import Permission, require_permission
 
@@ -17,7 +17,7 @@ NEWS2_SETTINGS = {"spo2_scale", "is_news2_excluded"}
 def update_clinical_details(actor: StaffProfile, visit_id: UUID, **values: object) -> None:
     """Set any of `diagnosis`, `is_mlc` and NEWS2_SETTINGS. The audit event keeps the old values."""
     visit = lock_chart(actor.facility_id, visit_id)
-    changes = {name: value for name, value in values.items() if value != getattr(visit, name)}
+    changes = get_changed_values(visit, values)
     if not changes:
         return
     affects_scores = not NEWS2_SETTINGS.isdisjoint(changes)

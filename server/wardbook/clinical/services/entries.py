@@ -7,7 +7,7 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from wardbook.clinical.rules import VITALS_RULES
-from wardbook.core.errors import ConflictError, InvalidFieldError
+from wardbook.core.errors import InvalidFieldError, require_status
 from wardbook.visits.models import Visit, VisitStatus
 
 CHART_VISIT_FIELDS = (
@@ -29,10 +29,7 @@ def lock_chart(facility_id: UUID, visit_id: UUID) -> Visit:
     visit = get_object_or_404(
         visits.only(*CHART_VISIT_FIELDS), facility_id=facility_id, id=visit_id
     )
-    if visit.status == VisitStatus.CANCELLED:
-        raise ConflictError(
-            "invalid_state", f"Visit {visit.id} has status {visit.status}.", status=visit.status
-        )
+    require_status(visit, VisitStatus.ACTIVE, VisitStatus.DISCHARGED)
     return visit
 
 

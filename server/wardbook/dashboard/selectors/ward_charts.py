@@ -1,7 +1,7 @@
 from django.db.models import Prefetch, QuerySet
 
 from wardbook.clinical.selectors import list_complaints, list_notes, list_vitals
-from wardbook.dashboard.chart_headers import select_chart_headers
+from wardbook.dashboard.selectors.chart_headers import select_chart_headers
 from wardbook.visits.models import Visit, VisitStatus
 from wardbook.wards.models import Ward
 

@@ -21,9 +21,10 @@ from django.utils import timezone
 
 from wardbook.adt.models import TransferRequest, TransferStatus, TransferUrgency
 from wardbook.clinical.models import Flag, News2Risk
+from wardbook.core.models import order_matches_first
 from wardbook.facilities.models import StaffProfile
 from wardbook.facilities.roles import Permission, require_permission
-from wardbook.ot_cases.models import OtCase, OtCaseStatus
+from wardbook.ot_cases.models import IS_OPEN, OtCase, OtCaseStatus
 from wardbook.visits.dates import get_day_start
 from wardbook.visits.models import Visit, VisitStatus
 
@@ -39,10 +40,6 @@ class Ordering(models.TextChoices):
     RISK = "risk"
 
 
-def sort_first(condition: Q) -> Case:
-    return Case(When(condition, then=0), default=1)
-
-
 IS_ACTIVE = Q(status=VisitStatus.ACTIVE)
 IS_ABNORMAL = IS_ACTIVE & (
     Q(latest_vitals__flag=Flag.RED)
@@ -56,8 +53,8 @@ CONDITION_BY_STATUS: dict[str, Q] = {
 
 BED_ORDER = ("ward__ward_type__kind", "ward__name", "bed__label", "admitted_at")
 RISK_ORDER = (
-    sort_first(Q(latest_vitals__news2_risk=News2Risk.HIGH)),
-    sort_first(Q(latest_vitals__flag=Flag.RED)),
+    order_matches_first(Q(latest_vitals__news2_risk=News2Risk.HIGH)),
+    order_matches_first(Q(latest_vitals__flag=Flag.RED)),
     F("latest_vitals__news2_score").desc(nulls_last=True),
     *BED_ORDER,
 )
@@ -65,13 +62,12 @@ DISCHARGE_ORDER = ("-discharged_at", "id")
 
 PENDING_TRANSFERS = (
     TransferRequest.objects.filter(visit=OuterRef("id"), status=TransferStatus.PENDING)
-    .order_by(sort_first(Q(urgency=TransferUrgency.URGENT)), "created_at")
+    .order_by(order_matches_first(Q(urgency=TransferUrgency.URGENT)), "created_at")
     .values(json=JSONObject(target_kind="target_kind", urgency="urgency"))
 )
 OPEN_OT_CASES = (
-    OtCase.objects.filter(visit=OuterRef("id"))
-    .exclude(status__in=[OtCaseStatus.COMPLETED, OtCaseStatus.CANCELLED])
-    .order_by(sort_first(Q(status=OtCaseStatus.IN_PROGRESS)), "scheduled_at")
+    OtCase.objects.filter(IS_OPEN, visit=OuterRef("id"))
+    .order_by(order_matches_first(Q(status=OtCaseStatus.IN_PROGRESS)), "scheduled_at")
     .values(json=JSONObject(status="status", scheduled_at="scheduled_at"))
 )
 VISIT_ROWS = (

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.http import Http404
 from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -19,6 +18,5 @@ class DashboardViewSet(FacilityViewSet):
 
     @action(detail=True, url_path="dashboard")
     def retrieve_dashboard(self, request: Request, pk: UUID) -> Response:
-        if pk != self.actor.facility_id:
-            raise Http404
+        self.require_actor_facility(pk)
         return self.build_response(get_dashboard(self.actor))

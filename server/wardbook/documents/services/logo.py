@@ -8,7 +8,7 @@ from PIL import Image, ImageOps
 
 from wardbook.audit.services import record_audit_event
 from wardbook.core.errors import ApiError
-from wardbook.core.models import update_row
+from wardbook.core.models import lock_row, update_row
 from wardbook.facilities.models import Facility, StaffProfile
 
 ACCEPTED_FORMATS = ("PNG", "JPEG", "WEBP")
@@ -20,14 +20,14 @@ STORED_SIZE = (600, 240)
 @transaction.atomic
 def set_logo(actor: StaffProfile, content: bytes) -> Facility:
     logo_file = ContentFile(convert_to_png(content), name=f"{uuid.uuid4()}.png")
-    facility = replace_logo_file(actor.facility_id, logo_file)
+    facility = replace_logo_file(actor.facility, logo_file)
     record_audit_event(actor, "facility.logo_changed", facility)
     return facility
 
 
 @transaction.atomic
 def remove_logo(actor: StaffProfile) -> Facility:
-    facility = replace_logo_file(actor.facility_id, None)
+    facility = replace_logo_file(actor.facility, None)
     record_audit_event(actor, "facility.logo_removed", facility)
     return facility
 
@@ -43,8 +43,8 @@ def read_logo_data_uri(facility: Facility) -> str | None:
         return None
 
 
-def replace_logo_file(facility_id: uuid.UUID, logo_file: ContentFile | None) -> Facility:
-    facility = Facility.objects.select_for_update(no_key=True).get(id=facility_id)
+def replace_logo_file(facility: Facility, logo_file: ContentFile | None) -> Facility:
+    facility = lock_row(facility)
     previous_name = facility.logo.name
     update_row(facility, logo=logo_file or "")
     if previous_name:

@@ -13,7 +13,7 @@ from wardbook.audit.services import record_audit_event
 from wardbook.billing.models import ChargeLine, ChargeSource
 from wardbook.billing.selectors import calculate_total_amount, list_charge_lines
 from wardbook.billing.services.bed_days import post_due_bed_day_charges
-from wardbook.core.errors import ConflictError
+from wardbook.core.errors import require_status
 from wardbook.documents.selectors import get_clinical_summary
 from wardbook.documents.services.logo import read_logo_data_uri
 from wardbook.facilities.models import StaffProfile
@@ -100,10 +100,3 @@ def render_document(
 
 def get_heading(line: ChargeLine) -> str:
     return "Discounts" if line.is_discount else SOURCE_HEADINGS[line.source]
-
-
-def require_status(visit: Visit, *statuses: VisitStatus) -> None:
-    if visit.status not in statuses:
-        raise ConflictError(
-            "invalid_state", f"Visit {visit.id} has status {visit.status}.", status=visit.status
-        )

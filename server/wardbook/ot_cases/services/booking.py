@@ -12,13 +12,13 @@ from wardbook.facilities.models import StaffProfile
 from wardbook.ot_cases.models import (
     DEFAULT_DURATION_MINUTES,
     HOLDS_SLOT,
+    OPEN_STATUSES,
+    UNSTARTED_STATUSES,
     OtCase,
     OtCaseStatus,
     OtRoom,
 )
 from wardbook.ot_cases.services.cases import (
-    OPEN_STATUSES,
-    UNSTARTED_STATUSES,
     lock_case_in_status,
     report_case_change,
 )

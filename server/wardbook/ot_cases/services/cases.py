@@ -3,27 +3,19 @@
 from typing import Any, cast
 
 from wardbook.audit.services import record_audit_event
-from wardbook.core.errors import ConflictError
+from wardbook.core.errors import require_status
 from wardbook.core.events import Resource, publish_change
 from wardbook.core.models import lock_row
 from wardbook.facilities.models import StaffProfile
-from wardbook.ot_cases.models import OtCase, OtCaseStatus, OtRoom
+from wardbook.ot_cases.models import OtCase, OtRoom
 from wardbook.visits.services import lock_visit
 
-UNSTARTED_STATUSES = (OtCaseStatus.REQUESTED, OtCaseStatus.SCHEDULED)
-OPEN_STATUSES = (*UNSTARTED_STATUSES, OtCaseStatus.IN_PROGRESS)
 
-
-def lock_case_in_status(ot_case: OtCase, *expected_statuses: OtCaseStatus) -> OtCase:
+def lock_case_in_status(ot_case: OtCase, *expected_statuses: str) -> OtCase:
     """Lock the visit, which guards its cases, and return the case as it is under that lock."""
     visit = lock_visit(ot_case.facility_id, ot_case.visit_id)
     ot_case = visit.ot_cases.get(id=ot_case.id)
-    if ot_case.status not in expected_statuses:
-        raise ConflictError(
-            "invalid_state",
-            f"OT case {ot_case.id} has status {ot_case.status}.",
-            status=ot_case.status,
-        )
+    require_status(ot_case, *expected_statuses)
     return ot_case
 
 

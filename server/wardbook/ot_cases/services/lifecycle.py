@@ -14,9 +14,8 @@ from wardbook.core.limits import MAX_AMOUNT
 from wardbook.core.models import update_row
 from wardbook.facilities.models import StaffProfile
 from wardbook.facilities.roles import Permission, require_permission
-from wardbook.ot_cases.models import OtCase, OtCaseStatus, OtRoom, OtRoomStatus
+from wardbook.ot_cases.models import OPEN_STATUSES, OtCase, OtCaseStatus, OtRoom, OtRoomStatus
 from wardbook.ot_cases.services.cases import (
-    OPEN_STATUSES,
     lock_case_in_status,
     lock_case_room,
     report_case_change,

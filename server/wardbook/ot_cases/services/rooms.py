@@ -4,7 +4,13 @@ from typing import Any
 from django.db import transaction
 
 from wardbook.audit.services import record_audit_event
-from wardbook.core.errors import ApiError, ConflictError, InvalidFieldError, map_constraint_errors
+from wardbook.core.errors import (
+    ApiError,
+    ConflictError,
+    InvalidFieldError,
+    map_constraint_errors,
+    require_status,
+)
 from wardbook.core.events import Resource, publish_change
 from wardbook.core.models import lock_row, update_row
 from wardbook.facilities.models import StaffProfile
@@ -54,12 +60,7 @@ def unblock_ot_room(actor: StaffProfile, ot_room: OtRoom) -> OtRoom:
 
 def lock_ot_room_in_status(ot_room: OtRoom, expected_status: OtRoomStatus) -> OtRoom:
     ot_room = lock_row(ot_room)
-    if ot_room.status != expected_status:
-        raise ConflictError(
-            "invalid_state",
-            f"OT room {ot_room.id} has status {ot_room.status}.",
-            status=ot_room.status,
-        )
+    require_status(ot_room, expected_status)
     return ot_room
 
 

@@ -1,27 +1,19 @@
-from datetime import date, timedelta
+from datetime import timedelta
 from typing import Any
 
 from rest_framework import serializers
 
 from wardbook.core.errors import InvalidFieldError
+from wardbook.core.fields import FilterDateField
 from wardbook.reports.date_range import DateRange
 
 MAX_RANGE_DAYS = 366
-SUPPORTED_YEARS = range(2000, 2100)
-
-
-class ReportDateField(serializers.DateField):
-    default_error_messages = {"unsupported_year": "Expected a year from 2000 to 2099."}
-
-    def to_internal_value(self, data: Any) -> date:
-        value = super().to_internal_value(data)
-        return value if value.year in SUPPORTED_YEARS else self.fail("unsupported_year")
 
 
 class DateRangeSerializer(serializers.Serializer):
     def get_fields(self) -> dict[str, Any]:
         # A declared field cannot be named `from`, which is a Python keyword.
-        return {"from": ReportDateField(), "to": ReportDateField(), **super().get_fields()}
+        return {"from": FilterDateField(), "to": FilterDateField(), **super().get_fields()}
 
     def validate(self, values: dict[str, Any]) -> dict[str, Any]:
         day_count = (values["to"] - values["from"]).days + 1

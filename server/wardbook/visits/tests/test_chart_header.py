@@ -9,7 +9,7 @@ from wardbook.adt.services.discharges import discharge_patient
 from wardbook.audit.models import AuditEvent
 from wardbook.clinical.tests.support import get_header, patch_visit, post_vitals
 from wardbook.core.models import update_row
-from wardbook.dashboard.chart_headers import select_chart_headers
+from wardbook.dashboard.selectors.chart_headers import select_chart_headers
 from wardbook.visits.models import Visit
 from wardbook.visits.serializers import VisitSerializer
 

@@ -4,7 +4,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from wardbook.audit.services import record_audit_event
-from wardbook.core.errors import ConflictError
+from wardbook.core.errors import ConflictError, require_status
 from wardbook.core.events import Resource, publish_change
 from wardbook.core.models import update_row
 from wardbook.facilities.models import StaffProfile
@@ -46,10 +46,7 @@ def lock_beds(*bed_ids: UUID) -> dict[UUID, Bed]:
 
 def lock_bed_in_status(bed_id: UUID, *expected_statuses: BedStatus) -> Bed:
     bed = lock_beds(bed_id)[bed_id]
-    if bed.status not in expected_statuses:
-        raise ConflictError(
-            "invalid_state", f"Bed {bed.id} has status {bed.status}.", status=bed.status
-        )
+    require_status(bed, *expected_statuses)
     return bed
 
 

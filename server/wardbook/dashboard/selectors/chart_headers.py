@@ -4,7 +4,7 @@ from django.db.models import Prefetch, QuerySet
 
 from wardbook.adt.models import TransferRequest, TransferStatus
 from wardbook.facilities.models import StaffProfile
-from wardbook.ot_cases.models import OtCase, OtCaseStatus
+from wardbook.ot_cases.models import IS_OPEN, OtCase
 from wardbook.visits.models import Visit
 
 
@@ -17,7 +17,7 @@ def select_chart_headers(visits: QuerySet[Visit]) -> QuerySet[Visit]:
 def list_header_prefetches() -> list[Prefetch]:
     nurses = StaffProfile.objects.select_related("user").order_by("name")
     transfers = TransferRequest.objects.filter(status=TransferStatus.PENDING)
-    ot_cases = OtCase.objects.exclude(status__in=[OtCaseStatus.COMPLETED, OtCaseStatus.CANCELLED])
+    ot_cases = OtCase.objects.filter(IS_OPEN)
     return [
         Prefetch("nurses", nurses),
         Prefetch("transfers", transfers.order_by("created_at"), to_attr="pending_transfers"),
