@@ -1,6 +1,7 @@
 import uuid
 
 from django.db import transaction
+from django.db.models import F, Q
 from django.utils import timezone
 
 from wardbook.accounts.models import Role, User
@@ -96,7 +97,7 @@ def update_staff(actor: StaffProfile, staff: StaffProfile, **values: object) -> 
     staff.refresh_from_db()
     changes = get_changed_values(staff, values)
     update_row(staff, **changes)
-    require_active_admin(actor.facility)
+    require_active_admin(actor)
 
     if changes.keys() - {"role", "active"}:
         record_audit_event(actor, "staff.updated", staff, name=staff.name, changes=changes)
@@ -118,6 +119,9 @@ def mark_staff_joined(staff: StaffProfile) -> None:
         record_audit_event(staff, "staff.joined", staff, name=staff.name)
 
 
-def require_active_admin(facility: Facility) -> None:
-    if not StaffProfile.objects.filter(facility=facility, role=Role.ADMIN, active=True).exists():
-        raise ConflictError("last_admin", f"Facility {facility.id} must keep one active admin.")
+def require_active_admin(actor: StaffProfile) -> None:
+    """An unanswered invite does not count: its mobile can be mistyped, which would lock all out."""
+    admins = StaffProfile.objects.filter(facility=actor.facility, role=Role.ADMIN, active=True)
+    has_signed_in = Q(joined_at__isnull=False) | Q(user__last_login__gte=F("created_at"))
+    if not admins.filter(Q(id=actor.id) | has_signed_in).exists():
+        raise ConflictError("last_admin", "No other active admin has signed in.")

@@ -1,11 +1,13 @@
 from functools import partial
 
 import pytest
+from django.utils import timezone
 
 from testing.api import create_client, get_error, get_field_error_codes
 from testing.concurrency import run_concurrently
 from testing.factories import StaffFactory, UserFactory, create_visit
 from testing.times import parse_ist
+from wardbook.accounts.services.sessions import start_session
 from wardbook.facilities.models import StaffProfile
 
 
@@ -109,9 +111,21 @@ def test_last_active_admin_cannot_be_removed(facility, admin, body):
 
 @pytest.mark.parametrize("body", [{"active": False}, {"role": "doctor"}])
 def test_one_of_two_admins_can_be_removed(facility, admin, body):
-    StaffFactory(facility=facility, role="admin")
+    StaffFactory(facility=facility, role="admin", joined_at=timezone.now())
 
     assert patch_staff(admin, admin, body).status_code == 200
+
+
+def test_admin_who_is_only_invited_cannot_take_over(facility, admin):
+    StaffFactory(facility=facility, role="admin")
+
+    assert get_error(patch_staff(admin, admin, {"active": False})) == (409, "last_admin")
+
+
+def test_invited_admin_can_take_over_after_signing_in(facility, admin):
+    start_session(StaffFactory(facility=facility, role="admin").user)
+
+    assert patch_staff(admin, admin, {"active": False}).status_code == 200
 
 
 @pytest.mark.django_db(transaction=True)
