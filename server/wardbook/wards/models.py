@@ -60,6 +60,8 @@ class Bed(FacilityModel):
     status = models.CharField(choices=BedStatus, default=BedStatus.FREE)
     status_changed_at = models.DateTimeField(default=timezone.now)
     block_reason = models.TextField(blank=True)
+    # Unblocking restores it, so that a bed blocked before its cleaning is not offered as free.
+    status_before_block = models.CharField(choices=BedStatus, default=BedStatus.FREE)
     # Kept after unblocking: reopening a discharge does not restore a bed blocked since then.
     last_blocked_at = models.DateTimeField(null=True)
     active = models.BooleanField(default=True)

@@ -23,7 +23,13 @@ def mark_bed_free(actor: StaffProfile, bed: Bed) -> Bed:
 @transaction.atomic
 def block_bed(actor: StaffProfile, bed: Bed, *, reason: str) -> Bed:
     bed = lock_bed_in_status(bed.id, BedStatus.FREE, BedStatus.CLEANING)
-    set_bed_status(bed, BedStatus.BLOCKED, block_reason=reason, last_blocked_at=timezone.now())
+    set_bed_status(
+        bed,
+        BedStatus.BLOCKED,
+        block_reason=reason,
+        status_before_block=bed.status,
+        last_blocked_at=timezone.now(),
+    )
     record_audit_event(actor, "bed.blocked", bed, bed_label=bed.label, reason=reason)
     publish_bed_change(actor)
     return bed
@@ -32,7 +38,7 @@ def block_bed(actor: StaffProfile, bed: Bed, *, reason: str) -> Bed:
 @transaction.atomic
 def unblock_bed(actor: StaffProfile, bed: Bed) -> Bed:
     bed = lock_bed_in_status(bed.id, BedStatus.BLOCKED)
-    set_bed_status(bed, BedStatus.FREE, block_reason="")
+    set_bed_status(bed, BedStatus(bed.status_before_block), block_reason="")
     record_audit_event(actor, "bed.unblocked", bed, bed_label=bed.label)
     publish_bed_change(actor)
     return bed

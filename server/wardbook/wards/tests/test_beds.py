@@ -143,3 +143,11 @@ def test_unblocking_clears_the_reason(facility, nurse):
     response = create_client(nurse).post(f"/beds/{bed.id}/unblock")
 
     assert response.json()["block_reason"] == ""
+
+
+@pytest.mark.parametrize("status", ["free", "cleaning"])
+def test_unblocking_restores_the_status_before_the_block(facility, nurse, status):
+    bed, client = BedFactory(facility=facility, status=status), create_client(nurse)
+    client.post(f"/beds/{bed.id}/block", {"reason": "Rail repair"})
+
+    assert client.post(f"/beds/{bed.id}/unblock").json()["status"] == status
