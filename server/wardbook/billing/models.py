@@ -59,6 +59,10 @@ class ChargeLine(AuthoredModel):
     # Copied from the visit, so that later changes do not rewrite past revenue.
     ward = models.ForeignKey(Ward, models.PROTECT, related_name="+")
     primary_doctor = models.ForeignKey(StaffProfile, models.PROTECT, related_name="+")
+    # Set on the smaller discount that replaces one which exceeded the charges.
+    original_discount = models.ForeignKey(
+        "self", models.PROTECT, null=True, related_name="+", db_index=False
+    )
     voided_at = models.DateTimeField(null=True)
     # Null on a voided line means that reconciliation voided it, so its date can be posted again.
     voided_by = models.ForeignKey(StaffProfile, models.PROTECT, null=True, related_name="+")

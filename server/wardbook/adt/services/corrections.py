@@ -10,6 +10,7 @@ from django.utils import timezone
 from wardbook.adt.services.discharges import cancel_open_requests, require_no_ot_case_in_progress
 from wardbook.audit.services import record_audit_event
 from wardbook.billing.services.bed_days import reconcile_bed_day_charges
+from wardbook.billing.services.charges import restore_reduced_discounts
 from wardbook.core.errors import ConflictError, require_status
 from wardbook.core.events import VISIT_RESOURCES, Resource, publish_change
 from wardbook.core.models import update_row
@@ -84,6 +85,7 @@ def reopen_discharge(
         **cleared_values,
     )
     reconcile_bed_day_charges(visit)
+    restore_reduced_discounts(visit)
     publish_change(actor.facility_id, VISIT_RESOURCES, visit_id=visit.id)
     return visit
 
@@ -130,8 +132,7 @@ def restore_bed(visit: Visit, *, fallback_bed: Bed | None) -> None:
     locked_beds = lock_beds(visit.bed_id, fallback_bed.id if fallback_bed else visit.bed_id)
     last_assignment = visit.bed_assignments.filter(bed_id=visit.bed_id).latest("started_at")
     if is_bed_restorable(last_assignment):
-        update_row(last_assignment, ended_at=None)
-        set_bed_status(locked_beds[visit.bed_id], BedStatus.OCCUPIED)
+        resume_assignment(last_assignment, locked_beds[visit.bed_id])
         return
     if fallback_bed is None:
         raise ConflictError(
@@ -151,3 +152,12 @@ def is_bed_restorable(assignment: BedAssignment) -> bool:
     # An occupied bed cannot be blocked, so any block after the row was created follows its end.
     was_blocked = bed.last_blocked_at is not None and bed.last_blocked_at >= assignment.created_at
     return bed.active and bed.ward.active and not was_held and not was_blocked
+
+
+def resume_assignment(assignment: BedAssignment, bed: Bed) -> None:
+    if assignment.ward_type_id == bed.ward.ward_type_id:
+        update_row(assignment, ended_at=None)
+        set_bed_status(bed, BedStatus.OCCUPIED)
+    else:
+        # The ward's type changed while it was empty, and an assignment is priced by one type.
+        occupy_bed(assignment.visit, bed, timezone.now())

@@ -1,15 +1,20 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from django.utils import timezone
 
 from testing.api import create_client, get_error
-from testing.factories import BedFactory, create_visit
+from testing.concurrency import run_concurrently
+from testing.factories import BedFactory, PatientFactory, WardTypeFactory, create_visit
+from testing.invariants import assert_beds_match_active_visits
+from testing.stays import admit_at, discharge_at, freeze_time
 from testing.times import parse_ist
 from wardbook.adt.services.discharges import discharge_patient
 from wardbook.audit.models import AuditEvent
 from wardbook.wards.models import Bed
 from wardbook.wards.services.bed_status import block_bed, mark_bed_free, unblock_bed
+from wardbook.wards.services.setup import update_ward
 
 
 def create_discharged_visit(doctor, discharge_type="routine", **discharge_options):
@@ -123,6 +128,34 @@ def test_reopening_is_limited_to_24_hours(admin, doctor, time_machine, elapsed, 
     time_machine.move_to(timezone.now() + elapsed)
 
     assert get_error(post_correction(admin, visit, "reopen")) == expected_result
+
+
+def test_reopening_charges_the_new_type_of_a_retyped_ward(facility, admin, doctor):
+    visit = discharge_at("2027-03-02 18:00", admit_at("2027-03-02 10:00", doctor))
+    update_ward(admin, visit.ward, ward_type=WardTypeFactory(facility=facility, daily_rate=2800))
+
+    with freeze_time("2027-03-03 09:00"):
+        post_correction(admin, visit, "reopen")
+
+    assert [line.amount for line in visit.charge_lines.order_by("service_date")] == [1500, 2800]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_reopening_against_an_admission_to_its_bed_has_one_winner(facility, admin, doctor):
+    visit = create_discharged_visit(doctor)
+    admission_body = {
+        "patient_id": PatientFactory(facility=facility).id,
+        "bed_id": mark_bed_free(admin, visit.bed).id,
+        "primary_doctor_id": doctor.id,
+    }
+
+    responses = run_concurrently(
+        partial(create_client(admin).post, f"/visits/{visit.id}/reopen", {"reason": "Too early"}),
+        partial(create_client(doctor).post, "/visits", admission_body),
+    )
+
+    assert [get_error(response) for response in responses].count((409, "bed_unavailable")) == 1
+    assert_beds_match_active_visits(facility.id)
 
 
 def test_reopening_is_refused_after_a_later_visit(admin, doctor):

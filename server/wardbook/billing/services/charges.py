@@ -21,6 +21,7 @@ def create_charge_line(
     quantity: int = 1,
     price_item: PriceItem | None = None,
     ot_case_id: uuid.UUID | None = None,
+    original_discount_id: uuid.UUID | None = None,
     service_date: date | None = None,
     id: uuid.UUID | None = None,
 ) -> ChargeLine:
@@ -33,6 +34,7 @@ def create_charge_line(
         source=source,
         price_item=price_item,
         ot_case_id=ot_case_id,
+        original_discount_id=original_discount_id,
         description=description,
         amount=amount,
         quantity=quantity,
@@ -58,4 +60,17 @@ def reduce_excess_discounts(visit: Visit) -> None:
                 source=ChargeSource.MANUAL,
                 description=discount.description,
                 amount=-total_amount,
+                original_discount_id=discount.original_discount_id or discount.id,
             )
+
+
+def restore_reduced_discounts(visit: Visit) -> None:
+    """Undo `reduce_excess_discounts`, except where an admin has voided the reduced discount."""
+    discounts = visit.charge_lines.filter(amount__lt=0)
+    reduced_discounts = discounts.exclude(original_discount=None)
+    withdrawn_ids = reduced_discounts.exclude(voided_by=None).values("original_discount_id")
+    original_discounts = discounts.filter(original_discount=None, voided_by=None)
+
+    reduced_discounts.filter(voided_at=None).update(voided_at=timezone.now())
+    original_discounts.exclude(id__in=withdrawn_ids).update(voided_at=None)
+    reduce_excess_discounts(visit)

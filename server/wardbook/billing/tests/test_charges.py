@@ -8,7 +8,7 @@ from testing.concurrency import run_concurrently
 from testing.factories import PriceItemFactory, StaffFactory, create_visit
 from testing.stays import admit_at, discharge_at, freeze_time, get_charges
 from testing.times import parse_ist
-from wardbook.adt.services.corrections import cancel_admission
+from wardbook.adt.services.corrections import cancel_admission, reopen_discharge
 from wardbook.audit.models import AuditEvent
 
 
@@ -158,6 +158,28 @@ def test_back_dated_discharge_reduces_the_latest_discounts(admin, doctor):
 
     amounts = [line["amount"] for line in get_charges(admin, visit)["results"]]
     assert amounts == ["1500.00", "1500.00", "-3000.00"]
+
+
+def test_reopening_restores_a_discount_that_the_discharge_reduced(admin, doctor):
+    visit = admit_at("2027-03-02 10:00", doctor)
+    post_discount(admin, visit, "4000")
+    discharge_at("2027-03-04 12:00", visit, discharged_at=parse_ist("2027-03-02 18:00"))
+
+    reopen_discharge(admin, visit.id, reason="Wrong patient")
+
+    amounts = [line["amount"] for line in get_charges(admin, visit)["results"]]
+    assert sorted(amounts) == ["-4000.00", "1500.00", "1500.00", "1500.00"]
+
+
+def test_reopening_does_not_restore_a_reduced_discount_that_was_voided(admin, doctor):
+    visit = admit_at("2027-03-02 10:00", doctor)
+    post_discount(admin, visit, "4000")
+    discharge_at("2027-03-04 12:00", visit, discharged_at=parse_ist("2027-03-02 18:00"))
+    post_void(admin, visit.charge_lines.get(amount=-1500).id)
+
+    reopen_discharge(admin, visit.id, reason="Wrong patient")
+
+    assert get_charges(admin, visit)["total_amount"] == "4500.00"
 
 
 @pytest.mark.django_db(transaction=True)
