@@ -1,6 +1,6 @@
 from django.utils import timezone
 
-from wardbook.adt.models import TransferRequest, TransferTarget
+from wardbook.adt.models import TransferRequest, TransferStatus, TransferTarget
 from wardbook.billing.services.bed_days import reconcile_bed_day_charges
 from wardbook.core.errors import InvalidFieldError
 from wardbook.core.events import Resource, publish_change
@@ -43,6 +43,9 @@ def move_to_bed(transfer: TransferRequest, bed: Bed | None) -> None:
     occupy_bed(visit, locked_beds[bed.id], moved_at)
     update_row(visit, bed=bed, ward=bed.ward)
     update_row(transfer, target_bed=bed, target_ward=bed.ward)
+    # A pending OT or dialysis request tells staff from which bed to fetch the patient.
+    other_transfers = visit.transfers.filter(status=TransferStatus.PENDING).exclude(id=transfer.id)
+    other_transfers.update(from_bed=bed, from_ward=bed.ward)
     reconcile_bed_day_charges(visit)
     publish_change(visit.facility_id, [Resource.BEDS, Resource.OT_CASES])
 

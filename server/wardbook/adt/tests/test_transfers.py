@@ -145,6 +145,15 @@ def test_accepted_ot_transfer_requests_a_case_and_keeps_the_bed(doctor, clerk):
     assert Bed.objects.get().status == "occupied"
 
 
+def test_pending_ot_transfer_names_the_bed_after_a_move(facility, doctor):
+    visit, icu_bed = create_visit(doctor), create_icu_bed(facility)
+    transfer_url = create_transfer_url(doctor, visit, target_kind="ot")
+
+    post_transfer(doctor, visit, bed_id=icu_bed.id)
+
+    assert create_client(doctor).get(transfer_url).json()["from_bed_label"] == icu_bed.label
+
+
 def test_dialysis_is_handed_off_on_approval_with_a_note(admin, doctor, nurse):
     visit = create_visit(doctor)
     url = create_transfer_url(nurse, visit, target_kind="dialysis", reason="High potassium")
