@@ -1,6 +1,6 @@
 from datetime import timedelta
 from typing import TYPE_CHECKING
-from uuid import UUID
+from uuid import UUID, uuid5
 
 from django.utils import timezone
 
@@ -24,7 +24,17 @@ def record_audit_event(
     **details: object,
 ) -> None:
     """Record `action` (`noun.past_tense_verb`); `details` fill its sentence in the audit log."""
-    AuditEvent.objects.create(
+    build_audit_event(actor, action, entity, patient_id, details).save()
+
+
+def build_audit_event(
+    actor: "StaffProfile",
+    action: str,
+    entity: BaseModel,
+    patient_id: UUID | None,
+    details: dict[str, object],
+) -> AuditEvent:
+    return AuditEvent(
         facility_id=actor.facility_id,
         actor=actor,
         user_id=actor.user_id,
@@ -52,8 +62,12 @@ def record_read_event(
         entity_id=entity.id,
         created_at__gt=timezone.now() - READ_EVENT_INTERVAL,
     ).exists()
-    if not is_recorded:
-        record_audit_event(actor, action, entity, patient_id=patient_id, **details)
+    if is_recorded:
+        return
+    event = build_audit_event(actor, action, entity, patient_id, details)
+    # A chart opens with parallel requests. They derive the same id, so only one row is inserted.
+    event.id = uuid5(actor.id, f"{action} {entity.id} {event.created_at:%Y-%m-%d %H}")
+    AuditEvent.objects.bulk_create([event], ignore_conflicts=True)
 
 
 def record_account_event(user: "User", action: str, entity: BaseModel) -> None:

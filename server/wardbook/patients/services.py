@@ -75,6 +75,7 @@ def update_patient(
     changes = get_changed_values(patient, values)
     if not changes:
         return patient
+    previous_values = {name: getattr(patient, name) for name in changes}
     for field_name, value in changes.items():
         setattr(patient, field_name, value)
     require_unused_identifiers(patient)
@@ -83,7 +84,7 @@ def update_patient(
     patient.save(update_fields=changes)
 
     record_audit_event(
-        actor, "patient.updated", patient, patient_id=patient.id, changed_fields=sorted(changes)
+        actor, "patient.updated", patient, patient_id=patient.id, previous_values=previous_values
     )
     return patient
 

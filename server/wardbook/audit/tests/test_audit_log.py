@@ -1,10 +1,12 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 from django.db import IntegrityError, connection
 from django.test.utils import CaptureQueriesContext
 
 from testing.api import create_client, get_field_error_codes
+from testing.concurrency import run_concurrently
 from testing.factories import PatientFactory, StaffFactory, create_visit
 from testing.times import parse_ist
 from wardbook.accounts.tests.sign_in import sign_in_with_code
@@ -131,6 +133,15 @@ def test_a_read_is_recorded_once_per_hour(nurse, time_machine):
         record_read_event(nurse, "chart.read", nurse.facility)
 
     assert AuditEvent.objects.count() == 2
+
+
+@pytest.mark.django_db(transaction=True)
+def test_parallel_reads_are_recorded_once(nurse):
+    record_read = partial(record_read_event, nurse, "chart.read", nurse.facility)
+
+    run_concurrently(*[record_read] * 4)
+
+    assert AuditEvent.objects.count() == 1
 
 
 def test_the_database_refuses_to_update_an_event(nurse):

@@ -42,6 +42,12 @@ def test_entry_writes_an_audit_event(nurse, visit, resource):
     assert (event.actor, event.patient) == (nurse, visit.patient)
 
 
+def test_reading_the_list_is_audited(nurse, visit, resource):
+    get_entries(nurse, visit, resource)
+
+    assert AuditEvent.objects.get(action="chart.read").entity_id == visit.id
+
+
 def test_retry_returns_the_stored_entry_before_any_other_check(nurse, visit, resource):
     entry = post_entry(nurse, visit, resource, id=uuid.uuid4()).json()
 

@@ -1,6 +1,7 @@
 from testing.api import create_client
 from testing.factories import create_visit
 from wardbook.adt.tests.transfer_helpers import create_icu_bed, create_transfer_url, post_transfer
+from wardbook.audit.models import AuditEvent
 
 
 def list_events(staff, visit, **query):
@@ -52,3 +53,11 @@ def test_staff_role_gets_no_clinical_content(doctor, clerk):
 
     assert [event["kind"] for event in events] == ["discharged", "admitted"]
     assert "Confidential" not in str(events)
+
+
+def test_reading_the_timeline_is_audited(doctor):
+    visit = create_visit(doctor)
+
+    list_events(doctor, visit)
+
+    assert AuditEvent.objects.get(action="chart.read").entity_id == visit.id

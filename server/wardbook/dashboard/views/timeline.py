@@ -5,6 +5,7 @@ from rest_framework.decorators import action
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from wardbook.audit.services import record_read_event
 from wardbook.dashboard.selectors.timeline import list_timeline_events
 from wardbook.dashboard.serializers.timeline import TimelineEventSerializer, TimelineQuerySerializer
 from wardbook.facilities.roles import Permission, has_permission
@@ -24,8 +25,10 @@ class TimelineViewSet(FacilityViewSet):
     def list_events(self, request: Request, pk: UUID) -> Response:
         can_read_chart = has_permission(self.actor, Permission.READ_CHART)
         include_vitals = self.parse_query(TimelineQuerySerializer)["include_vitals"]
+        visit = self.get_object()
+        record_read_event(self.actor, "chart.read", visit, patient_id=visit.patient_id)
         events = list_timeline_events(
-            self.get_object(),
+            visit,
             with_notes=can_read_chart,
             with_vitals=can_read_chart and include_vitals,
         )

@@ -23,13 +23,13 @@ def test_edit_keeps_the_omitted_fields(clerk):
     assert (record["name"], record["allergies"]) == ("Sunita Patil", "Penicillin")
 
 
-def test_edit_is_audited_with_the_fields_that_changed(clerk):
-    patient = PatientFactory(facility=clerk.facility)
+def test_audit_event_keeps_the_values_that_an_edit_replaced(clerk):
+    patient = PatientFactory(facility=clerk.facility, allergies="Latex")
 
     patch_patient(clerk, patient, name=patient.name, allergies="Penicillin")
 
     event = AuditEvent.objects.get(action="patient.updated")
-    assert event.details == {"changed_fields": ["allergies"]}
+    assert event.details == {"previous_values": {"allergies": "Latex"}}
 
 
 def test_adding_a_mobile_completes_the_record(clerk):
