@@ -74,6 +74,17 @@ def test_corrected_age_rescores_the_latest_vitals(doctor):
     assert LatestVitals.objects.get(visit=visit).flag == "red"
 
 
+def test_corrected_age_also_rescores_a_discharged_visit(doctor):
+    child = PatientFactory(facility=doctor.facility, birth_date=timezone.localdate())
+    visit = create_visit(doctor, patient=child)
+    create_client(doctor).post(f"/visits/{visit.id}/vitals", {"resp_rate": 30})
+    discharge_patient(doctor, visit.id, discharge_type="routine")
+
+    patch_patient(doctor, child, age_years=60)
+
+    assert LatestVitals.objects.get(visit=visit).flag == "red"
+
+
 def test_patient_id_cannot_be_emptied(clerk):
     response = patch_patient(clerk, PatientFactory(facility=clerk.facility), org_patient_id=" ")
 
