@@ -1,9 +1,7 @@
 from decimal import Decimal
 from typing import Any
 
-from django.db.models import Q
-
-from wardbook.clinical.models import NoteKind, Vitals
+from wardbook.clinical.models import ClinicalNote, NoteKind, Vitals
 from wardbook.facilities.models import TemperatureUnit
 from wardbook.ot_cases.models import OtCaseStatus
 from wardbook.visits.models import Visit
@@ -15,9 +13,6 @@ PRINTED_MEASUREMENTS = ("pulse", "sys_bp", "temp_c", "spo2", "resp_rate")
 
 def get_clinical_summary(visit: Visit) -> dict[str, Any]:
     """Return the template context of the discharge summary."""
-    notes = visit.notes.filter(
-        Q(kind__in=PRINTED_NOTE_KINDS) | Q(corrects_note__kind__in=PRINTED_NOTE_KINDS)
-    )
     ot_cases = visit.ot_cases.filter(status=OtCaseStatus.COMPLETED)
     last_entries = get_last_entry_by_measurement(visit)
     temp_c = last_entries["temp_c"].temp_c if "temp_c" in last_entries else None
@@ -25,10 +20,21 @@ def get_clinical_summary(visit: Visit) -> dict[str, Any]:
         "complaints": visit.complaints.order_by("created_at"),
         "bed_assignments": visit.bed_assignments.select_related("bed__ward").order_by("started_at"),
         "ot_cases": ot_cases.select_related("surgeon").order_by("started_at"),
-        "notes": notes.select_related("author", "corrects_note").order_by("written_at"),
+        "notes": list_printed_notes(visit),
         "last_entries": last_entries,
         "temperature": temp_c and convert_temperature(temp_c, visit.facility.temperature_unit),
     }
+
+
+def list_printed_notes(visit: Visit) -> list[ClinicalNote]:
+    """Return the notes of PRINTED_NOTE_KINDS with every correction that descends from them."""
+    notes = visit.notes.select_related("author", "corrects_note")
+    printed_notes: set[ClinicalNote] = set()
+    next_notes = list(notes.filter(kind__in=PRINTED_NOTE_KINDS))
+    while next_notes:
+        printed_notes.update(next_notes)
+        next_notes = list(notes.filter(corrects_note__in=next_notes))
+    return sorted(printed_notes, key=lambda note: (note.written_at, note.created_at))
 
 
 def get_last_entry_by_measurement(visit: Visit) -> dict[str, Vitals]:

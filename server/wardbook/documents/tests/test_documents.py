@@ -93,6 +93,15 @@ def test_printed_note_comes_with_its_correction(doctor):
     assert "It was the right knee" in get_html(doctor, visit, "discharge-summary")
 
 
+def test_correction_of_a_printed_correction_is_printed(doctor):
+    visit = create_discharged_visit(doctor)
+    note = add_note(visit, "discharge", "Warfarin 50 mg")
+    correction = add_note(visit, "progress", "Warfarin 15 mg", corrects_note=note)
+    add_note(visit, "progress", "Warfarin 5 mg", corrects_note=correction)
+
+    assert "Warfarin 5 mg" in get_html(doctor, visit, "discharge-summary")
+
+
 def test_progress_notes_are_not_printed(doctor):
     visit = create_discharged_visit(doctor)
     add_note(visit, "progress", "Slept well")
