@@ -43,7 +43,10 @@ class ChartEntryViewSet(FacilityViewSet):
 class VitalsViewSet(ChartEntryViewSet):
     queryset = list_vitals()
     serializer_class = VitalsSerializer
-    required_permissions = {**CHART_ENTRY_PERMISSIONS, "mark_in_error": Permission.WRITE_CHART}
+    required_permissions = {
+        **CHART_ENTRY_PERMISSIONS,
+        "mark_vitals_in_error": Permission.WRITE_CHART,
+    }
 
     @extend_schema(
         request=RecordVitalsSerializer, responses={200: VitalsSerializer, 201: VitalsSerializer}
@@ -57,7 +60,7 @@ class VitalsViewSet(ChartEntryViewSet):
 
     @extend_schema(request=ReasonSerializer)
     @action(detail=True, methods=["post"], url_path="mark-in-error")
-    def mark_in_error(self, request: Request, visit_id: UUID, pk: UUID) -> Response:
+    def mark_vitals_in_error(self, request: Request, visit_id: UUID, pk: UUID) -> Response:
         entry = mark_vitals_in_error(self.actor, visit_id, pk, **self.parse_body(ReasonSerializer))
         return self.build_response(entry)
 

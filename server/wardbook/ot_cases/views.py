@@ -47,8 +47,8 @@ class OtRoomViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):
     pagination_class = SinglePagePagination
     required_permissions = {
         **SETUP_PERMISSIONS,
-        "block": Permission.CHANGE_BED_STATUS,
-        "unblock": Permission.CHANGE_BED_STATUS,
+        "block_room": Permission.CHANGE_BED_STATUS,
+        "unblock_room": Permission.CHANGE_BED_STATUS,
     }
 
     @extend_schema(request=CreateOtRoomSerializer)
@@ -62,14 +62,14 @@ class OtRoomViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):
         return self.build_response(update_ot_room(self.actor, self.get_object(), **changes))
 
     @extend_schema(request=ReasonSerializer)
-    @action(detail=True, methods=["post"])
-    def block(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="block")
+    def block_room(self, request: Request, pk: UUID) -> Response:
         body = self.parse_body(ReasonSerializer)
         return self.build_response(block_ot_room(self.actor, self.get_object(), **body))
 
     @extend_schema(request=None)
-    @action(detail=True, methods=["post"])
-    def unblock(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="unblock")
+    def unblock_room(self, request: Request, pk: UUID) -> Response:
         return self.build_response(unblock_ot_room(self.actor, self.get_object()))
 
 
@@ -92,11 +92,11 @@ class OtCaseViewSet(RetrieveModelMixin, FacilityViewSet):
         "retrieve": Permission.VIEW_FACILITY,
         "create": Permission.MANAGE_OT_CASES,
         "partial_update": Permission.MANAGE_OT_CASES,
-        "schedule": Permission.SCHEDULE_OT_CASES,
-        "start": Permission.MANAGE_OT_CASES,
+        "schedule_case": Permission.SCHEDULE_OT_CASES,
+        "start_case": Permission.MANAGE_OT_CASES,
         "preview_room_charge": Permission.MANAGE_OT_CASES,
-        "complete": Permission.MANAGE_OT_CASES,
-        "cancel": Permission.MANAGE_OT_CASES,
+        "complete_case": Permission.MANAGE_OT_CASES,
+        "cancel_case": Permission.MANAGE_OT_CASES,
     }
 
     @extend_schema(parameters=[OtCaseFilterSerializer])
@@ -123,14 +123,14 @@ class OtCaseViewSet(RetrieveModelMixin, FacilityViewSet):
         return self.build_response(update_ot_case(self.actor, self.get_object(), **changes))
 
     @extend_schema(request=ScheduleOtCaseSerializer)
-    @action(detail=True, methods=["post"])
-    def schedule(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="schedule")
+    def schedule_case(self, request: Request, pk: UUID) -> Response:
         body = self.parse_body(ScheduleOtCaseSerializer)
         return self.build_response(schedule_ot_case(self.actor, self.get_object(), **body))
 
     @extend_schema(request=None)
-    @action(detail=True, methods=["post"])
-    def start(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="start")
+    def start_case(self, request: Request, pk: UUID) -> Response:
         return self.build_response(start_ot_case(self.actor, self.get_object()))
 
     @extend_schema(parameters=[OtCaseTimesSerializer], responses=OtRoomChargeSerializer)
@@ -142,13 +142,13 @@ class OtCaseViewSet(RetrieveModelMixin, FacilityViewSet):
         return Response(OtRoomChargeSerializer(room_charge).data)
 
     @extend_schema(request=CompleteOtCaseSerializer)
-    @action(detail=True, methods=["post"])
-    def complete(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="complete")
+    def complete_case(self, request: Request, pk: UUID) -> Response:
         body = self.parse_body(CompleteOtCaseSerializer)
         return self.build_response(complete_ot_case(self.actor, self.get_object(), **body))
 
     @extend_schema(request=ReasonSerializer)
-    @action(detail=True, methods=["post"])
-    def cancel(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="cancel")
+    def cancel_case(self, request: Request, pk: UUID) -> Response:
         body = self.parse_body(ReasonSerializer)
         return self.build_response(cancel_ot_case(self.actor, self.get_object(), **body))

@@ -90,10 +90,10 @@ class BedViewSet(FacilityViewSet):
     filterset_class = BedFilterSet
     required_permissions = {
         **SETUP_PERMISSIONS,
-        "create_range": Permission.MANAGE_SETUP,
-        "mark_free": Permission.CHANGE_BED_STATUS,
-        "block": Permission.CHANGE_BED_STATUS,
-        "unblock": Permission.CHANGE_BED_STATUS,
+        "create_bed_range": Permission.MANAGE_SETUP,
+        "mark_bed_free": Permission.CHANGE_BED_STATUS,
+        "block_bed": Permission.CHANGE_BED_STATUS,
+        "unblock_bed": Permission.CHANGE_BED_STATUS,
     }
 
     def list(self, request: Request) -> Response:
@@ -113,7 +113,7 @@ class BedViewSet(FacilityViewSet):
         request=CreateBedRangeSerializer, responses={201: BedSerializer(many=True)}, filters=False
     )
     @action(detail=False, methods=["post"], url_path="range")
-    def create_range(self, request: Request) -> Response:
+    def create_bed_range(self, request: Request) -> Response:
         new_beds = create_bed_range(self.actor, **self.parse_body(CreateBedRangeSerializer))
         beds = self.get_queryset().filter(id__in=[bed.id for bed in new_beds])
         response = self.get_paginated_response(list_bed_rows(self.actor, beds))
@@ -127,18 +127,18 @@ class BedViewSet(FacilityViewSet):
 
     @extend_schema(request=None)
     @action(detail=True, methods=["post"], url_path="mark-free")
-    def mark_free(self, request: Request, pk: UUID) -> Response:
+    def mark_bed_free(self, request: Request, pk: UUID) -> Response:
         return self.build_bed_response(mark_bed_free(self.actor, self.get_object()))
 
     @extend_schema(request=ReasonSerializer)
-    @action(detail=True, methods=["post"])
-    def block(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="block")
+    def block_bed(self, request: Request, pk: UUID) -> Response:
         bed = block_bed(self.actor, self.get_object(), **self.parse_body(ReasonSerializer))
         return self.build_bed_response(bed)
 
     @extend_schema(request=None)
-    @action(detail=True, methods=["post"])
-    def unblock(self, request: Request, pk: UUID) -> Response:
+    @action(detail=True, methods=["post"], url_path="unblock")
+    def unblock_bed(self, request: Request, pk: UUID) -> Response:
         return self.build_bed_response(unblock_bed(self.actor, self.get_object()))
 
     def build_bed_response(self, bed: Bed, status_code: int = status.HTTP_200_OK) -> Response:
