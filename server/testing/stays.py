@@ -46,6 +46,16 @@ def discharge_at(time, visit, discharge_type="routine", **discharge_options):
         )
 
 
+def create_discharged_visit(doctor, discharge_type="routine", **discharge_options):
+    visit = create_visit(doctor)
+    return discharge_patient(doctor, visit.id, discharge_type=discharge_type, **discharge_options)
+
+
+def post_discharge(staff, visit, **overrides):
+    body = {"discharge_type": "routine", **overrides}
+    return create_client(staff).post(f"/visits/{visit.id}/discharge", body)
+
+
 def get_charges(staff, visit):
     return create_client(staff).get(f"/visits/{visit.id}/charges").json()
 

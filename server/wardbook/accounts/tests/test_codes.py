@@ -8,22 +8,16 @@ from config import common_settings
 from testing.api import get_error, get_field_error_codes
 from testing.concurrency import run_concurrently
 from testing.factories import UserFactory
-from testing.times import parse_ist
-from wardbook.accounts.models import OtpChallenge
-from wardbook.accounts.tests.sign_in import (
+from testing.sign_in import (
     MOBILE,
     receive_code,
     request_code,
     sign_in_with_code,
     verify_code,
 )
+from wardbook.accounts.models import OtpChallenge
 
-pytestmark = pytest.mark.django_db
-
-
-@pytest.fixture(autouse=True)
-def frozen_time(time_machine):
-    time_machine.move_to(parse_ist("2027-03-02 10:00"), tick=False)
+pytestmark = pytest.mark.usefixtures("db", "stopped_clock")
 
 
 def get_wrong_code(code):

@@ -5,8 +5,8 @@ from urllib.parse import parse_qsl, urlsplit
 import pytest
 
 from testing.api import get_error
+from testing.sign_in import request_code, verify_code
 from wardbook.accounts import sms
-from wardbook.accounts.tests.sign_in import request_code, verify_code
 
 CODE = "004217"
 

@@ -2,13 +2,13 @@ import pytest
 
 from testing.api import get_error
 from testing.factories import StaffFactory, UserFactory
-from wardbook.accounts.services.sessions import start_session
-from wardbook.accounts.tests.sign_in import (
+from testing.sign_in import (
     MOBILE,
     create_token_client,
     receive_code,
     sign_in_with_code,
 )
+from wardbook.accounts.services.sessions import start_session
 
 
 @pytest.fixture

@@ -5,14 +5,10 @@ from rest_framework_simplejwt.tokens import AccessToken
 
 from testing.api import create_client, get_error
 from testing.factories import StaffFactory
-from testing.times import parse_ist
-from wardbook.accounts.tests.sign_in import create_token_client, sign_in_with_code
+from testing.sign_in import create_token_client, sign_in_with_code
 from wardbook.core.models import update_row
 
-
-@pytest.fixture(autouse=True)
-def frozen_time(time_machine):
-    time_machine.move_to(parse_ist("2027-03-02 10:00"), tick=False)
+pytestmark = pytest.mark.usefixtures("stopped_clock")
 
 
 def test_a_session_in_use_ends_fourteen_hours_after_sign_in(nurse, time_machine):

@@ -16,13 +16,18 @@ from dev.identity_provider import registration
 from dev.identity_provider.process import run_identity_provider
 from testing.api import get_error, get_field_error_codes
 from testing.concurrency import run_concurrently
+from testing.sign_in import create_token_client
 from wardbook.accounts.oidc import StrictOidcBackend
-from wardbook.accounts.tests.sign_in import create_token_client
 
 # The example pair of RFC 7636, appendix B.
 CODE_VERIFIER = "dBjftJeZ4CVP-mB92K27uhbUJU1p1r_wW1gFWFOEjXk"
 CODE_CHALLENGE = "E9Melhoa2OwvFrEMTJguCHaoeK1t8URWbuGJSstw-cM"
 RETURN_URL = "wardbook://sign-in"
+
+
+@pytest.fixture(autouse=True)
+def running_clock():
+    """Keeps the real time, with which the provider's process dates its tokens."""
 
 
 @pytest.fixture(scope="module")

@@ -13,13 +13,10 @@ from testing.factories import (
     StaffFactory,
     create_visit,
 )
+from testing.stays import get_charges, post_discharge
 from testing.times import parse_ist
+from testing.transfers import post_transfer
 from wardbook.audit.models import AuditEvent
-
-
-def post_discharge(staff, visit, **overrides):
-    body = {"discharge_type": "routine", **overrides}
-    return create_client(staff).post(f"/visits/{visit.id}/discharge", body)
 
 
 def get_preview(staff, visit, **query):
@@ -27,12 +24,7 @@ def get_preview(staff, visit, **query):
 
 
 def get_total_amount(staff, visit):
-    return create_client(staff).get(f"/visits/{visit.id}/charges").json()["total_amount"]
-
-
-def request_icu_transfer(doctor, visit):
-    body = {"visit_id": visit.id, "target_kind": "icu", "reason": "Falling SpO2"}
-    return create_client(doctor).post("/transfers", body).json()
+    return get_charges(staff, visit)["total_amount"]
 
 
 def create_ot_case(visit, status, **times):
@@ -102,7 +94,7 @@ def test_racing_discharges_have_one_winner(doctor):
 
 def test_discharge_cancels_a_pending_transfer(doctor):
     visit = create_visit(doctor)
-    request_icu_transfer(doctor, visit)
+    post_transfer(doctor, visit)
 
     post_discharge(doctor, visit)
 
@@ -143,7 +135,7 @@ def test_total_that_changed_at_midnight_is_a_conflict(doctor, time_machine):
 
 def test_refused_discharge_changes_nothing(doctor):
     visit = create_visit(doctor)
-    request_icu_transfer(doctor, visit)
+    post_transfer(doctor, visit)
 
     post_discharge(doctor, visit, expected_total_amount="1.00")
 
@@ -202,7 +194,7 @@ def test_discharge_time_must_lie_within_the_stay(
 def test_discharge_cannot_precede_the_last_transfer(doctor, time_machine):
     time_machine.move_to(parse_ist("2027-03-04 10:00"))
     visit = create_visit(doctor, admitted_at=parse_ist("2027-03-02 10:00"))
-    transfer = request_icu_transfer(doctor, visit)
+    transfer = post_transfer(doctor, visit).json()
     icu_bed = BedFactory(facility=doctor.facility, ward__ward_type__kind="icu")
     create_client(doctor).post(f"/transfers/{transfer['id']}/accept", {"bed_id": icu_bed.id})
 

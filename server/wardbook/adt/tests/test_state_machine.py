@@ -12,9 +12,9 @@ from hypothesis.stateful import RuleBasedStateMachine, invariant, rule, run_stat
 
 from testing.factories import BedFactory, OtRoomFactory, PatientFactory, StaffFactory, create_visit
 from testing.invariants import assert_beds_match_active_visits, assert_one_bed_day_line_per_date
+from testing.stays import create_icu_bed
 from testing.times import parse_ist
 from wardbook.adt.services import corrections, discharges, transfers
-from wardbook.adt.tests.transfer_helpers import create_icu_bed
 from wardbook.billing.services.bed_days import post_due_bed_day_charges
 from wardbook.core.errors import ApiError
 from wardbook.ot_cases.services import booking, lifecycle

@@ -6,7 +6,8 @@ import pytest
 from testing.api import create_client, get_error, get_field_error_codes
 from testing.concurrency import run_concurrently
 from testing.factories import BedFactory, create_visit
-from wardbook.adt.tests.transfer_helpers import create_icu_bed, create_transfer_url, post_transfer
+from testing.stays import create_icu_bed
+from testing.transfers import create_transfer_url, post_transfer
 from wardbook.visits.models import Visit
 from wardbook.wards.models import Bed
 

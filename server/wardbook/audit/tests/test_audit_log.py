@@ -8,8 +8,8 @@ from django.test.utils import CaptureQueriesContext
 from testing.api import create_client, get_field_error_codes
 from testing.concurrency import run_concurrently
 from testing.factories import PatientFactory, StaffFactory, create_visit
+from testing.sign_in import sign_in_with_code
 from testing.times import parse_ist
-from wardbook.accounts.tests.sign_in import sign_in_with_code
 from wardbook.audit.models import AuditEvent
 from wardbook.audit.services import record_audit_event, record_read_event
 from wardbook.core.models import update_row

@@ -13,9 +13,8 @@ from wardbook.audit.models import AuditEvent
 
 
 @pytest.fixture(autouse=True)
-def frozen_time():
-    with freeze_time("2027-03-04 12:00"):
-        yield
+def stopped_clock(time_machine):
+    time_machine.move_to(parse_ist("2027-03-04 12:00"), tick=False)
 
 
 @pytest.fixture

@@ -4,16 +4,16 @@ from functools import partial
 import pytest
 
 from testing.api import create_client, get_error, get_field_error_codes
-from testing.concurrency import run_concurrently
-from testing.factories import BedFactory, StaffFactory, create_visit
-from testing.times import parse_ist
-from wardbook.clinical.tests.support import (
+from testing.charts import (
     get_header,
     mark_in_error,
     patch_visit,
     post_complete_vitals,
     post_vitals,
 )
+from testing.concurrency import run_concurrently
+from testing.factories import BedFactory, StaffFactory, create_visit
+from testing.times import parse_ist
 
 
 def get_latest_vitals(staff, visit):

@@ -2,9 +2,9 @@ from datetime import date
 
 import pytest
 
+from testing.charts import patch_visit, post_complete_vitals, post_vitals
 from testing.factories import PatientFactory, create_visit
 from testing.times import parse_ist
-from wardbook.clinical.tests.support import patch_visit, post_complete_vitals, post_vitals
 
 # Each band is (lowest value, highest value, score).
 BANDS_BY_MEASUREMENT = {

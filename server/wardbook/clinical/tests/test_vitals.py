@@ -3,9 +3,9 @@ from unittest.mock import patch
 import pytest
 
 from testing.api import create_client, get_field_error_codes
+from testing.charts import NORMAL_VITALS, post_vitals
 from testing.times import parse_ist
 from wardbook.adt.services.discharges import discharge_patient
-from wardbook.clinical.tests.support import NORMAL_VITALS, post_vitals
 
 
 def test_omitted_values_stay_null_and_the_time_defaults_to_now(nurse, visit):

@@ -9,13 +9,14 @@ from testing.factories import (
     WardFactory,
     create_visit,
 )
+from testing.stays import create_icu_bed, post_discharge
 from testing.times import parse_ist
-from wardbook.adt.tests.transfer_helpers import create_icu_bed, post_transfer
-from wardbook.dashboard.tests.visit_helpers import HIGH_NEWS2_VITALS, post_discharge, post_vitals
+from testing.transfers import post_transfer
+from wardbook.dashboard.tests.support import HIGH_NEWS2_VITALS, store_vitals
 
 
 @pytest.fixture(autouse=True)
-def freeze_time(time_machine):
+def stopped_clock(time_machine):
     time_machine.move_to(parse_ist("2027-03-03 10:00"), tick=False)
 
 
@@ -102,8 +103,8 @@ def test_overdue_count_comes_with_the_earliest_due_time(doctor):
 
 def test_abnormal_beds_are_listed_in_risk_order(doctor):
     red, high, _ = (create_visit(doctor) for _ in range(3))
-    post_vitals(doctor, red, {"spo2": 90})
-    post_vitals(doctor, high, HIGH_NEWS2_VITALS)
+    store_vitals(doctor, red, {"spo2": 90})
+    store_vitals(doctor, high, HIGH_NEWS2_VITALS)
 
     dashboard = get_dashboard(doctor)
 
@@ -135,7 +136,7 @@ def test_dashboard_of_another_facility_does_not_exist(nurse):
 @pytest.mark.parametrize("visit_count", [1, 5])
 def test_query_count_is_fixed(doctor, django_assert_num_queries, visit_count):
     for _ in range(visit_count):
-        post_vitals(doctor, create_visit(doctor), {"spo2": 90})
+        store_vitals(doctor, create_visit(doctor), {"spo2": 90})
     client = create_client(doctor)
 
     with django_assert_num_queries(7):

@@ -1,6 +1,7 @@
 from testing.api import create_client
 from testing.factories import create_visit
-from wardbook.adt.tests.transfer_helpers import create_icu_bed, create_transfer_url, post_transfer
+from testing.stays import create_icu_bed
+from testing.transfers import create_transfer_url, post_transfer
 from wardbook.audit.models import AuditEvent
 
 

@@ -7,9 +7,9 @@ from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
 from testing.api import create_client, get_error
+from testing.charts import post_complete_vitals, post_vitals
 from testing.factories import BedFactory, WardFactory, create_visit
 from wardbook.audit.models import AuditEvent
-from wardbook.clinical.tests.support import post_complete_vitals, post_vitals
 
 
 @pytest.fixture

@@ -3,6 +3,7 @@ import uuid
 import pytest
 
 from testing.api import create_client, get_error, get_field_error_codes
+from testing.charts import NORMAL_VITALS
 from testing.factories import (
     BedFactory,
     PatientFactory,
@@ -10,21 +11,17 @@ from testing.factories import (
     WardFactory,
     create_visit,
 )
+from testing.stays import create_icu_bed, post_discharge
 from testing.times import parse_ist
-from wardbook.adt.tests.transfer_helpers import create_icu_bed, post_transfer
-from wardbook.dashboard.tests.visit_helpers import (
+from testing.transfers import post_transfer
+from wardbook.dashboard.tests.support import (
     HIGH_NEWS2_VITALS,
-    NORMAL_VITALS,
     get_past_time,
     get_visits_page,
-    post_discharge,
-    post_vitals,
+    store_vitals,
 )
 
-
-@pytest.fixture(autouse=True)
-def freeze_time(time_machine):
-    time_machine.move_to(parse_ist("2027-03-03 10:00:00.125"), tick=False)
+pytestmark = pytest.mark.usefixtures("clock_at_3_march")
 
 
 def list_visit_ids(staff, **params):
@@ -57,11 +54,11 @@ def test_bed_order_is_numeric(doctor):
 
 def test_risk_order_is_high_news2_then_red_flag_then_score_then_bed(doctor):
     unscored, normal, also_normal, raised, red, high = create_ward_visits(doctor, "123456")
-    post_vitals(doctor, also_normal, NORMAL_VITALS)
-    post_vitals(doctor, normal, NORMAL_VITALS)
-    post_vitals(doctor, raised, NORMAL_VITALS | {"pulse": 100})
-    post_vitals(doctor, red, {"spo2": 90})
-    post_vitals(doctor, high, HIGH_NEWS2_VITALS)
+    store_vitals(doctor, also_normal, NORMAL_VITALS)
+    store_vitals(doctor, normal, NORMAL_VITALS)
+    store_vitals(doctor, raised, NORMAL_VITALS | {"pulse": 100})
+    store_vitals(doctor, red, {"spo2": 90})
+    store_vitals(doctor, high, HIGH_NEWS2_VITALS)
 
     expected_visits = [high, red, raised, normal, also_normal, unscored]
     assert list_visit_ids(doctor, ordering="risk") == [visit.id for visit in expected_visits]
@@ -144,8 +141,8 @@ def test_my_patients_of_a_doctor_are_visits_with_that_primary_doctor(facility, d
 
 def test_vitals_are_overdue_only_after_the_full_interval(doctor):
     due, overdue = (create_visit(doctor, admitted_at=get_past_time(days=1)) for _ in range(2))
-    post_vitals(doctor, due, {"pulse": 70, "taken_at": get_past_time(hours=4)})
-    post_vitals(doctor, overdue, {"pulse": 70, "taken_at": get_past_time(hours=4, seconds=1)})
+    store_vitals(doctor, due, {"pulse": 70, "taken_at": get_past_time(hours=4)})
+    store_vitals(doctor, overdue, {"pulse": 70, "taken_at": get_past_time(hours=4, seconds=1)})
 
     assert list_visit_ids(doctor, vitals_overdue=True) == [overdue.id]
 
@@ -159,10 +156,10 @@ def test_overdue_counts_from_admission_without_vitals(doctor):
 
 def test_abnormal_is_a_red_flag_or_an_urgent_news2_score(doctor):
     normal, amber, red, high = create_ward_visits(doctor, "1234")
-    post_vitals(doctor, normal, NORMAL_VITALS)
-    post_vitals(doctor, amber, {"resp_rate": 22})
-    post_vitals(doctor, red, {"spo2": 90})
-    post_vitals(doctor, high, HIGH_NEWS2_VITALS)
+    store_vitals(doctor, normal, NORMAL_VITALS)
+    store_vitals(doctor, amber, {"resp_rate": 22})
+    store_vitals(doctor, red, {"spo2": 90})
+    store_vitals(doctor, high, HIGH_NEWS2_VITALS)
 
     assert list_visit_ids(doctor, abnormal=True) == [red.id, high.id]
 
@@ -192,7 +189,7 @@ def test_counts_cover_all_pages(doctor):
 @pytest.mark.parametrize("visit_count", [1, 5])
 def test_query_count_is_fixed(doctor, django_assert_num_queries, visit_count):
     for visit in [create_visit(doctor) for _ in range(visit_count)]:
-        post_vitals(doctor, visit, NORMAL_VITALS)
+        store_vitals(doctor, visit, NORMAL_VITALS)
         post_transfer(doctor, visit)
     create_visit(doctor)
     client = create_client(doctor)
@@ -205,7 +202,7 @@ def test_page_of_30_rows_is_at_most_25_kb(facility, doctor):
     ward = WardFactory(facility=facility)
     for bed in BedFactory.create_batch(30, facility=facility, ward=ward):
         patient = PatientFactory(facility=facility, author=doctor, name="Ramesh Kulkarni")
-        post_vitals(doctor, create_visit(doctor, patient=patient, bed=bed), NORMAL_VITALS)
+        store_vitals(doctor, create_visit(doctor, patient=patient, bed=bed), NORMAL_VITALS)
 
     response = create_client(doctor).get("/visits")
 

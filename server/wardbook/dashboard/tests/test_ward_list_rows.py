@@ -1,25 +1,18 @@
 import pytest
 
+from testing.charts import NORMAL_VITALS
 from testing.factories import (
     BedFactory,
     OtRoomFactory,
     create_visit,
 )
 from testing.times import parse_ist
-from wardbook.adt.tests.transfer_helpers import post_transfer
+from testing.transfers import post_transfer
 from wardbook.core.models import update_row
-from wardbook.dashboard.tests.visit_helpers import (
-    NORMAL_VITALS,
-    get_past_time,
-    get_visits_page,
-    post_vitals,
-)
+from wardbook.dashboard.tests.support import get_past_time, get_visits_page, store_vitals
 from wardbook.ot_cases.models import OtCase
 
-
-@pytest.fixture(autouse=True)
-def freeze_time(time_machine):
-    time_machine.move_to(parse_ist("2027-03-03 10:00:00.125"), tick=False)
+pytestmark = pytest.mark.usefixtures("clock_at_3_march")
 
 
 def get_only_row(staff, **params):
@@ -38,23 +31,23 @@ def test_ward_type_overrides_the_vitals_interval(facility, doctor):
 
 def test_row_holds_the_latest_value_of_each_measurement(doctor):
     visit = create_visit(doctor)
-    post_vitals(doctor, visit, {"spo2": 90, "taken_at": get_past_time(hours=1)})
-    post_vitals(doctor, visit, {"pulse": 72})
+    store_vitals(doctor, visit, {"spo2": 90, "taken_at": get_past_time(hours=1)})
+    store_vitals(doctor, visit, {"pulse": 72})
 
     expected_vitals = {"pulse": 72, "spo2": 90, "flags": {"spo2": "red"}}
     assert get_only_row(doctor)["latest_vitals"] == expected_vitals
 
 
 def test_row_keeps_a_news2_score_of_zero(doctor):
-    post_vitals(doctor, create_visit(doctor), NORMAL_VITALS)
+    store_vitals(doctor, create_visit(doctor), NORMAL_VITALS)
 
     assert get_only_row(doctor)["latest_vitals"]["news2_score"] == 0
 
 
 def test_score_older_than_the_latest_entry_has_its_time(doctor):
     visit = create_visit(doctor)
-    post_vitals(doctor, visit, NORMAL_VITALS | {"taken_at": parse_ist("2027-03-03 08:00")})
-    post_vitals(doctor, visit, {"pulse": 72})
+    store_vitals(doctor, visit, NORMAL_VITALS | {"taken_at": parse_ist("2027-03-03 08:00")})
+    store_vitals(doctor, visit, {"pulse": 72})
 
     assert get_only_row(doctor)["latest_vitals"]["news2_taken_at"] == "2027-03-03T08:00:00+05:30"
 
@@ -98,7 +91,7 @@ def test_patient_of_a_deactivated_doctor_needs_a_doctor(doctor, nurse):
 
 
 def test_staff_role_gets_vitals_times_but_no_values(doctor, clerk):
-    post_vitals(doctor, create_visit(doctor), {"spo2": 90})
+    store_vitals(doctor, create_visit(doctor), {"spo2": 90})
 
     vitals_keys = [key for key in get_only_row(clerk) if "vitals" in key or "spo2" in key]
 

@@ -24,7 +24,7 @@ def get_html(staff, visit, name):
     return request_document(staff, visit, name).json()["html"]
 
 
-def create_discharged_visit(doctor, **discharge_options):
+def create_three_day_stay(doctor, **discharge_options):
     visit = admit_at("2027-03-02 10:00", doctor)
     return discharge_at("2027-03-04 00:30", visit, **discharge_options)
 
@@ -48,7 +48,7 @@ def add_note(visit, kind, text, **values):
 
 def test_discharge_summary_has_the_stay_and_its_doctor(nurse, doctor):
     update_row(doctor, registration_no="MMC 2011/0002")
-    visit = create_discharged_visit(
+    visit = create_three_day_stay(
         doctor, discharge_advice="Avoid lifting", follow_up_date=date(2027, 3, 11)
     )
     update_row(visit, diagnosis="Inguinal hernia")
@@ -66,7 +66,7 @@ def test_discharge_summary_has_the_stay_and_its_doctor(nurse, doctor):
 
 
 def test_last_vitals_take_each_measurement_from_its_last_valid_entry(doctor):
-    visit = create_discharged_visit(doctor)
+    visit = create_three_day_stay(doctor)
     add_vitals(visit, "2027-03-03 08:00", pulse=101, spo2=97)
     add_vitals(visit, "2027-03-03 12:00", pulse=82)
     add_vitals(visit, "2027-03-03 16:00", pulse=182, entered_in_error_at=visit.discharged_at)
@@ -79,14 +79,14 @@ def test_last_vitals_take_each_measurement_from_its_last_valid_entry(doctor):
 
 def test_temperature_is_printed_in_the_unit_of_the_facility(facility, doctor):
     update_row(facility, temperature_unit="fahrenheit")
-    visit = create_discharged_visit(doctor)
+    visit = create_three_day_stay(doctor)
     add_vitals(visit, "2027-03-03 08:00", temp_c=37)
 
     assert "98.6 °F" in get_html(doctor, visit, "discharge-summary")
 
 
 def test_printed_note_comes_with_its_correction(doctor):
-    visit = create_discharged_visit(doctor)
+    visit = create_three_day_stay(doctor)
     note = add_note(visit, "procedure", "Left knee aspirated")
     add_note(visit, "progress", "It was the right knee", corrects_note=note)
 
@@ -94,7 +94,7 @@ def test_printed_note_comes_with_its_correction(doctor):
 
 
 def test_correction_of_a_printed_correction_is_printed(doctor):
-    visit = create_discharged_visit(doctor)
+    visit = create_three_day_stay(doctor)
     note = add_note(visit, "discharge", "Warfarin 50 mg")
     correction = add_note(visit, "progress", "Warfarin 15 mg", corrects_note=note)
     add_note(visit, "progress", "Warfarin 5 mg", corrects_note=correction)
@@ -103,20 +103,20 @@ def test_correction_of_a_printed_correction_is_printed(doctor):
 
 
 def test_progress_notes_are_not_printed(doctor):
-    visit = create_discharged_visit(doctor)
+    visit = create_three_day_stay(doctor)
     add_note(visit, "progress", "Slept well")
 
     assert "Slept well" not in get_html(doctor, visit, "discharge-summary")
 
 
 def test_summary_of_a_death_is_titled_so(doctor):
-    visit = create_discharged_visit(doctor, discharge_type="death")
+    visit = create_three_day_stay(doctor, discharge_type="death")
 
     assert "<h1>Death summary</h1>" in get_html(doctor, visit, "discharge-summary")
 
 
 def test_staff_role_gets_no_discharge_summary(clerk, doctor):
-    response = request_document(clerk, create_discharged_visit(doctor), "discharge-summary")
+    response = request_document(clerk, create_three_day_stay(doctor), "discharge-summary")
 
     assert get_error(response) == (403, "permission_denied")
 
@@ -146,7 +146,7 @@ def test_interim_statement_posts_the_due_bed_days(clerk, doctor):
 
 
 def test_final_statement_says_that_it_is_not_a_tax_invoice(clerk, doctor):
-    html = get_html(clerk, create_discharged_visit(doctor), "statement")
+    html = get_html(clerk, create_three_day_stay(doctor), "statement")
 
     assert "Final statement" in html
     assert "not a tax invoice" in html

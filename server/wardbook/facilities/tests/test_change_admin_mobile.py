@@ -2,7 +2,7 @@ import pytest
 from django.core.management import CommandError, call_command
 
 from testing.api import create_client, get_error
-from wardbook.accounts.tests.sign_in import sign_in_with_code
+from testing.sign_in import sign_in_with_code
 from wardbook.audit.models import AuditEvent
 
 NEW_MOBILE = "9123456780"

@@ -26,21 +26,21 @@ def list_billed_items(response):
 @pytest.mark.parametrize(
     ("hourly_rate", "expected_amount"), [("3000", "4750.00"), ("1000", "1583.33"), ("0.30", "0.48")]
 )
-def test_room_is_charged_pro_rata(doctor, set_time, hourly_rate, expected_amount):
+def test_room_is_charged_pro_rata(doctor, time_machine, hourly_rate, expected_amount):
     ot_room = OtRoomFactory(facility=doctor.facility, name="OT A", hourly_rate=Decimal(hourly_rate))
     ot_case = create_started_case(doctor, ot_room=ot_room)
-    set_time("2027-03-02 11:35")
+    time_machine.move_to(parse_ist("2027-03-02 11:35"))
 
     response = post_completion(doctor, ot_case)
 
     assert list_billed_items(response) == [("OT A (95 min)", expected_amount, 1)]
 
 
-def test_previewed_end_time_bills_the_previewed_amount(doctor, set_time):
+def test_previewed_end_time_bills_the_previewed_amount(doctor, time_machine):
     ot_case = create_started_case(doctor)
-    set_time("2027-03-02 11:35")
+    time_machine.move_to(parse_ist("2027-03-02 11:35"))
     preview = create_client(doctor).get(f"/ot-cases/{ot_case.id}/room-charge").json()
-    set_time("2027-03-02 11:50")
+    time_machine.move_to(parse_ist("2027-03-02 11:50"))
 
     response = post_completion(doctor, ot_case, ended_at=preview["ended_at"])
 
@@ -55,17 +55,17 @@ def test_unstarted_case_has_no_room_charge(doctor):
     assert get_error(response) == (409, "invalid_state")
 
 
-def test_case_left_open_is_charged_up_to_its_real_end(doctor, set_time):
+def test_case_left_open_is_charged_up_to_its_real_end(doctor, time_machine):
     ot_case = create_started_case(doctor)
-    set_time("2027-03-04 09:00")
+    time_machine.move_to(parse_ist("2027-03-04 09:00"))
 
     response = post_completion(doctor, ot_case, ended_at=parse_ist("2027-03-02 11:00"))
 
     assert response.json()["total_amount"] == "3000.00"
 
 
-def test_case_started_late_is_charged_from_its_real_start(doctor, visit, set_time):
-    set_time("2027-03-02 12:00")
+def test_case_started_late_is_charged_from_its_real_start(doctor, visit, time_machine):
+    time_machine.move_to(parse_ist("2027-03-02 12:00"))
     ot_case = create_started_case(doctor, visit=visit)
 
     response = post_completion(doctor, ot_case, started_at=parse_ist("2027-03-02 11:30"))
@@ -103,10 +103,10 @@ def test_listed_and_typed_items_are_billed(doctor):
     assert response.json()["total_amount"] == "9901.00"
 
 
-def test_line_records_the_ward_primary_doctor_and_start_date(admin, doctor, visit, set_time):
-    set_time("2027-03-02 23:00")
+def test_line_records_the_ward_primary_doctor_and_start_date(admin, doctor, visit, time_machine):
+    time_machine.move_to(parse_ist("2027-03-02 23:00"))
     ot_case = create_started_case(doctor, visit=visit)
-    set_time("2027-03-03 01:00")
+    time_machine.move_to(parse_ist("2027-03-03 01:00"))
 
     post_completion(admin, ot_case)
 
@@ -172,19 +172,19 @@ def test_doctor_cannot_override_the_room_charge(doctor):
     assert get_error(response) == (403, "permission_denied")
 
 
-def test_room_charge_over_the_amount_limit_is_refused(doctor, set_time):
+def test_room_charge_over_the_amount_limit_is_refused(doctor, time_machine):
     ot_room = OtRoomFactory(facility=doctor.facility, hourly_rate=MAX_AMOUNT)
     ot_case = create_started_case(doctor, ot_room=ot_room)
-    set_time("2027-03-02 12:00")
+    time_machine.move_to(parse_ist("2027-03-02 12:00"))
 
     response = post_completion(doctor, ot_case)
 
     assert get_field_error_codes(response) == {"ended_at": "ot_room_charge_too_large"}
 
 
-def test_completing_twice_charges_once(doctor, set_time):
+def test_completing_twice_charges_once(doctor, time_machine):
     ot_case = create_started_case(doctor)
-    set_time("2027-03-02 11:00")
+    time_machine.move_to(parse_ist("2027-03-02 11:00"))
     post_completion(doctor, ot_case)
 
     response = post_completion(doctor, ot_case)

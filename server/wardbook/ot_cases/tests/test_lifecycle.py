@@ -2,6 +2,7 @@ import pytest
 
 from testing.api import create_client, get_error, get_field_error_codes
 from testing.factories import OtRoomFactory, StaffFactory
+from testing.times import parse_ist
 from wardbook.audit.models import AuditEvent
 from wardbook.ot_cases.tests.support import (
     build_slot,
@@ -57,10 +58,10 @@ def test_unstarted_case_cannot_be_completed(doctor):
     assert get_error(response) == (409, "invalid_state")
 
 
-def test_overrun_into_the_next_slot_can_be_completed(doctor, ot_room, set_time):
+def test_overrun_into_the_next_slot_can_be_completed(doctor, ot_room, time_machine):
     ot_case = create_started_case(doctor, "2027-03-02 10:00", ot_room=ot_room)
     create_scheduled_case(doctor, "2027-03-02 11:00", ot_room=ot_room)
-    set_time("2027-03-02 11:40")
+    time_machine.move_to(parse_ist("2027-03-02 11:40"))
 
     response = post_case_action(doctor, ot_case, "complete", notes="Adhesions")
 

@@ -4,6 +4,7 @@ from django.test.utils import CaptureQueriesContext
 
 from testing.api import create_client, get_field_error_codes
 from testing.factories import StaffFactory
+from testing.times import parse_ist
 from wardbook.ot_cases.tests.support import (
     create_requested_case,
     create_scheduled_case,
@@ -34,30 +35,30 @@ def test_case_shows_on_each_day_of_its_slot(doctor, duration_minutes, expected_d
     assert list_march_days_with_cases(doctor) == expected_days
 
 
-def test_case_left_in_progress_shows_on_each_day_up_to_today(doctor, set_time):
+def test_case_left_in_progress_shows_on_each_day_up_to_today(doctor, time_machine):
     create_started_case(doctor)
-    set_time("2027-03-04 09:00")
+    time_machine.move_to(parse_ist("2027-03-04 09:00"))
 
     assert list_march_days_with_cases(doctor) == [2, 3, 4]
 
 
-def test_case_that_overran_midnight_shows_on_both_days(doctor, set_time):
-    set_time("2027-03-02 22:30")
+def test_case_that_overran_midnight_shows_on_both_days(doctor, time_machine):
+    time_machine.move_to(parse_ist("2027-03-02 22:30"))
     ot_case = create_started_case(doctor, "2027-03-02 22:30")
-    set_time("2027-03-03 00:20")
+    time_machine.move_to(parse_ist("2027-03-03 00:20"))
     post_case_action(doctor, ot_case, "complete", notes="Adhesions")
 
     assert list_march_days_with_cases(doctor) == [2, 3]
 
 
-def test_open_cases_are_listed_whatever_their_day(doctor, set_time):
+def test_open_cases_are_listed_whatever_their_day(doctor, time_machine):
     open_cases = [
         create_started_case(doctor, "2027-03-02 10:00"),
         create_scheduled_case(doctor, "2027-03-02 11:00"),
         create_requested_case(doctor),
     ]
     create_completed_case(doctor)
-    set_time("2027-03-20 09:00")
+    time_machine.move_to(parse_ist("2027-03-20 09:00"))
 
     assert list_case_ids(doctor, is_open="true") == [str(ot_case.id) for ot_case in open_cases]
 

@@ -5,6 +5,7 @@ import pytest
 from testing.api import create_client, get_error
 from testing.concurrency import run_concurrently
 from testing.factories import create_visit
+from testing.times import parse_ist
 from wardbook.ot_cases.models import OtCase
 from wardbook.ot_cases.tests.support import (
     build_slot,
@@ -55,9 +56,9 @@ def test_starts_in_one_room_have_one_winner(doctor, ot_room):
     assert sorted(map(get_error, responses)) == [(200, None), (409, "ot_room_in_use")]
 
 
-def test_simultaneous_completions_charge_once(doctor, set_time):
+def test_simultaneous_completions_charge_once(doctor, time_machine):
     ot_case = create_started_case(doctor)
-    set_time("2027-03-02 11:00")
+    time_machine.move_to(parse_ist("2027-03-02 11:00"))
     request = partial(post_case_action, doctor, ot_case, "complete", notes="Uneventful")
 
     responses = run_concurrently(request, request)

@@ -3,11 +3,11 @@ from datetime import timedelta
 import pytest
 
 from testing.api import create_client, get_error, get_field_error_codes
+from testing.charts import get_header, patch_visit, post_vitals
 from testing.factories import BedFactory, PatientFactory, StaffFactory, create_visit
 from testing.times import parse_ist
 from wardbook.adt.services.discharges import discharge_patient
 from wardbook.audit.models import AuditEvent
-from wardbook.clinical.tests.support import get_header, patch_visit, post_vitals
 from wardbook.core.models import update_row
 from wardbook.dashboard.selectors.chart_headers import select_chart_headers
 from wardbook.visits.models import Visit

@@ -1,13 +1,4 @@
-from decimal import Decimal
-
 from testing.api import create_client
-from testing.factories import BedFactory
-
-
-def create_icu_bed(facility):
-    return BedFactory(
-        facility=facility, ward__ward_type__kind="icu", ward__ward_type__daily_rate=Decimal(5000)
-    )
 
 
 def post_transfer(staff, visit, **overrides):
