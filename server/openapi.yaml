@@ -7174,6 +7174,7 @@ components:
           - doctor
           - nurse
           - staff
+          - ''
           type: string
           readOnly: true
         registration_no:

@@ -59,6 +59,9 @@ class TokenSerializer(serializers.Serializer):
 
 
 class UserSerializer(serializers.ModelSerializer):
+    # DRF drops `allow_blank` from a generated read-only field. A new user has no role yet.
+    role = serializers.ChoiceField(Role.choices, allow_blank=True, read_only=True)
+
     class Meta:
         model = User
         fields = read_only_fields = (
