@@ -34,6 +34,7 @@ INSTALLED_APPS = [
 ]
 
 MIDDLEWARE = [
+    "wardbook.core.request_ids.RequestIdMiddleware",
     "django.middleware.security.SecurityMiddleware",
     "corsheaders.middleware.CorsMiddleware",
     "django.middleware.common.CommonMiddleware",
@@ -52,6 +53,7 @@ MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
 TIME_ZONE = "Asia/Kolkata"
 USE_I18N = False
 
+DATABASE_CONNECT_TIMEOUT_SECONDS = 5
 DATA_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
 
 CORS_ALLOWED_ORIGINS = env.list("CORS_ALLOWED_ORIGINS", default=[])
@@ -104,10 +106,19 @@ SPECTACULAR_SETTINGS = {
 
 
 def build_database_settings(database_url: str) -> dict[str, Any]:
-    """Return `DATABASES` with the connection pool that Django needs under ASGI."""
+    """Return `DATABASES` with the pool that Django needs under ASGI, unless its size is 0."""
     database = env.db_url_config(database_url)
-    database.setdefault("OPTIONS", {})["pool"] = {
-        "min_size": 1,
-        "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-    }
+    options = database.setdefault("OPTIONS", {})
+    options.setdefault("connect_timeout", DATABASE_CONNECT_TIMEOUT_SECONDS)
+    pool_size = env.int("DATABASE_POOL_SIZE", default=10)
+    if pool_size:
+        options["pool"] = {
+            "min_size": 1,
+            "max_size": pool_size,
+            # The delay between attempts doubles up to this limit. With the default of 300 s, the
+            # pool can stay empty for two minutes after PostgreSQL has returned.
+            "reconnect_timeout": DATABASE_CONNECT_TIMEOUT_SECONDS,
+        }
+    else:
+        database["CONN_MAX_AGE"] = None
     return {"default": {**database, "CONN_HEALTH_CHECKS": True}}

@@ -77,10 +77,17 @@ LOGGING = {
     "formatters": {
         "redacted": {
             "class": "config.log_formatter.RedactingFormatter",
-            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+            "format": "%(asctime)s %(levelname)s %(request_id)s %(name)s %(message)s",
         }
     },
-    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacted"}},
+    "filters": {"request_id": {"()": "wardbook.core.request_ids.RequestIdFilter"}},
+    "handlers": {
+        "console": {
+            "class": "logging.StreamHandler",
+            "filters": ["request_id"],
+            "formatter": "redacted",
+        }
+    },
     "root": {"handlers": ["console"], "level": "WARNING"},
     # These loggers come with handlers of their own, which would bypass the formatter.
     "loggers": {
