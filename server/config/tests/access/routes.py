@@ -32,23 +32,21 @@ def list_configured_routes(resolver=None, prefix="/"):
             yield normalize_route(f"{method} {path}")
 
 
+def fill_placeholders(text, row_ids):
+    """Without `row_ids`, each placeholder gets an id that does not exist."""
+    return PLACEHOLDER_PATTERN.sub(
+        lambda match: row_ids[match[1]] if row_ids else str(uuid.uuid4()),
+        text.replace("{today}", timezone.localdate().isoformat()),
+    )
+
+
 def send_request(client, route, body=None, row_ids=None):
-    """Send the request with its placeholders filled in, then roll its changes back.
-
-    Without `row_ids`, each placeholder gets an id that does not exist.
-    """
-
-    def fill_placeholders(text):
-        return PLACEHOLDER_PATTERN.sub(
-            lambda match: row_ids[match[1]] if row_ids else str(uuid.uuid4()),
-            text.replace("{today}", timezone.localdate().isoformat()),
-        )
-
-    method, url = fill_placeholders(route).split()
+    """Send the request with its placeholders filled in, then roll its changes back."""
+    method, url = fill_placeholders(route, row_ids).split()
     if isinstance(body, bytes):
         data, content_type = body, "image/png"
     else:
-        data, content_type = fill_placeholders(json.dumps(body or {})), "application/json"
+        data, content_type = fill_placeholders(json.dumps(body or {}), row_ids), "application/json"
     savepoint_id = transaction.savepoint()
     response = client.generic(method, url, data, content_type)
     transaction.savepoint_rollback(savepoint_id)

@@ -24,6 +24,26 @@ from wardbook.ot_cases.services.lifecycle import complete_ot_case, start_ot_case
 # Every text that only chart readers may see starts with this marker.
 CHART_TEXT_MARKER = "CHART-TEXT"
 VITALS_VALUES = {"pulse": 187, "sys_bp": 233, "dia_bp": 141, "spo2": 73, "resp_rate": 53}
+# The rows whose ids are tried in each query or body field. A path names its row itself.
+ROW_NAMES_BY_FIELD = {
+    "actor_id": ["doctor"],
+    "after_id": ["visit", "approved_transfer", "charge"],
+    "bed_id": ["icu_bed"],
+    "charge_items": ["price_item"],
+    "corrects_note_id": ["own_note"],
+    "doctor_id": ["doctor"],
+    "nurse_ids": ["nurse"],
+    "ot_room_id": ["ot_room"],
+    "patient_id": ["patient", "admitted_patient"],
+    "price_item_id": ["price_item"],
+    "primary_doctor_id": ["doctor"],
+    "requested_by_id": ["doctor"],
+    "surgeon_id": ["doctor"],
+    "target_ward_id": ["ward"],
+    "visit_id": ["visit"],
+    "ward_id": ["ward"],
+    "ward_type_id": ["ward_type"],
+}
 
 
 def create_charted_visit(doctor):

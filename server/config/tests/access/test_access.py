@@ -24,7 +24,12 @@ from config.tests.access.routes import (
     normalize_route,
     send_request,
 )
-from config.tests.access.rows import CHART_TEXT_MARKER, VITALS_VALUES, create_rows
+from config.tests.access.rows import (
+    CHART_TEXT_MARKER,
+    ROW_NAMES_BY_FIELD,
+    VITALS_VALUES,
+    create_rows,
+)
 from testing.api import create_client, get_error
 from testing.factories import StaffFactory
 from testing.times import parse_ist
@@ -34,26 +39,6 @@ from wardbook.facilities.scoping import FacilityViewSet
 
 FACILITY_REQUESTS = [*FACILITY_ROUTES.items(), *ADDITIONAL_REQUESTS]
 
-# The rows whose ids are tried in each query or body field. A path names its row itself.
-ROW_NAMES_BY_FIELD = {
-    "actor_id": ["doctor"],
-    "after_id": ["visit", "approved_transfer", "charge"],
-    "bed_id": ["icu_bed"],
-    "charge_items": ["price_item"],
-    "corrects_note_id": ["own_note"],
-    "doctor_id": ["doctor"],
-    "nurse_ids": ["nurse"],
-    "ot_room_id": ["ot_room"],
-    "patient_id": ["patient", "admitted_patient"],
-    "price_item_id": ["price_item"],
-    "primary_doctor_id": ["doctor"],
-    "requested_by_id": ["doctor"],
-    "surgeon_id": ["doctor"],
-    "target_ward_id": ["ward"],
-    "visit_id": ["visit"],
-    "ward_id": ["ward"],
-    "ward_type_id": ["ward_type"],
-}
 # The existing row whose id is sent as the client-generated `id` of a new one.
 ROW_NAME_BY_CREATE_ROUTE = {
     "POST /patients": "patient",
