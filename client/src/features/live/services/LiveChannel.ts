@@ -5,9 +5,14 @@ export interface Alert {
   visit_id: string;
 }
 
+export interface Change {
+  resources: string[];
+  visit_id: string | null;
+}
+
 export type LiveEvent =
   | { type: 'ready' | 'heartbeat' | 'access.changed' }
-  | { type: 'occupancy.changed'; resources: string[]; visit_id: string | null }
+  | ({ type: 'occupancy.changed' } & Change)
   | ({ type: 'alert.raised' } & Alert);
 
 export interface ChannelCredentials {

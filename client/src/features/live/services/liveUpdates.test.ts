@@ -57,13 +57,16 @@ async function acceptConnection() {
 }
 
 /** Caches a query as a screen does, and returns the function that refetches it. */
-function addQuery(queryKey, { isFocused = true } = {}) {
-  const queryFn = jest.fn(async () => 'data');
-  const observer = new QueryObserver(queryClient, { queryKey, queryFn, initialData: 'data' });
-  if (isFocused) {
-    observer.subscribe(jest.fn());
-  }
+function addQuery(queryKey, { isFocused = true, data = 'data' } = {}) {
+  const queryFn = jest.fn(async () => data);
+  const options = { queryKey, queryFn, initialData: data, enabled: isFocused };
+  new QueryObserver(queryClient, options).subscribe(jest.fn());
   return queryFn;
+}
+
+function addWardCharts(wardId, visitId) {
+  const data = { results: [{ visit: { id: visitId } }] };
+  return addQuery(['ward_charts', { ward_id: wardId }], { data });
 }
 
 test('the token travels in the first message and not in the URL', () => {
@@ -82,6 +85,26 @@ test('an event refetches only the resources and the visit that it names', async 
   await jest.advanceTimersByTimeAsync(JITTER_MS);
 
   expect(queryFns.map(({ mock }) => mock.calls.length)).toEqual([1, 0, 1, 0]);
+});
+
+test("a new note refetches the charts of its patient's ward only", async () => {
+  await acceptConnection();
+  const queryFns = [addWardCharts('general', 'a'), addWardCharts('icu', 'b')];
+
+  receiveChange([], 'a');
+  await jest.advanceTimersByTimeAsync(JITTER_MS);
+
+  expect(queryFns.map(({ mock }) => mock.calls.length)).toEqual([1, 0]);
+});
+
+test('an admission refetches the charts of an open ward', async () => {
+  await acceptConnection();
+  const fetchCharts = addWardCharts('general', 'a');
+
+  receiveChange(['beds'], 'new visit');
+  await jest.advanceTimersByTimeAsync(JITTER_MS);
+
+  expect(fetchCharts).toHaveBeenCalledTimes(1);
 });
 
 test('an event marks an unfocused screen stale without refetching it', async () => {

@@ -1,8 +1,8 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
-import { getVisitKey } from '@/features/visits/services/visit';
 import { requestProbe } from '@/shared/api/connectivity';
 
+import { listChangedKeys } from './changedKeys';
 import { LiveChannel, type Alert, type ChannelCredentials, type LiveEvent } from './LiveChannel';
 import { ALL_QUERIES, RefetchScheduler } from './RefetchScheduler';
 
@@ -52,10 +52,7 @@ export function startLiveUpdates({
         scheduler.scheduleRefetch(ALL_QUERIES);
         break;
       case 'occupancy.changed':
-        event.resources.forEach((resource) => scheduler.scheduleRefetch([resource]));
-        if (event.visit_id) {
-          scheduler.scheduleRefetch(getVisitKey(event.visit_id));
-        }
+        listChangedKeys(queryClient, event).forEach((key) => scheduler.scheduleRefetch(key));
         break;
       case 'access.changed':
         void queryClient.invalidateQueries();
