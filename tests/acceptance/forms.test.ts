@@ -1,9 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
-import { createAccount } from '../support/hospital';
+import { createChart } from '../support/chart';
+import { createAccount, createHospital } from '../support/hospital';
 import { findFreePort } from '../support/testServer';
 import { pressButton, typeText } from './support/actions';
 import { launchApp } from './support/app';
+import { startFakeNetwork } from './support/FakeNetwork';
 
 test('an invalid value gets its message and stays in the field', async () => {
   await launchApp();
@@ -35,4 +38,58 @@ test('declining to discard unsaved text keeps the form', async () => {
 
   await waitFor(() => expect(device.dialogs.shownConfirmations).toHaveLength(1));
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Asha');
+});
+
+test('a half-filled form survives a screen that is opened on top of it', async () => {
+  const { admin, doctor } = await createHospital();
+  await launchApp({ account: admin, initialUrl: `/staff/${doctor.staffId}` });
+  await typeText('Full name', 'Dr Anil Rao');
+
+  act(() => router.push('/transfers'));
+  await screen.findByText('No one is waiting');
+  act(() => router.back());
+
+  expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Dr Anil Rao');
+});
+
+describe('Retry after a lost response', () => {
+  /** The server stores the complaint "Cough", but the app gets no answer. */
+  async function submitUnansweredComplaint() {
+    const { nurse, chartPath } = await createChart();
+    const network = await startFakeNetwork();
+    await launchApp({
+      account: nurse,
+      apiUrl: network.url,
+      initialUrl: `${chartPath}/add-complaint`,
+    });
+    await typeText('Complaint', 'Cough');
+    network.entryFault = async (response, forwardRequest) => {
+      network.entryFault = undefined;
+      await forwardRequest();
+      response.destroy();
+    };
+    await pressButton('Save complaint');
+    await screen.findByText('Retry');
+    return { nurse, chartPath };
+  }
+
+  test('stores the row once', async () => {
+    const { nurse, chartPath } = await submitUnansweredComplaint();
+
+    await pressButton('Retry');
+
+    await screen.findByText('Complaint saved for Ramesh Kulkarni');
+    const { data: complaints } = await nurse.api.get(`${chartPath}/complaints`);
+    expect(complaints.results).toMatchObject([{ text: 'Cough' }, { text: 'Fever for three days' }]);
+  });
+
+  test('does not report changed values as saved', async () => {
+    await submitUnansweredComplaint();
+
+    await typeText('Complaint', 'Cough with blood');
+    await pressButton('Retry');
+
+    expect(await screen.findByText(/^An earlier try was already saved/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Complaint')).toHaveDisplayValue('Cough with blood');
+  });
 });

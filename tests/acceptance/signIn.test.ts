@@ -6,7 +6,7 @@ import axios from 'axios';
 import { addMember, createHospital, fetchLatestCode, generateMobile } from '../support/hospital';
 import { pressButton, typeText } from './support/actions';
 import { launchApp } from './support/app';
-import { FakeNetwork } from './support/FakeNetwork';
+import { startFakeNetwork } from './support/FakeNetwork';
 import { advanceClock, suspendApp } from './support/phone';
 
 const TIMEOUT_MESSAGE = /You were signed out because your session timed out/;
@@ -100,17 +100,13 @@ describe('the end of a session', () => {
 });
 
 describe('the session timeout without a connection', () => {
-  const network = new FakeNetwork();
-  beforeAll(() => network.startProxy());
-  afterAll(() => network.stopProxy());
-
   async function launchAndDisconnect() {
     const { doctor } = await createHospital();
-    network.fault = undefined;
+    const network = await startFakeNetwork();
     const app = await launchApp({ account: doctor, initialUrl: '/settings', apiUrl: network.url });
     await screen.findByText('Switch facility');
     network.setAirplaneMode(true);
-    return app;
+    return { ...app, network };
   }
 
   test("applies the facility's 14 hours", async () => {
@@ -124,7 +120,7 @@ describe('the session timeout without a connection', () => {
   });
 
   test('applies on a cold start', async () => {
-    const { device, terminateApp } = await launchAndDisconnect();
+    const { device, network, terminateApp } = await launchAndDisconnect();
     terminateApp();
     advanceClock(24 * 60);
 

@@ -5,16 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { addMember, admitPatient, createHospital, createWard } from '../support/hospital';
 import { pressButton, pressControl, typeText } from './support/actions';
 import { launchApp } from './support/app';
-import { FakeNetwork } from './support/FakeNetwork';
-
-let network: FakeNetwork;
-
-beforeEach(() => {
-  network = new FakeNetwork();
-  return network.startProxy();
-});
-
-afterEach(() => network.stopProxy());
+import { startFakeNetwork } from './support/FakeNetwork';
 
 /** Ramesh Kulkarni is in Ward A, and Farida Shaikh is in the ICU with a red SpO2. */
 async function createTwoWards() {
@@ -99,6 +90,7 @@ test('an opened ward can be filtered offline, beyond its first 30 rows', async (
   const { beds } = await createWard(hospital, { bedLabels });
   const visits = await Promise.all(beds.map((bed) => admitPatient(hospital, bed)));
   await hospital.doctor.api.post(`/visits/${visits[30].id}/vitals`, { spo2: 88 });
+  const network = await startFakeNetwork();
   await launchApp({ account: hospital.doctor, initialUrl: '/patients', apiUrl: network.url });
   await screen.findByText('31 patients');
 
@@ -112,6 +104,7 @@ test('an opened ward can be filtered offline, beyond its first 30 rows', async (
 test('queued vitals count in the row and in the filters', async () => {
   const hospital = await createHospital();
   await admitPatient(hospital, (await createWard(hospital)).beds[0]);
+  const network = await startFakeNetwork();
   await launchApp({ account: hospital.doctor, initialUrl: '/patients', apiUrl: network.url });
   await pressButton('Add vitals for Ramesh Kulkarni');
   await typeText('SpO₂', '88');
@@ -127,6 +120,7 @@ test('queued vitals count in the row and in the filters', async () => {
 
 test('a list of 450 patients mounts only the rows near the screen', async () => {
   const { doctor } = await createTwoWards();
+  const network = await startFakeNetwork();
   // Copies of a real row take the place of 450 admissions.
   network.fault = async (response, forwardRequest) => {
     const body = JSON.parse(await readText(await forwardRequest()));

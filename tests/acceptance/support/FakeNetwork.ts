@@ -20,10 +20,10 @@ export function respondWithHtml(status: number): Fault {
 }
 
 /** A loopback proxy between the app and the test server. It carries no WebSocket. */
-export class FakeNetwork {
+class FakeNetwork {
   /** Applies to every request. */
   fault?: Fault;
-  /** Applies to the requests that post vitals or a note. */
+  /** Applies to the requests that post vitals, a note or a complaint. */
   entryFault?: Fault;
   /** The body of each such request that was sent while `fault` was not set. */
   entryBodies: string[] = [];
@@ -53,7 +53,7 @@ export class FakeNetwork {
 
   private async handleRequest(request: http.IncomingMessage, response: http.ServerResponse) {
     const body = await readText(request);
-    const isEntry = request.method === 'POST' && /\/(vitals|notes)$/.test(request.url!);
+    const isEntry = request.method === 'POST' && /\/(vitals|notes|complaints)$/.test(request.url!);
     if (isEntry && !this.fault) {
       this.entryBodies.push(body);
     }
@@ -73,4 +73,15 @@ export class FakeNetwork {
       serverResponse.pipe(response.writeHead(serverResponse.statusCode, serverResponse.headers));
     }
   }
+}
+
+let runningNetwork: FakeNetwork | undefined;
+
+afterEach(() => runningNetwork?.stopProxy());
+
+/** The network stops when the test ends. */
+export async function startFakeNetwork(): Promise<FakeNetwork> {
+  runningNetwork = new FakeNetwork();
+  await runningNetwork.startProxy();
+  return runningNetwork;
 }

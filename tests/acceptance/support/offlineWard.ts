@@ -10,13 +10,9 @@ import {
 import { listStorageKeys, openPersistedCache } from '../../support/offlineStorage';
 import { pressButton, typeText } from './actions';
 import { launchApp } from './app';
-import { FakeNetwork } from './FakeNetwork';
+import { startFakeNetwork } from './FakeNetwork';
 
 export const PATIENT_NAMES = ['Ramesh Kulkarni', 'Farida Shaikh', 'Joseph Mathew'];
-
-let runningNetwork: FakeNetwork | undefined;
-
-afterEach(() => runningNetwork?.stopProxy());
 
 /** "Ward A" with the first `patientCount` of PATIENT_NAMES in bed order, and its nurse. */
 export async function createOccupiedWard(patientCount = 1) {
@@ -32,9 +28,7 @@ export async function createOccupiedWard(patientCount = 1) {
 
 /** Opens the Patients tab through a FakeNetwork, and waits until `expectedResources` are stored. */
 export async function openWardList(account: Member, expectedResources = ['visits', 'ward_charts']) {
-  const network = new FakeNetwork();
-  runningNetwork = network;
-  await network.startProxy();
+  const network = await startFakeNetwork();
   const launchOptions = { apiUrl: network.url, initialUrl: '/patients' };
   let app = await launchApp({ account, ...launchOptions });
   const { device } = app;

@@ -7,11 +7,12 @@ import {
 } from '@tanstack/react-query';
 import type { AxiosInstance, AxiosResponse } from 'axios';
 import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useDevice } from '@/shared/device/DeviceContext';
 import { useSession } from '@/shared/session/SessionProvider';
 
+import { ApiError } from './errors';
 import type { Page } from './types';
 
 /** The largest `limit` that the server accepts. */
@@ -25,16 +26,20 @@ interface GetRequest {
 
 type QueryOptions<Body, Data> = Omit<UseQueryOptions<Body, Error, Data>, 'queryKey' | 'queryFn'>;
 
-/** A GET request that refetches only while its screen has focus. */
+/**
+ * A GET request that refetches only while its screen has focus. A covered screen stays subscribed,
+ * because garbage collection of its data would unmount a half-filled form.
+ */
 export function useApiQuery<Body, Data = Body>({
   url,
   params,
+  enabled = true,
   ...queryOptions
 }: GetRequest & QueryOptions<Body, Data>) {
   const { api } = useSession();
   return useQuery({
     queryFn: async () => (await api.get<Body>(url, { params })).data,
-    subscribed: useIsFocused(),
+    enabled: useIsFocused() && enabled,
     ...queryOptions,
   });
 }
@@ -73,7 +78,7 @@ export function useMergedPages<Body extends Page<unknown>, Data>(
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) => (page.next ? offset + page.results.length : null),
     select: mergePages,
-    subscribed: useIsFocused(),
+    enabled: useIsFocused(),
   });
 }
 
@@ -86,16 +91,34 @@ export function useApiMutation<Variables = void, Body = unknown>(
   });
 }
 
-/** The `id` of the row that a form creates. It stays the same across retries. */
-export function useClientId(): string {
+/** Creates one row at `url`, under an `id` that stays the same across retries. */
+export function useApiCreation<Body extends object, Row>(url: string) {
   const [id] = useState(useDevice().generateUuid);
-  return id;
+  const unansweredBodies = useRef<string[]>([]);
+
+  const { mutateAsync } = useApiMutation(async (api, body: Body) => {
+    const bodyJson = JSON.stringify(body);
+    const response = await api.post<Row>(url, { ...body, id }).catch((error: ApiError) => {
+      if (error.isTransient) {
+        unansweredBodies.current.push(bodyJson);
+      }
+      throw error;
+    });
+    // With 200 the server returns the row that an earlier request stored, and ignores this body.
+    if (response.status === 200 && unansweredBodies.current.some((json) => json !== bodyJson)) {
+      throw new ApiError('earlier_attempt_saved', response.status);
+    }
+    return response;
+  });
+  return { id, mutateAsync };
 }
 
 function getPageRows<Row>(page: Page<Row>): Row[] {
   return page.results;
 }
 
-function flattenPages<Row>({ pages }: { pages: Page<Row>[] }): Row[] {
-  return pages.flatMap(getPageRows);
+/** A row inserted between two page requests shifts the offsets, which would repeat a row. */
+export function flattenPages<Row>({ pages }: { pages: Page<Row>[] }): Row[] {
+  const rows = pages.flatMap(getPageRows);
+  return [...new Map(rows.map((row) => [(row as { id?: string }).id ?? row, row])).values()];
 }

@@ -36,7 +36,7 @@ interface AdmitFormProps {
 export function AdmitForm({ patientId, initialBedId = '' }: AdmitFormProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const admitPatient = useAdmitPatient(patientId);
+  const admitPatient = useAdmitPatient();
   const { step, previousStep, nextStep, setStep } = useAdmissionSteps();
   const form = useForm({
     resolver: zodResolver(admissionSchema),
@@ -54,7 +54,7 @@ export function AdmitForm({ patientId, initialBedId = '' }: AdmitFormProps) {
 
   async function submitAdmission(values: AdmissionValues) {
     try {
-      return await admitPatient.mutateAsync(buildAdmissionBody(values));
+      return await admitPatient.mutateAsync(buildAdmissionBody(patientId, values));
     } catch (error) {
       if (hasErrorCode(error, 'bed_unavailable')) {
         form.setError('bed_id', { type: error.code });

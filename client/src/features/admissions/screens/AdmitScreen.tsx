@@ -36,7 +36,7 @@ export function AdmitScreen() {
               />
             );
           }
-          return <AdmitForm patientId={patientId} initialBedId={bedId} />;
+          return <AdmitForm key={patientId} patientId={patientId} initialBedId={bedId} />;
         }}
       </QueryContent>
     </Screen>

@@ -44,9 +44,10 @@ export function findStepOfField(fieldName: string | undefined): AdmissionStep | 
   return ADMISSION_STEPS.find((step) => FIELDS_BY_STEP[step].some((name) => name === fieldName));
 }
 
-export function buildAdmissionBody(values: AdmissionValues) {
+export function buildAdmissionBody(patientId: string, values: AdmissionValues) {
   return {
     ...values,
+    patient_id: patientId,
     daily_rate_override: values.daily_rate_override || null,
     admission_fee_override: values.admission_fee_override || null,
   };

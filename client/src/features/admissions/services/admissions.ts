@@ -1,14 +1,11 @@
 import { getVisitKey } from '@/features/visits/services/visit';
-import { useApiMutation, useApiQuery, useClientId } from '@/shared/api/hooks';
+import { useApiCreation, useApiMutation, useApiQuery } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 type Visit = Schemas['Visit'];
 
-export function useAdmitPatient(patientId: string) {
-  const id = useClientId();
-  return useApiMutation((api, body: Omit<Schemas['AdmitPatientRequest'], 'patient_id'>) =>
-    api.post<Visit>('/visits', { id, patient_id: patientId, ...body }),
-  );
+export function useAdmitPatient() {
+  return useApiCreation<Schemas['AdmitPatientRequest'], Visit>('/visits');
 }
 
 export function useChangeCareTeam(visitId: string) {

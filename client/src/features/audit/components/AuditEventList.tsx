@@ -14,12 +14,7 @@ import { spacing } from '@/constants/tokens';
 import { formatDate } from '@/shared/formatting/time';
 import { useServerNow } from '@/shared/serverClock';
 
-import {
-  removeRepeatedEvents,
-  useAuditEvents,
-  type AuditEvent,
-  type AuditFilters,
-} from '../services/auditEvents';
+import { useAuditEvents, type AuditEvent, type AuditFilters } from '../services/auditEvents';
 import { AuditEventCard } from './AuditEventCard';
 
 interface AuditEventListProps {
@@ -70,11 +65,7 @@ export function AuditEventList({ filters, onClearFilters }: AuditEventListProps)
     );
   }
 
-  return (
-    <QueryContent query={query}>
-      {(events) => renderList(removeRepeatedEvents(events))}
-    </QueryContent>
-  );
+  return <QueryContent query={query}>{renderList}</QueryContent>;
 }
 
 const styles = StyleSheet.create({

@@ -18,8 +18,3 @@ export function useAuditEvents({ actorId, patient, dateRange }: AuditFilters) {
     params,
   });
 }
-
-/** An event recorded between two page requests shifts the offsets, which repeats a row. */
-export function removeRepeatedEvents(events: AuditEvent[]): AuditEvent[] {
-  return [...new Map(events.map((event) => [event.id, event])).values()];
-}

@@ -1,5 +1,5 @@
 import { getVisitKey } from '@/features/visits/services/visit';
-import { useApiMutation, useApiQuery, useClientId } from '@/shared/api/hooks';
+import { useApiCreation, useApiMutation, useApiQuery } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 export type ChargeLine = Schemas['ChargeLine'];
@@ -12,17 +12,11 @@ export function useCharges(visitId: string) {
 }
 
 export function useAddCharge(visitId: string) {
-  const id = useClientId();
-  return useApiMutation((api, body: Schemas['AddChargeRequest']) =>
-    api.post<ChargeLine>(`/visits/${visitId}/charges`, { id, ...body }),
-  );
+  return useApiCreation<Schemas['AddChargeRequest'], ChargeLine>(`/visits/${visitId}/charges`);
 }
 
 export function useAddDiscount(visitId: string) {
-  const id = useClientId();
-  return useApiMutation((api, body: Schemas['AddDiscountRequest']) =>
-    api.post<ChargeLine>(`/visits/${visitId}/discounts`, { id, ...body }),
-  );
+  return useApiCreation<Schemas['AddDiscountRequest'], ChargeLine>(`/visits/${visitId}/discounts`);
 }
 
 export function useVoidCharge(lineId: string) {

@@ -1,5 +1,5 @@
 import { getChartEntriesKey } from '@/features/visits/services/chartEntries';
-import { useApiMutation, useApiPages, useClientId } from '@/shared/api/hooks';
+import { useApiCreation, useApiPages } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 export function useComplaintPages(visitId: string) {
@@ -10,8 +10,7 @@ export function useComplaintPages(visitId: string) {
 }
 
 export function useAddComplaint(visitId: string) {
-  const id = useClientId();
-  return useApiMutation((api, body: Schemas['AddComplaintRequest']) =>
-    api.post<Schemas['Complaint']>(`/visits/${visitId}/complaints`, { ...body, id }),
+  return useApiCreation<Schemas['AddComplaintRequest'], Schemas['Complaint']>(
+    `/visits/${visitId}/complaints`,
   );
 }

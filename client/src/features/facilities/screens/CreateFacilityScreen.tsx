@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { Screen, useToast } from '@/components/ui';
-import { useClientId } from '@/shared/api/hooks';
 
 import { FacilityForm } from '../components/FacilityForm';
 import { useCreateFacility } from '../services/facilities';
@@ -10,7 +9,6 @@ import { useOpenFacility } from '../services/useOpenFacility';
 export function CreateFacilityScreen() {
   const { t } = useTranslation();
   const showToast = useToast();
-  const id = useClientId();
   const createFacility = useCreateFacility();
   const openFacility = useOpenFacility();
 
@@ -18,8 +16,8 @@ export function CreateFacilityScreen() {
     <Screen title={t('facilities.create.title')} subtitle={t('facilities.create.subtitle')}>
       <FacilityForm
         submitLabel={t('facilities.create.title')}
-        onSubmit={(details) => createFacility.mutateAsync({ id, ...details })}
-        onSuccess={({ name }) => {
+        onSubmit={createFacility.mutateAsync}
+        onSuccess={({ id, name }) => {
           showToast(t('facilities.create.done', { name }));
           openFacility(id, { shouldOpenSetup: true });
         }}

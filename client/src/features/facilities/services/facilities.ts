@@ -1,4 +1,4 @@
-import { useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import { useApiCreation, useApiList, useApiQuery } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 const INVITE_POLL_INTERVAL_MS = 5000;
@@ -20,7 +20,5 @@ export function useFacilityDetail(facilityId: string) {
 }
 
 export function useCreateFacility() {
-  return useApiMutation((api, body: Schemas['CreateFacilityRequest']) =>
-    api.post<Schemas['Facility']>('/facilities', body),
-  );
+  return useApiCreation<Schemas['CreateFacilityRequest'], Schemas['Facility']>('/facilities');
 }

@@ -50,13 +50,18 @@ export function QueueSenderProvider({ children }: PropsWithChildren) {
 
   useEffect(() => {
     const entries = syncQueue.getState().entries.filter(({ status }) => status === 'confirmed');
+    // The next run cancels this refetch, which then resolves without having fetched the entries.
+    let isSuperseded = false;
     if (isOnline && entries.length > 0) {
       // After a failed refetch the entries stay on screen until the next flush or reconnect.
       refetchAffectedQueries(queryClient, entries).then(
-        () => syncQueue.evictEntries(entries),
+        () => !isSuperseded && syncQueue.evictEntries(entries),
         () => undefined,
       );
     }
+    return () => {
+      isSuperseded = true;
+    };
   }, [isOnline, lastFlush, queryClient, syncQueue]);
 
   return <QueueSenderContext value={{ queueSender, ...lastFlush }}>{children}</QueueSenderContext>;
@@ -69,11 +74,14 @@ async function refetchAffectedQueries(queryClient: QueryClient, entries: QueuedE
   function isAffected(query: Query): boolean {
     const isWardQuery = wardIds.has(getQueryWardId(query.queryKey));
     // A query restored from storage has no queryFn until a screen uses it.
-    return query.isActive() || (isWardQuery && query.options.queryFn !== undefined);
+    const isFetchable = query.options.queryFn !== undefined && !query.isStatic();
+    return isFetchable && (query.isActive() || isWardQuery);
   }
 
   // A request that started before the confirmation can lack the entry.
   await queryClient.cancelQueries({ predicate: isAffected });
   await queryClient.invalidateQueries({ refetchType: 'none' });
-  await queryClient.refetchQueries({ predicate: isAffected }, { throwOnError: true });
+  // `refetchQueries` would skip the queries of a covered screen.
+  const queries = queryClient.getQueryCache().findAll({ predicate: isAffected });
+  await Promise.all(queries.map((query) => query.fetch()));
 }

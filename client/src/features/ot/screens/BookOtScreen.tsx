@@ -8,7 +8,6 @@ import { Form } from '@/components/form';
 import { Card, Section, useToast } from '@/components/ui';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
 import { VisitScreen } from '@/features/visits/components/VisitScreen';
-import { useClientId } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 import { requiredText } from '@/shared/forms/schemas';
 
@@ -37,7 +36,6 @@ export function BookOtScreen() {
 function BookingForm({ visit }: { visit: Schemas['Visit'] }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const id = useClientId();
   const bookCase = useBookOtCase();
   const form = useForm({
     resolver: zodResolver(bookingSchema),
@@ -57,14 +55,14 @@ function BookingForm({ visit }: { visit: Schemas['Visit'] }) {
       <Form
         form={form}
         submitLabel={roomName ? t('ot.book.submit', { room: roomName }) : t('ot.book.request')}
-        onSubmit={(values) => bookCase.mutateAsync({ ...values, id, visit_id: visit.id })}
+        onSubmit={(values) => bookCase.mutateAsync({ ...values, visit_id: visit.id })}
         onSuccess={(otCase) => {
           showToast(formatBookingMessage(otCase));
           router.replace(`/ot-cases/${otCase.id}`);
         }}
       >
         <PatientBanner visit={visit} />
-        <OpenCases visitId={visit.id} newCaseId={id} />
+        <OpenCases visitId={visit.id} newCaseId={bookCase.id} />
         <ProcedureFields />
         <SlotFields />
       </Form>

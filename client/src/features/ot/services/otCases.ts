@@ -1,4 +1,12 @@
-import { useApiList, useApiMutation, useApiQuery, useClientId } from '@/shared/api/hooks';
+import { useId } from 'react';
+
+import {
+  MAX_PAGE_SIZE,
+  useApiCreation,
+  useApiList,
+  useApiMutation,
+  useApiQuery,
+} from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 export type OtCase = Schemas['OtCase'];
@@ -6,11 +14,11 @@ export type OtCase = Schemas['OtCase'];
 /** A request whose number is sent as the text that was typed, which the server parses. */
 type WithText<Request, Key extends keyof Request> = Omit<Request, Key> & Record<Key, string>;
 
+type BookingRequest = WithText<Schemas['BookOtCaseRequest'], 'duration_minutes'>;
+
 type CompletionRequest = Omit<Schemas['CompleteOtCaseRequest'], 'charge_items'> & {
   charge_items: WithText<Schemas['OtChargeItemRequest'], 'quantity'>[];
 };
-
-const MAX_PAGE_SIZE = 500;
 
 function useOtCases(filters: object) {
   return useApiList<OtCase>({
@@ -45,7 +53,7 @@ export function useRoomCharge(
   times: { started_at: string | null; ended_at: string | null },
 ) {
   return useApiQuery<Schemas['OtRoomCharge']>({
-    queryKey: ['ot_room_charge', useClientId(), times],
+    queryKey: ['ot_room_charge', useId(), times],
     url: `/ot-cases/${otCaseId}/room-charge`,
     params: times,
     staleTime: 'static',
@@ -54,9 +62,7 @@ export function useRoomCharge(
 }
 
 export function useBookOtCase() {
-  return useApiMutation((api, body: WithText<Schemas['BookOtCaseRequest'], 'duration_minutes'>) =>
-    api.post<OtCase>('/ot-cases', body),
-  );
+  return useApiCreation<BookingRequest, OtCase>('/ot-cases');
 }
 
 export function useUpdateOtCase(otCaseId: string) {

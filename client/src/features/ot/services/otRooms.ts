@@ -8,10 +8,12 @@ export function useOtRooms() {
   return useApiList<OtRoom>({ queryKey: ['ot_cases', 'rooms'], url: '/ot-rooms' });
 }
 
+/** Not cached, so that the edit form starts from the stored values. */
 export function useOtRoom(otRoomId: string) {
   return useApiQuery<OtRoom>({
     queryKey: ['ot_cases', 'rooms', otRoomId],
     url: `/ot-rooms/${otRoomId}`,
+    gcTime: 0,
   });
 }
 

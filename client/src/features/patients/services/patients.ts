@@ -1,10 +1,10 @@
 import type { AxiosInstance } from 'axios';
 
 import {
+  useApiCreation,
   useApiMutation,
   useApiPages,
   useApiQuery,
-  useClientId,
   usePages,
 } from '@/shared/api/hooks';
 import type { Page, Schemas } from '@/shared/api/types';
@@ -36,10 +36,7 @@ export function usePatientVisits(patientId: string) {
 }
 
 export function useRegisterPatient() {
-  const id = useClientId();
-  return useApiMutation((api, body: PatientBody) =>
-    api.post<Patient>('/patients', { id, ...body }),
-  );
+  return useApiCreation<PatientBody, Patient>('/patients');
 }
 
 export function useUpdatePatient(patientId: string) {

@@ -41,7 +41,7 @@ export function useReportRows<Name extends ReportName>(name: Name, range: DateRa
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => getNextAfterId(page),
     select: ({ pages }) => pages.flatMap((page) => page.results),
-    subscribed: useIsFocused(),
+    enabled: useIsFocused(),
   });
 }
 

@@ -8,7 +8,6 @@ import { useToast } from '@/components/ui';
 import { useWards } from '@/features/beds/services/wards';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
 import { VisitScreen } from '@/features/visits/components/VisitScreen';
-import { useClientId } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 import { requiredText } from '@/shared/forms/schemas';
 import { goBack } from '@/shared/navigation';
@@ -31,7 +30,6 @@ export function MovePatientScreen() {
 function MovePatientForm({ visit }: { visit: Schemas['Visit'] }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const id = useClientId();
   const requestTransfer = useRequestTransfer();
   const { data: wards } = useWards();
   const form = useForm({ resolver: zodResolver(moveSchema), defaultValues: { reason: '' } });
@@ -40,7 +38,6 @@ function MovePatientForm({ visit }: { visit: Schemas['Visit'] }) {
   function movePatient({ bed, reason }: z.output<typeof moveSchema>) {
     const wardKind = wards?.find((ward) => ward.id === bed.ward_id)?.ward_type.kind;
     return requestTransfer.mutateAsync({
-      id,
       visit_id: visit.id,
       target_kind: wardKind === 'ventilator' ? 'ventilator' : 'icu',
       urgency: 'urgent',

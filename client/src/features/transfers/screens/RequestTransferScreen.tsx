@@ -8,7 +8,6 @@ import { Notice, useToast } from '@/components/ui';
 import { useWards } from '@/features/beds/services/wards';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
 import { VisitScreen } from '@/features/visits/components/VisitScreen';
-import { useClientId } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 import { requiredText } from '@/shared/forms/schemas';
 import { goBack } from '@/shared/navigation';
@@ -35,7 +34,6 @@ export function RequestTransferScreen() {
 function RequestTransferForm({ visit }: { visit: Schemas['Visit'] }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const id = useClientId();
   const canApprove = usePermission('approve_transfers');
   const requestTransfer = useRequestTransfer();
   const wards =
@@ -54,7 +52,6 @@ function RequestTransferForm({ visit }: { visit: Schemas['Visit'] }) {
       onSubmit={({ target_ward_id, ...values }) =>
         requestTransfer.mutateAsync({
           ...values,
-          id,
           visit_id: visit.id,
           target_ward_id: targetKind === 'ward' ? target_ward_id : null,
         })

@@ -1,4 +1,4 @@
-import { useApiMutation, useApiPages, useApiQuery } from '@/shared/api/hooks';
+import { useApiCreation, useApiMutation, useApiPages, useApiQuery } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 export type Transfer = Schemas['Transfer'];
@@ -26,9 +26,7 @@ export function useTransfer(transferId: string) {
 }
 
 export function useRequestTransfer() {
-  return useApiMutation((api, body: Schemas['CreateTransferRequest']) =>
-    api.post<Transfer>('/transfers', body),
-  );
+  return useApiCreation<Schemas['CreateTransferRequest'], Transfer>('/transfers');
 }
 
 export function useTransferAction<Body = void>(

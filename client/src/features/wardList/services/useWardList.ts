@@ -1,6 +1,6 @@
 import { useQueuedEntries } from '@/features/offline/services/useQueuedEntries';
 import { applyQueuedVitals } from '@/features/vitals/services/queuedVitals';
-import { MAX_PAGE_SIZE, useMergedPages } from '@/shared/api/hooks';
+import { flattenPages, MAX_PAGE_SIZE, useMergedPages } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 import { useFacility } from '@/shared/session/FacilityContext';
 import { useSession } from '@/shared/session/SessionProvider';
@@ -38,10 +38,8 @@ export function useWardList(filters: WardListFilters, now: Date) {
 }
 
 function mergePages({ pages }: { pages: VisitRowPage[] }): WardList {
-  // An admission between two requests shifts a row onto the next page as well.
-  const rowsById = new Map(pages.flatMap(({ results }) => results.map((row) => [row.id, row])));
   return {
-    rows: [...rowsById.values()].map(expandVisitRow),
+    rows: flattenPages({ pages }).map(expandVisitRow),
     totalCount: pages[0]?.total_count ?? null,
     overdueCount: pages[0]?.overdue_count ?? 0,
   };
