@@ -96,7 +96,7 @@ export function useApiCreation<Body extends object, Row>(url: string) {
   const [id] = useState(useDevice().generateUuid);
   const unansweredBodies = useRef<string[]>([]);
 
-  const { mutateAsync } = useApiMutation(async (api, body: Body) => {
+  const mutation = useApiMutation(async (api, body: Body) => {
     const bodyJson = JSON.stringify(body);
     const response = await api.post<Row>(url, { ...body, id }).catch((error: ApiError) => {
       if (error.isTransient) {
@@ -110,7 +110,7 @@ export function useApiCreation<Body extends object, Row>(url: string) {
     }
     return response;
   });
-  return { id, mutateAsync };
+  return { ...mutation, id };
 }
 
 function getPageRows<Row>(page: Page<Row>): Row[] {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Form, FormLayout } from '@/components/form';
 import { Button, Notice, Row, useToast } from '@/components/ui';
-import { useActiveBeds } from '@/features/beds/services/beds';
+import { useActiveBed } from '@/features/beds/services/beds';
 import { useWards } from '@/features/beds/services/wards';
 import { ApiError, hasErrorCode } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
@@ -21,7 +21,7 @@ import {
 } from '../services/admissionForm';
 import { useAdmitPatient } from '../services/admissions';
 import { useAdmissionSteps } from '../services/useAdmissionSteps';
-import { BedStep } from './BedStep';
+import { BedField } from './BedField';
 import { CareTeamFields } from './CareTeamFields';
 import { ChargesStep } from './ChargesStep';
 import { ComplaintStep } from './ComplaintStep';
@@ -47,9 +47,9 @@ export function AdmitForm({ patientId, initialBedId = '' }: AdmitFormProps) {
     name: ['bed_id', 'primary_doctor_id'],
   });
   const { errors } = useFormState({ control: form.control, name: 'bed_id' });
-  const bed = useActiveBeds().data?.find(({ id }) => id === bedId);
+  const bed = useActiveBed(bedId);
   const ward = useWards().data?.find(({ id }) => id === bed?.ward_id);
-  const isBedTaken = !!errors.bed_id || (!!bed && bed.status !== 'free');
+  const isBedTaken = errors.bed_id?.type === 'bed_unavailable' || (!!bed && bed.status !== 'free');
   const hasFreeBed = !!ward && !isBedTaken;
 
   async function submitAdmission(values: AdmissionValues) {
@@ -64,6 +64,11 @@ export function AdmitForm({ patientId, initialBedId = '' }: AdmitFormProps) {
       }
       throw error;
     }
+  }
+
+  // A rate typed for one ward must not carry over to another.
+  function clearDailyRate() {
+    form.setValue('daily_rate_override', '');
   }
 
   function openChart({ id, patient, bed_label }: Schemas['Visit']) {
@@ -106,7 +111,7 @@ export function AdmitForm({ patientId, initialBedId = '' }: AdmitFormProps) {
             </>
           }
         >
-          {step === 'bed' && <BedStep />}
+          {step === 'bed' && <BedField form={form} name="bed_id" onWardChange={clearDailyRate} />}
           {step === 'charges' && ward && <ChargesStep ward={ward} />}
           {step === 'careTeam' && <CareTeamFields />}
         </IntermediateStep>

@@ -16,7 +16,7 @@ interface BedPickerProps {
   /** The id of the chosen bed. */
   value: string | undefined;
   /** `bed` is undefined after a change of ward. */
-  onChange(bed: Schemas['Bed'] | undefined, ward: Schemas['Ward']): void;
+  onChange(bed: Schemas['Bed'] | undefined): void;
   filterWard?(ward: Schemas['Ward']): boolean;
 }
 
@@ -55,7 +55,7 @@ function WardList({ wards, beds, value, onChange }: WardListProps) {
 
   function selectBed(bed: Schemas['Bed'] | undefined, ward: Schemas['Ward']) {
     setLastChosenWardId(ward.id);
-    onChange(bed, ward);
+    onChange(bed);
   }
 
   if (wards.length === 0) {

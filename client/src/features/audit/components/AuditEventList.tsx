@@ -2,14 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  AppText,
-  Button,
-  EmptyState,
-  NextPageFooter,
-  QueryContent,
-  ScreenList,
-} from '@/components/ui';
+import { AppText, Button, EmptyState, PagedList, QueryContent } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
 import { formatDate } from '@/shared/formatting/time';
 import { useServerNow } from '@/shared/serverClock';
@@ -44,7 +37,8 @@ export function AuditEventList({ filters, onClearFilters }: AuditEventListProps)
 
   function renderList(events: AuditEvent[]) {
     return (
-      <ScreenList
+      <PagedList
+        query={query}
         data={events}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => renderEvent(item, events[index - 1])}
@@ -58,9 +52,6 @@ export function AuditEventList({ filters, onClearFilters }: AuditEventListProps)
             <Button label={t('audit.clearFilters')} onPress={onClearFilters} />
           </EmptyState>
         }
-        ListFooterComponent={<NextPageFooter query={query} />}
-        onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
-        onRefresh={query.refetch}
       />
     );
   }

@@ -7,10 +7,9 @@ import { StyleSheet } from 'react-native';
 import {
   Column,
   EmptyState,
-  NextPageFooter,
+  PagedList,
   QueryContent,
   ScreenBody,
-  ScreenList,
   SearchInput,
 } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
@@ -57,7 +56,8 @@ function PatientResults({ searchText, onSelect }: PatientPickerProps & { searchT
   return (
     <QueryContent query={query}>
       {(patients) => (
-        <ScreenList
+        <PagedList
+          query={query}
           data={patients}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <PatientCard patient={item} onPress={() => onSelect(item)} />}
@@ -69,8 +69,6 @@ function PatientResults({ searchText, onSelect }: PatientPickerProps & { searchT
               message={t('audit.noPatientMessage')}
             />
           }
-          ListFooterComponent={<NextPageFooter query={query} />}
-          onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
         />
       )}
     </QueryContent>

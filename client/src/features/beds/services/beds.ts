@@ -17,6 +17,10 @@ export function useActiveBeds() {
   return useBeds(ACTIVE_BED_FILTERS);
 }
 
+export function useActiveBed(bedId: string): Bed | undefined {
+  return useActiveBeds().data?.find(({ id }) => id === bedId);
+}
+
 /** While it loads, `data` is the bed as `useActiveBeds` last saw it. */
 export function useBed(bedId: string) {
   const activeBeds = useQueryClient().getQueryData<Page<Bed>>(['beds', ACTIVE_BED_FILTERS]);

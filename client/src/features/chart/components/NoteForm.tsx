@@ -6,13 +6,12 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { Form, SegmentedField, TextField } from '@/components/form';
+import type { NoteBody } from '@/features/offline/services/queuedEntry';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
 import type { Schemas } from '@/shared/api/types';
 import { requiredText } from '@/shared/forms/schemas';
 
 import { NOTE_KINDS } from '../services/notes';
-
-type NoteBody = Schemas['AddNoteRequest'];
 
 // The server's limit, checked here because a note reaches the server after its form has closed.
 const MAX_NOTE_LENGTH = 10_000;

@@ -6,8 +6,7 @@ import { z } from 'zod';
 
 import { Form, TextField } from '@/components/form';
 import { Notice, useToast } from '@/components/ui';
-import { BedField } from '@/features/transfers/components/BedField';
-import { bedSchema } from '@/features/transfers/services/bedSchema';
+import { BedField } from '@/features/admissions/components/BedField';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
 import { VisitScreen } from '@/features/visits/components/VisitScreen';
 import { hasErrorCode } from '@/shared/api/errors';
@@ -17,7 +16,7 @@ import { goBack } from '@/shared/navigation';
 
 import { useVisitStatusAction } from '../services/visitStatus';
 
-const reopenSchema = z.object({ reason: requiredText, bed: bedSchema.nullable() });
+const reopenSchema = z.object({ reason: requiredText, bed_id: z.string() });
 
 export function ReopenDischargeScreen() {
   const { t } = useTranslation();
@@ -35,7 +34,7 @@ function ReopenDischargeForm({ visit }: { visit: Schemas['Visit'] }) {
   const [isNewBedNeeded, setIsNewBedNeeded] = useState(false);
   const form = useForm({
     resolver: zodResolver(reopenSchema),
-    defaultValues: { reason: '', bed: null },
+    defaultValues: { reason: '', bed_id: '' },
   });
 
   function offerBedsAfterConflict(error: unknown) {
@@ -48,9 +47,9 @@ function ReopenDischargeForm({ visit }: { visit: Schemas['Visit'] }) {
     <Form
       form={form}
       submitLabel={t('corrections.reopen.title')}
-      onSubmit={({ reason, bed }) =>
+      onSubmit={({ reason, bed_id }) =>
         reopenDischarge.mutateAsync(
-          { reason, bed_id: bed?.id },
+          { reason, bed_id: bed_id || undefined },
           { onError: offerBedsAfterConflict },
         )
       }
@@ -66,7 +65,7 @@ function ReopenDischargeForm({ visit }: { visit: Schemas['Visit'] }) {
         })}
       />
       <TextField form={form} name="reason" label={t('common.reason')} />
-      {isNewBedNeeded && <BedField form={form} name="bed" />}
+      {isNewBedNeeded && <BedField form={form} name="bed_id" />}
     </Form>
   );
 }

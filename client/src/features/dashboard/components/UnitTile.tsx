@@ -1,19 +1,17 @@
 import { router } from 'expo-router';
-import Activity from 'lucide-react-native/icons/activity';
-import Bed from 'lucide-react-native/icons/bed';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Wind from 'lucide-react-native/icons/wind';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Badge, Card, Column, Icon, ProgressBar, Row } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
+import { WARD_KIND_ICONS } from '@/features/beds/components/bedAppearance';
 import { openWardList } from '@/features/wardList/services/filters';
 
 import type { Dashboard } from '../services/dashboard';
 
-const UNIT_ICONS = { general: Bed, icu: Activity, ventilator: Wind, ot: CalendarClock };
+const UNIT_ICONS = { ...WARD_KIND_ICONS, ot: CalendarClock };
 const NEARLY_FULL_PERCENT = 90;
 
 interface UnitTileProps {

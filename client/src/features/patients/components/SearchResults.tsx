@@ -3,14 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import {
-  Button,
-  NextPageFooter,
-  Notice,
-  QueryContent,
-  ScreenBody,
-  ScreenList,
-} from '@/components/ui';
+import { Button, Notice, PagedList, QueryContent, ScreenBody } from '@/components/ui';
 import { getErrorMessage, hasErrorCode } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
 
@@ -42,16 +35,12 @@ export function SearchResults({ search }: { search: PatientSearch }) {
   return (
     <QueryContent query={searchQuery}>
       {(patients) => (
-        <ScreenList
+        <PagedList
+          query={searchQuery}
           data={patients}
           keyExtractor={(patient) => patient.id}
           renderItem={({ item }) => <SearchResult patient={item} />}
           keyboardDismissMode="on-drag"
-          onRefresh={searchQuery.refetch}
-          onEndReached={() =>
-            searchQuery.hasNextPage && searchQuery.fetchNextPage({ cancelRefetch: false })
-          }
-          ListFooterComponent={<NextPageFooter query={searchQuery} />}
         />
       )}
     </QueryContent>

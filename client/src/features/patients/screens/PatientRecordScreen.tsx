@@ -10,11 +10,10 @@ import {
   Button,
   Column,
   IconButton,
-  NextPageFooter,
+  PagedList,
   QueryContent,
   Screen,
   ScreenFooter,
-  ScreenList,
   Section,
 } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
@@ -48,15 +47,12 @@ export function PatientRecordScreen() {
       <QueryContent query={patientQuery}>
         {(patient) => (
           <>
-            <ScreenList
+            <PagedList
+              query={visitsQuery}
               data={visitsQuery.data}
               keyExtractor={(visit) => visit.id}
               renderItem={({ item }) => <VisitCard visit={item} />}
               onRefresh={() => Promise.all([patientQuery.refetch(), visitsQuery.refetch()])}
-              onEndReached={() =>
-                visitsQuery.hasNextPage && visitsQuery.fetchNextPage({ cancelRefetch: false })
-              }
-              ListFooterComponent={<NextPageFooter query={visitsQuery} />}
               ListHeaderComponent={
                 <Column gap="lg" style={styles.listHeader}>
                   <PatientDetails patient={patient} />

@@ -4,15 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  AppText,
-  Column,
-  EmptyState,
-  NextPageFooter,
-  QueryContent,
-  ScreenBody,
-  ScreenList,
-} from '@/components/ui';
+import { AppText, Column, EmptyState, PagedList, QueryContent, ScreenBody } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
 import { getErrorMessage, hasErrorCode } from '@/shared/api/errors';
 
@@ -75,14 +67,12 @@ export function ReportLayout<Name extends ReportName>({
     <QueryContent query={reportQuery}>
       {(report) => (
         <>
-          <ScreenList
+          <PagedList
+            query={rowsQuery}
             data={rowsQuery.data}
             keyExtractor={(row) => row.id}
             renderItem={({ item }) => renderRow(item)}
             onRefresh={refreshReport}
-            onEndReached={() =>
-              rowsQuery.hasNextPage && rowsQuery.fetchNextPage({ cancelRefetch: false })
-            }
             ListHeaderComponent={
               <Column gap="md" style={styles.header}>
                 {renderSummary(report)}
@@ -101,7 +91,6 @@ export function ReportLayout<Name extends ReportName>({
                 {() => null}
               </QueryContent>
             }
-            ListFooterComponent={<NextPageFooter query={rowsQuery} />}
           />
           <ExportFooter
             name={name}

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Card, Column, Row, Section } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
-import { isAbnormal } from '@/features/wardList/services/risk';
+import { isAbnormal, isOverdue } from '@/features/wardList/services/risk';
 import type { Schemas } from '@/shared/api/types';
 
 export function HandoverCounts({ visits, now }: { visits: Schemas['Visit'][]; now: Date }) {
   const { t } = useTranslation();
-  const overdueVisits = visits.filter(({ vitals_due_at: dueAt }) => dueAt && now > new Date(dueAt));
+  const overdueVisits = visits.filter((visit) => isOverdue(visit, now));
   const counts = [
     { name: 'patients', color: 'text', count: visits.length },
     { name: 'abnormal', color: 'danger', count: visits.filter(isAbnormal).length },

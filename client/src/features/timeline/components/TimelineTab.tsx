@@ -2,7 +2,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, QueryContent, Row, ScreenList } from '@/components/ui';
+import { Chip, PagedList, QueryContent, Row } from '@/components/ui';
 import type { Schemas } from '@/shared/api/types';
 import { toCalendarDate } from '@/shared/formatting/time';
 import { usePermission } from '@/shared/session/FacilityContext';
@@ -32,7 +32,8 @@ export function TimelineTab({ visit }: { visit: Schemas['Visit'] }) {
       {(events) => {
         const dates = events.map((event) => toCalendarDate(event.occurred_at));
         return (
-          <ScreenList
+          <PagedList
+            query={timelineQuery}
             data={events}
             renderItem={({ item, index }) => (
               <TimelineRow
@@ -43,8 +44,6 @@ export function TimelineTab({ visit }: { visit: Schemas['Visit'] }) {
             )}
             ListHeaderComponent={canReadChart ? vitalsFilter : null}
             ItemSeparatorComponent={null}
-            onRefresh={timelineQuery.refetch}
-            onEndReached={() => timelineQuery.hasNextPage && timelineQuery.fetchNextPage()}
           />
         );
       }}

@@ -5,16 +5,17 @@ import { z } from 'zod';
 
 import { Form } from '@/components/form';
 import { useToast } from '@/components/ui';
+import { BedField } from '@/features/admissions/components/BedField';
+import { useActiveBed } from '@/features/beds/services/beds';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
 import type { Schemas } from '@/shared/api/types';
+import { requiredText } from '@/shared/forms/schemas';
 import { goBack } from '@/shared/navigation';
 
-import { BedField } from '../components/BedField';
 import { PendingTransferScreen } from '../components/PendingTransferScreen';
-import { bedSchema } from '../services/bedSchema';
 import { useTransferAction, type Transfer } from '../services/transfers';
 
-const acceptanceSchema = z.object({ bed: bedSchema });
+const acceptanceSchema = z.object({ bed_id: requiredText });
 
 export function AcceptTransferScreen() {
   const { t } = useTranslation();
@@ -29,8 +30,8 @@ function AcceptTransferForm({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const acceptTransfer = useTransferAction<Schemas['AcceptTransferRequest']>(transfer.id, 'accept');
-  const form = useForm({ resolver: zodResolver(acceptanceSchema) });
-  const chosenBed = useWatch({ control: form.control, name: 'bed' });
+  const form = useForm({ resolver: zodResolver(acceptanceSchema), defaultValues: { bed_id: '' } });
+  const chosenBed = useActiveBed(useWatch({ control: form.control, name: 'bed_id' }));
 
   function isTargetWard(ward: Schemas['Ward']): boolean {
     return transfer.target_ward_id
@@ -46,14 +47,14 @@ function AcceptTransferForm({ transfer }: { transfer: Transfer }) {
           ? t('transfers.move.submit', { bed: chosenBed.label })
           : t('transfers.move.submitWithoutBed')
       }
-      onSubmit={({ bed }) => acceptTransfer.mutateAsync({ bed_id: bed.id })}
+      onSubmit={acceptTransfer.mutateAsync}
       onSuccess={({ patient, target_bed_label }) => {
         showToast(t('transfers.done.moved', { name: patient.name, bed: target_bed_label }));
         goBack();
       }}
     >
       <PatientBanner visit={{ patient: transfer.patient, bed_label: transfer.from_bed_label }} />
-      <BedField form={form} name="bed" filterWard={isTargetWard} />
+      <BedField form={form} name="bed_id" filterWard={isTargetWard} />
     </Form>
   );
 }

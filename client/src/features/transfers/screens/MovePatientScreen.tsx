@@ -5,18 +5,17 @@ import { z } from 'zod';
 
 import { Form, TextField } from '@/components/form';
 import { useToast } from '@/components/ui';
-import { useWards } from '@/features/beds/services/wards';
+import { BedField } from '@/features/admissions/components/BedField';
+import { useActiveBed } from '@/features/beds/services/beds';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
 import { VisitScreen } from '@/features/visits/components/VisitScreen';
 import type { Schemas } from '@/shared/api/types';
 import { requiredText } from '@/shared/forms/schemas';
 import { goBack } from '@/shared/navigation';
 
-import { BedField } from '../components/BedField';
-import { bedSchema } from '../services/bedSchema';
 import { useRequestTransfer } from '../services/transfers';
 
-const moveSchema = z.object({ bed: bedSchema, reason: requiredText });
+const moveSchema = z.object({ bed_id: requiredText, reason: requiredText });
 
 export function MovePatientScreen() {
   const { t } = useTranslation();
@@ -31,18 +30,18 @@ function MovePatientForm({ visit }: { visit: Schemas['Visit'] }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const requestTransfer = useRequestTransfer();
-  const { data: wards } = useWards();
-  const form = useForm({ resolver: zodResolver(moveSchema), defaultValues: { reason: '' } });
-  const chosenBed = useWatch({ control: form.control, name: 'bed' });
+  const form = useForm({
+    resolver: zodResolver(moveSchema),
+    defaultValues: { bed_id: '', reason: '' },
+  });
+  const chosenBed = useActiveBed(useWatch({ control: form.control, name: 'bed_id' }));
 
-  function movePatient({ bed, reason }: z.output<typeof moveSchema>) {
-    const wardKind = wards?.find((ward) => ward.id === bed.ward_id)?.ward_type.kind;
+  function movePatient(values: z.output<typeof moveSchema>) {
     return requestTransfer.mutateAsync({
+      ...values,
       visit_id: visit.id,
-      target_kind: wardKind === 'ventilator' ? 'ventilator' : 'icu',
+      target_kind: chosenBed?.ward_kind === 'ventilator' ? 'ventilator' : 'icu',
       urgency: 'urgent',
-      bed_id: bed.id,
-      reason,
     });
   }
 
@@ -61,7 +60,11 @@ function MovePatientForm({ visit }: { visit: Schemas['Visit'] }) {
       }}
     >
       <PatientBanner visit={visit} />
-      <BedField form={form} name="bed" filterWard={(ward) => ward.ward_type.kind !== 'general'} />
+      <BedField
+        form={form}
+        name="bed_id"
+        filterWard={(ward) => ward.ward_type.kind !== 'general'}
+      />
       <TextField form={form} name="reason" label={t('common.reason')} />
     </Form>
   );

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { Form, SegmentedField, SelectField, TextField } from '@/components/form';
 import { Notice, useToast } from '@/components/ui';
-import { useWards } from '@/features/beds/services/wards';
+import { useActiveGeneralWards } from '@/features/beds/services/wards';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
 import { VisitScreen } from '@/features/visits/components/VisitScreen';
 import type { Schemas } from '@/shared/api/types';
@@ -36,8 +36,7 @@ function RequestTransferForm({ visit }: { visit: Schemas['Visit'] }) {
   const showToast = useToast();
   const canApprove = usePermission('approve_transfers');
   const requestTransfer = useRequestTransfer();
-  const wards =
-    useWards().data?.filter((ward) => ward.active && ward.ward_type.kind === 'general') ?? [];
+  const wards = useActiveGeneralWards();
   const form = useForm({
     resolver: zodResolver(requestSchema),
     defaultValues: { target_ward_id: '', urgency: 'routine', reason: '' },

@@ -8,13 +8,13 @@ import {
   Column,
   EmptyState,
   MenuChip,
+  PagedList,
   QueryContent,
   Screen,
-  ScreenList,
   SegmentedControl,
 } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
-import { useWards } from '@/features/beds/services/wards';
+import { useActiveGeneralWards } from '@/features/beds/services/wards';
 import { useServerNow } from '@/shared/serverClock';
 import { useFacility } from '@/shared/session/FacilityContext';
 
@@ -64,12 +64,11 @@ export function TransfersScreen() {
       </Column>
       <QueryContent query={transfersQuery}>
         {(transfers) => (
-          <ScreenList
+          <PagedList
+            query={transfersQuery}
             data={transfers}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <TransferCard transfer={item} now={now} />}
-            onRefresh={transfersQuery.refetch}
-            onEndReached={() => transfersQuery.hasNextPage && transfersQuery.fetchNextPage()}
             ListEmptyComponent={
               <EmptyState
                 icon={ArrowRightLeft}
@@ -90,8 +89,7 @@ export function TransfersScreen() {
 
 function useReceivingUnits() {
   const { t } = useTranslation();
-  const generalWards =
-    useWards().data?.filter((ward) => ward.active && ward.ward_type.kind === 'general') ?? [];
+  const generalWards = useActiveGeneralWards();
   return [
     ...UNIT_KINDS.map((kind) => ({
       value: kind,

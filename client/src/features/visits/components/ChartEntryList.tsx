@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ErrorState, NextPageFooter, Notice, ScreenList, SkeletonList } from '@/components/ui';
+import { ErrorState, Notice, PagedList, SkeletonList } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
 import { useIsOnline } from '@/shared/api/connectivity';
 
@@ -36,9 +36,6 @@ export function ChartEntryList<Entry extends { id: string }>({
     if (query.isPending) {
       return <SkeletonList isInline />;
     }
-    if (query.hasNextPage) {
-      return <NextPageFooter query={query} />;
-    }
     if (query.isLoadingError) {
       return <ErrorState error={query.error} onRetry={query.refetch} />;
     }
@@ -49,7 +46,8 @@ export function ChartEntryList<Entry extends { id: string }>({
   }
 
   return (
-    <ScreenList
+    <PagedList
+      query={query}
       data={entries}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderEntry(item)}
@@ -57,9 +55,6 @@ export function ChartEntryList<Entry extends { id: string }>({
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={renderFooter()}
       ListFooterComponentStyle={styles.footer}
-      onEndReached={() =>
-        query.hasNextPage && !query.isError && query.fetchNextPage({ cancelRefetch: false })
-      }
       onRefresh={() => queryClient.invalidateQueries({ queryKey: getVisitKey(visitId) })}
     />
   );

@@ -4,13 +4,13 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { Form } from '@/components/form';
 import { Column, Row } from '@/components/ui';
+import type { VitalsBody } from '@/features/offline/services/queuedEntry';
 import { useDevice } from '@/shared/device/DeviceContext';
 
 import {
   buildFormValues,
   buildVitalsSchema,
   parseMeasurements,
-  type VitalsBody,
   type VitalsFormValues,
   type VitalsFormVisit,
 } from '../services/formValues';

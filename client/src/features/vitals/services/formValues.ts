@@ -4,7 +4,7 @@ import { subHours } from 'date-fns/subHours';
 import { t } from 'i18next';
 import { z } from 'zod';
 
-import type { EntryVisit } from '@/features/offline/services/queuedEntry';
+import type { EntryVisit, VitalsBody } from '@/features/offline/services/queuedEntry';
 import { translateErrorCode } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
 import { normalizeDigits } from '@/shared/formatting/text';
@@ -13,8 +13,6 @@ import { getServerNow } from '@/shared/serverClock';
 import { convertToCelsius, toDisplayValue } from './formatting';
 import type { Measurements, NumericName, VitalsRules } from './types';
 import type { VitalsSettings } from './useVitalsSettings';
-
-export type VitalsBody = Schemas['RecordVitalsRequest'];
 
 export interface VitalsFormValues extends Record<NumericName, string> {
   is_on_oxygen: Measurements['is_on_oxygen'];

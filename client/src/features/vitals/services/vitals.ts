@@ -3,14 +3,12 @@ import { useMemo } from 'react';
 import { useQueuedEntries } from '@/features/offline/services/useQueuedEntries';
 import { getChartEntriesKey, mergeChartEntries } from '@/features/visits/services/chartEntries';
 import { getVisitKey } from '@/features/visits/services/visit';
-import { useApiList, useApiMutation, useApiPages } from '@/shared/api/hooks';
+import { MAX_PAGE_SIZE, useApiList, useApiMutation, useApiPages } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 import { useFacility } from '@/shared/session/FacilityContext';
 
 import { listQueuedVitals } from './queuedVitals';
 import type { VitalsEntry } from './types';
-
-const TREND_ENTRY_LIMIT = 500;
 
 export interface HistoryEntry extends VitalsEntry {
   /** Set while the entry is only on this phone. */
@@ -29,7 +27,7 @@ export function useTrendVitals(visitId: string) {
   return useApiList<VitalsEntry>({
     queryKey: getVisitKey(visitId, 'trend'),
     url: `/visits/${visitId}/vitals`,
-    params: { limit: TREND_ENTRY_LIMIT },
+    params: { limit: MAX_PAGE_SIZE },
   });
 }
 

@@ -1,7 +1,7 @@
 import { hashKey, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { NextPageFooter, QueryContent, ScreenList, SkeletonList } from '@/components/ui';
+import { PagedList, QueryContent, SkeletonList } from '@/components/ui';
 import { useWards } from '@/features/beds/services/wards';
 import { useWardCharts } from '@/features/offline/services/wardCharts';
 import { TabScreen } from '@/features/shell/components/TabScreen';
@@ -62,7 +62,8 @@ function FilteredList({ wards, filters, onChange }: FilteredListProps) {
       />
       <QueryContent query={{ data: list, error: query.error, refetch: query.refetch }}>
         {({ rows, totalCount }) => (
-          <ScreenList
+          <PagedList
+            query={query}
             // A change of filter or order scrolls to the top.
             key={hashKey([filters])}
             data={rows}
@@ -81,8 +82,6 @@ function FilteredList({ wards, filters, onChange }: FilteredListProps) {
               </>
             }
             ListEmptyComponent={<EmptyWardList filters={filters} onChange={onChange} />}
-            ListFooterComponent={<NextPageFooter query={query} />}
-            onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
             onRefresh={() => queryClient.invalidateQueries()}
           />
         )}

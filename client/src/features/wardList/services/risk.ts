@@ -10,6 +10,13 @@ export function isAbnormal({ latest_vitals: vitals }: AssessedVisit): boolean {
   return vitals?.flag === 'red' || vitals?.news2_risk === 'medium' || vitals?.news2_risk === 'high';
 }
 
+export function isOverdue(
+  { vitals_due_at: dueAt }: Pick<Schemas['Visit'], 'vitals_due_at'>,
+  now: Date,
+): boolean {
+  return dueAt !== null && now > new Date(dueAt);
+}
+
 /** Orders by high NEWS2, then a red flag, then the score. Ties keep the order of `visits`. */
 export function sortByRisk<Visit extends AssessedVisit>(visits: readonly Visit[]): Visit[] {
   return [...visits].sort(

@@ -1,5 +1,5 @@
 import type { WardListFilters } from './filters';
-import { isAbnormal, sortByRisk } from './risk';
+import { isAbnormal, isOverdue, sortByRisk } from './risk';
 import type { VisitRow } from './visitRows';
 
 export interface WardList {
@@ -18,9 +18,7 @@ export function filterWard(wardRows: VisitRow[], filters: WardListFilters, now: 
       (!filters.my_patients || row.is_my_patient) &&
       (!filters.abnormal || isAbnormal(row)),
   );
-  const overdueRows = matchingRows.filter(
-    ({ vitals_due_at }) => vitals_due_at !== null && now > new Date(vitals_due_at),
-  );
+  const overdueRows = matchingRows.filter((row) => isOverdue(row, now));
   const rows = filters.vitals_overdue ? overdueRows : matchingRows;
   return {
     rows: filters.ordering === 'risk' ? sortByRisk(rows) : rows,
