@@ -1,7 +1,5 @@
 // A zone far from India, with daylight saving time, exposes any use of the phone's local time.
 process.env.TZ = 'America/Los_Angeles';
-// A failed query would print the element tree of the whole app.
-process.env.DEBUG_PRINT_LIMIT ??= '0';
 
 const UNTRANSPILED_PACKAGES = [
   '@?react-native',
@@ -18,6 +16,14 @@ function createProject({ displayName, platform, testMatch }) {
     roots: ['<rootDir>/client/src', '<rootDir>/tests'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/tests/support/jestSetup.ts'],
+    // Projects with the same id share a cache directory.
+    id: platform,
+    transform: {
+      '\\.[jt]sx?$': [
+        '<rootDir>/tests/support/babelTransformer.js',
+        { caller: { name: 'metro', bundler: 'jest', platform } },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
