@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
 import { buildQueuedEntry, listStorageKeys, openSyncQueue } from '../support/offlineStorage';
 import { pressButton, pressControl, typeText } from './support/actions';
+import { launchApp } from './support/app';
 import { respondWithError, respondWithHtml } from './support/FakeNetwork';
 import {
   addPulse,
@@ -11,13 +13,9 @@ import {
   openWardList,
   waitForEmptyQueue,
 } from './support/offlineWard';
+import { advanceClock, suspendApp } from './support/phone';
 
 const HOUR_MS = 3_600_000;
-const getRealTimeMs = Date.now;
-
-afterEach(() => {
-  Date.now = getRealTimeMs;
-});
 
 test('an entry that is queued when the app is killed is sent at the next start', async () => {
   const { nurse, visit } = await createOccupiedWard();
@@ -106,7 +104,8 @@ test('an entry taken before a discharge is stored after it', async () => {
 
 test('a phone that is 3 hours fast records the real time, also after an offline start', async () => {
   const { nurse, visit } = await createOccupiedWard();
-  Date.now = () => getRealTimeMs() + 3 * HOUR_MS;
+  const realTimeMs = Date.now();
+  advanceClock(3 * 60);
   const { network, terminateApp, relaunchApp } = await openWardList(nurse);
   network.setAirplaneMode(true);
   terminateApp();
@@ -117,7 +116,7 @@ test('a phone that is 3 hours fast records the real time, also after an offline 
 
   await waitForEmptyQueue();
   const [entry] = await fetchVitals(nurse, visit);
-  expect(Date.parse(entry.taken_at) / HOUR_MS).toBeCloseTo(getRealTimeMs() / HOUR_MS, 1);
+  expect(Date.parse(entry.taken_at) / HOUR_MS).toBeCloseTo(realTimeMs / HOUR_MS, 1);
 });
 
 test('a failed storage write is shown, and the form keeps its values', async () => {
@@ -173,6 +172,23 @@ test('a backlog of 200 entries is sent with one request each', async () => {
   await waitForEmptyQueue();
   expect(network.entryBodies).toHaveLength(200);
   expect(await fetchVitals(nurse, visit)).toHaveLength(200);
+});
+
+test('an entry whose key was locked at the start is sent on return to the foreground', async () => {
+  const { nurse, visit } = await createOccupiedWard();
+  const { userId, facilityId } = nurse.session;
+  const device = createFakeAdapters();
+  await (
+    await openSyncQueue(device, userId)
+  ).saveEntry(buildQueuedEntry({ userId, facilityId, visit }));
+  jest.spyOn(device.cipher, 'decryptBytes').mockRejectedValueOnce(new Error('Keychain is locked.'));
+  await launchApp({ account: nurse, device });
+  await screen.findByText('1 entry cannot be read');
+
+  suspendApp(0);
+
+  await waitForEmptyQueue();
+  expect(await fetchVitals(nurse, visit)).toMatchObject([{ pulse: 88 }]);
 });
 
 test('an unreadable entry is reported and can be discarded', async () => {

@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 
 import { monitorConnectivity } from '@/shared/api/connectivity';
@@ -22,7 +23,9 @@ export function OfflineProvider({ children }: PropsWithChildren) {
   );
 
   useEffect(() => {
-    void contextValue.syncQueue.loadEntries();
+    const { syncQueue } = contextValue;
+    void syncQueue.loadEntries();
+    return focusManager.subscribe(() => void syncQueue.reloadUnreadableEntries());
   }, [contextValue]);
 
   useEffect(() => (userId ? monitorConnectivity(apiUrl) : undefined), [apiUrl, userId]);

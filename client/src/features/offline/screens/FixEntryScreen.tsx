@@ -11,7 +11,6 @@ import { useVisit } from '@/features/visits/services/visit';
 import { VitalsForm } from '@/features/vitals/components/VitalsForm';
 import { goBack } from '@/shared/navigation';
 
-import { useOfflineContext } from '../services/OfflineContext';
 import { getRefusalMessage, type QueuedEntry } from '../services/queuedEntry';
 import { useEnqueueEntry, type EntryDraft } from '../services/useEnqueueEntry';
 import { useQueuedEntries } from '../services/useQueuedEntries';
@@ -45,14 +44,12 @@ export function FixEntryScreen() {
 function FixEntryForm({ entry }: { entry: QueuedEntry }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { syncQueue } = useOfflineContext();
   const enqueueEntry = useEnqueueEntry();
   const visitQuery = useVisit(entry.visit.id);
 
-  // The replacement has a new id, because the refusal can concern the id itself.
-  async function replaceEntry(draft: EntryDraft) {
-    await enqueueEntry(draft);
-    await syncQueue.discardEntry(entry);
+  // With the same id, one write replaces the entry, so an interruption cannot leave two copies.
+  function replaceEntry(draft: EntryDraft) {
+    return enqueueEntry(draft, entry.id);
   }
 
   function closeScreen() {

@@ -99,6 +99,19 @@ test('a failed read of the secure store does not replace the key', async () => {
   expect((await openSyncQueue(device)).getState().entries).toEqual([entry]);
 });
 
+test('discarding unreadable entries keeps one that can be read by then', async () => {
+  const device = createFakeAdapters();
+  const entry = buildQueuedEntry();
+  await (await openSyncQueue(device)).saveEntry(entry);
+  jest.spyOn(device.secureStore, 'getItem').mockRejectedValueOnce(new Error('Keychain is locked.'));
+  const syncQueue = await openSyncQueue(device);
+
+  await syncQueue.discardUnreadableEntries();
+
+  expect(syncQueue.getState().entries).toEqual([entry]);
+  expect(await listStorageKeys('queue')).toHaveLength(1);
+});
+
 test('another user learns only that a colleague has entries', async () => {
   const device = createFakeAdapters();
   await (await openSyncQueue(device, 'nurse')).saveEntry(buildQueuedEntry({ userId: 'nurse' }));

@@ -41,12 +41,15 @@ export class SyncQueue {
   async loadEntries(): Promise<void> {
     const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
     const ownKeys = keys.filter((key) => key.startsWith(`${KEY_PREFIX}${this.userId}.`));
-    const entries = await Promise.all(ownKeys.map((key) => this.readEntry(key)));
-    this.setState({
-      entries: this.mergeEntries(entries.filter((entry) => entry !== null)),
-      unreadableKeys: ownKeys.filter((_key, index) => entries[index] === null),
-      hasColleagueEntries: keys.length > ownKeys.length,
-    });
+    await this.readEntries(ownKeys);
+    this.setState({ hasColleagueEntries: keys.length > ownKeys.length });
+  }
+
+  /** A read can fail only for the moment: iOS withholds the key while the phone is locked. */
+  async reloadUnreadableEntries(): Promise<void> {
+    if (this.state.unreadableKeys.length > 0) {
+      await this.readEntries(this.state.unreadableKeys);
+    }
   }
 
   /** Adds `entry`, or replaces the one with its id. Resolves after the storage write. */
@@ -69,6 +72,7 @@ export class SyncQueue {
   }
 
   async discardUnreadableEntries(): Promise<void> {
+    await this.reloadUnreadableEntries();
     await AsyncStorage.multiRemove(this.state.unreadableKeys);
     this.setState({ unreadableKeys: [] });
   }
@@ -77,6 +81,14 @@ export class SyncQueue {
   evictEntries(entries: QueuedEntry[]): void {
     const evictedIds = new Set(entries.map(({ id }) => id));
     this.setState({ entries: this.state.entries.filter(({ id }) => !evictedIds.has(id)) });
+  }
+
+  private async readEntries(keys: string[]): Promise<void> {
+    const entries = await Promise.all(keys.map((key) => this.readEntry(key)));
+    this.setState({
+      entries: this.mergeEntries(entries.filter((entry) => entry !== null)),
+      unreadableKeys: keys.filter((_key, index) => entries[index] === null),
+    });
   }
 
   private async readEntry(key: string): Promise<QueuedEntry | null> {

@@ -18,11 +18,10 @@ export function useEnqueueEntry() {
   const { session } = useSession();
   const facility = useFacility();
 
-  return async function enqueueEntry(draft: EntryDraft): Promise<QueuedEntry> {
+  return async function enqueueEntry(draft: EntryDraft, id = generateUuid()): Promise<QueuedEntry> {
     if (!session) {
       throw new Error('enqueueEntry requires a session.');
     }
-    const id = generateUuid();
     const queuedAt = getServerNow().toISOString();
     const entry: QueuedEntry = {
       ...buildRequest(draft, id, queuedAt),
