@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // A zone far from India, with daylight saving time, exposes any use of the phone's local time.
 process.env.TZ = 'America/Los_Angeles';
 
@@ -43,6 +45,8 @@ const UNIT_TESTS = ['<rootDir>/client/src/**/*.test.ts?(x)'];
 
 module.exports = {
   testTimeout: 90_000,
+  // The default leaves one core idle, although the acceptance tests often wait for the server.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     createProject({ displayName: 'ios', platform: 'ios', testMatch: UNIT_TESTS }),
     createProject({ displayName: 'android', platform: 'android', testMatch: UNIT_TESTS }),

@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
-import { createAccount, createHospital, fetchLatestCode, type Hospital } from '../support/hospital';
+import { createAccount, createHospital, type Hospital } from '../support/hospital';
 import { pressButton, pressControl, typeText } from './support/actions';
 import { launchApp } from './support/app';
 import { advanceClock, setAppState, suspendApp } from './support/phone';
+import { verifyMobile } from './support/signIn';
 
 const LOCK_TITLE = 'Wardbook is locked';
 
@@ -101,10 +102,7 @@ test('the timeout chosen in Settings applies after a restart', async () => {
 
 test('the lock screen names the person who signed in', async () => {
   await launchApp({ device: createLockedDevice() });
-  await typeText('Mobile number', hospital.admin.mobile);
-  await pressButton('Send code');
-  await screen.findByLabelText('6-digit code');
-  await typeText('6-digit code', await fetchLatestCode(hospital.admin.mobile));
+  await verifyMobile(hospital.admin.mobile);
   await screen.findByText('Sunrise Hospital');
 
   suspendApp(5);

@@ -4,7 +4,14 @@ import { addCalendarDays } from '@/shared/formatting/time';
 
 import { createChart, getPastTime, NORMAL_VITALS, recordVitals } from '../support/chart';
 import { addMember } from '../support/hospital';
-import { pickDateTime, pressButton, pressControl, setSwitch, typeText } from './support/actions';
+import {
+  confirmDateTime,
+  pickDateTime,
+  pressButton,
+  pressControl,
+  setSwitch,
+  typeText,
+} from './support/actions';
 import { launchApp } from './support/app';
 
 function expectStoredRows(member, path, expectedRows) {
@@ -51,8 +58,7 @@ describe('vitals form', () => {
 
     await typeText('Pulse', '80');
     await pressButton('Now');
-    await typeText('Picker value', `${yesterday} 21:15`);
-    await pressButton('Set value');
+    await confirmDateTime(`${yesterday} 21:15`);
     await pressButton('Save vitals');
 
     await expectStoredRows(nurse, `${chartPath}/vitals`, [

@@ -63,11 +63,7 @@ describe('Retry after a lost response', () => {
       initialUrl: `${chartPath}/add-complaint`,
     });
     await typeText('Complaint', 'Cough');
-    network.entryFault = async (response, forwardRequest) => {
-      network.entryFault = undefined;
-      await forwardRequest();
-      response.destroy();
-    };
+    network.dropNextEntryResponse();
     await pressButton('Save complaint');
     await screen.findByText('Retry');
     return { nurse, chartPath };

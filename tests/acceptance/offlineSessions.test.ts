@@ -2,9 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { readSession, writeSession } from '@/shared/session/sessionStorage';
 
-import { createFacility, fetchLatestCode, type Member } from '../support/hospital';
+import { createFacility } from '../support/hospital';
 import { listStorageKeys } from '../support/offlineStorage';
-import { pressButton, pressControl, typeText } from './support/actions';
+import { pressButton, pressControl } from './support/actions';
 import { respondWithError } from './support/FakeNetwork';
 import {
   addPulse,
@@ -13,13 +13,7 @@ import {
   openWardList,
   waitForEmptyQueue,
 } from './support/offlineWard';
-
-async function signIn({ mobile }: Member) {
-  await typeText('Mobile number', mobile);
-  await pressButton('Send code');
-  await screen.findByText('Enter the code');
-  await typeText('6-digit code', await fetchLatestCode(mobile));
-}
+import { verifyMobile } from './support/signIn';
 
 async function signOut() {
   await pressControl('tab', 'More');
@@ -40,7 +34,7 @@ test('an entry that gets a 401 is sent after its author signs in again', async (
   await nurse.api.post('/auth/logout');
   network.setAirplaneMode(false);
 
-  await signIn(nurse);
+  await verifyMobile(nurse.mobile);
   await pressButton(/^Sunrise Hospital/);
 
   await waitForEmptyQueue();
@@ -68,7 +62,7 @@ test("another user is told of a colleague's entry, and neither sees nor sends it
   await signOut();
   network.fault = undefined;
 
-  await signIn(doctor);
+  await verifyMobile(doctor.mobile);
   await pressButton(/^Sunrise Hospital/);
   await pressControl('tab', 'More');
   await pressButton(/^Unsent entries/);

@@ -4,6 +4,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
+import { NORMAL_VITALS } from '../support/chart';
 import { createWard } from '../support/hospital';
 import {
   buildQueuedEntry,
@@ -20,17 +21,6 @@ import {
   openWardList,
   waitForEmptyQueue,
 } from './support/offlineWard';
-
-const COMPLETE_VITALS = {
-  pulse: 72,
-  sys_bp: 120,
-  dia_bp: 80,
-  temp_c: '37.00',
-  spo2: 98,
-  resp_rate: 16,
-  is_on_oxygen: false,
-  consciousness_level: 'alert',
-};
 
 describe('the cache', () => {
   test('shows the chart of a patient who was never opened after a cold start offline', async () => {
@@ -92,7 +82,7 @@ describe('the cache', () => {
 
   test("of 500 beds and 1,000 queued entries fit Android's 6 MB", async () => {
     const { nurse, ward, visit } = await createOccupiedWard();
-    await nurse.api.post(`/visits/${visit.id}/vitals`, COMPLETE_VITALS);
+    await nurse.api.post(`/visits/${visit.id}/vitals`, NORMAL_VITALS);
     await nurse.api.post(`/visits/${visit.id}/notes`, { text: '0'.repeat(500) });
     const fetchFirstRow = async (url) => (await nurse.api.get(url)).data.results[0];
     const chart = await fetchFirstRow(`/wards/${ward.id}/charts`);
@@ -115,9 +105,7 @@ describe('the cache', () => {
     await cache.writeQueries(queryClient);
     const cacheByteCount = (await dumpStorage()).length;
     const { userId, facilityId } = nurse.session;
-    await syncQueue.saveEntry(
-      buildQueuedEntry({ userId, facilityId, visit, body: COMPLETE_VITALS }),
-    );
+    await syncQueue.saveEntry(buildQueuedEntry({ userId, facilityId, visit, body: NORMAL_VITALS }));
     const entryByteCount = (await dumpStorage()).length - cacheByteCount;
 
     expect(await cache.readQueryKeys()).toHaveLength(6);
@@ -262,7 +250,7 @@ describe('the handover', () => {
 
   test('puts the sickest first and counts queued vitals', async () => {
     const { nurse, visits } = await createOccupiedWard(3);
-    await nurse.api.post(`/visits/${visits[1].id}/vitals`, { ...COMPLETE_VITALS, pulse: 100 });
+    await nurse.api.post(`/visits/${visits[1].id}/vitals`, { ...NORMAL_VITALS, pulse: 100 });
     const { network } = await openWardList(nurse);
     network.setAirplaneMode(true);
     await addPulse('135', 'Joseph Mathew');

@@ -9,7 +9,13 @@ import {
   scheduleOtCase,
   startOtCase,
 } from '../support/ot';
-import { pickDateTime, pressButton, pressControl, typeText } from './support/actions';
+import {
+  confirmDateTime,
+  pickDateTime,
+  pressButton,
+  pressControl,
+  typeText,
+} from './support/actions';
 import { launchApp } from './support/app';
 
 test('a nurse gives a waiting case a free time beside the bookings of the room', async () => {
@@ -47,8 +53,7 @@ test('the calendar opens the board of a distant date', async () => {
   await launchApp({ account: hospital.doctor, initialUrl: '/ot' });
 
   await pressButton('Choose a date');
-  await typeText('Picker value', date);
-  await pressButton('Set value');
+  await confirmDateTime(date);
 
   expect(await screen.findByText('Appendectomy')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { pressButton, typeText } from './support/actions';
 import { launchApp } from './support/app';
 import { startFakeNetwork } from './support/FakeNetwork';
 import { advanceClock, suspendApp } from './support/phone';
+import { verifyMobile } from './support/signIn';
 
 const TIMEOUT_MESSAGE = /You were signed out because your session timed out/;
 
@@ -41,10 +42,7 @@ describe('single sign-on', () => {
 
     await pressButton('Use organisation account');
     await pressButton(/Link your mobile number/);
-    await typeText('Mobile number', mobile);
-    await pressButton('Send code');
-    await screen.findByLabelText('6-digit code');
-    await typeText('6-digit code', await fetchLatestCode(mobile));
+    await verifyMobile(mobile);
     await pressButton(/Sunrise Hospital/);
 
     expect(await screen.findByLabelText('Sunrise Hospital, switch facility')).toBeOnTheScreen();

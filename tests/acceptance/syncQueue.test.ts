@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeAdapters } from '../../dev/fakes/createFakeAdapters';
 import { buildQueuedEntry, listStorageKeys, openSyncQueue } from '../support/offlineStorage';
-import { pressButton, pressControl, typeText } from './support/actions';
+import { confirmDateTime, pressButton, pressControl, typeText } from './support/actions';
 import { launchApp } from './support/app';
 import { respondWithError, respondWithHtml } from './support/FakeNetwork';
 import {
@@ -49,11 +49,7 @@ test('an entry is stored once when the app is killed in the middle of its reques
 test('an entry whose response is lost is resent unchanged and stored once', async () => {
   const { nurse, visit } = await createOccupiedWard();
   const { network } = await openWardList(nurse);
-  network.entryFault = async (response, forwardRequest) => {
-    network.entryFault = undefined;
-    await forwardRequest();
-    response.destroy();
-  };
+  network.dropNextEntryResponse();
 
   await addPulse('88');
 
@@ -241,8 +237,7 @@ describe('a refused entry', () => {
     await pressButton('Fix');
     await pressButton(/^\d+:\d\d [ap]m$/);
     // The UTC digits, read as Indian Standard Time, name a time 5.5 hours ago.
-    await typeText('Picker value', new Date().toISOString().slice(0, 16).replace('T', ' '));
-    await pressButton('Set value');
+    await confirmDateTime(new Date().toISOString().slice(0, 16).replace('T', ' '));
     await pressButton('Save and send again');
 
     await screen.findByText('Nothing waiting');

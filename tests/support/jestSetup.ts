@@ -18,3 +18,6 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 
 Object.assign(globalThis, { WebSocket });
+
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;

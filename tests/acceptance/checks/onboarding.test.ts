@@ -1,17 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { fetchLatestCode, generateMobile } from '../../support/hospital';
+import { generateMobile } from '../../support/hospital';
 import { pressButton, pressControl, selectOption, typeText } from '../support/actions';
 import { launchApp } from '../support/app';
+import { verifyMobile } from '../support/signIn';
 
 test('check 1: a new mobile signs in, creates a facility and is its admin', async () => {
   const mobile = generateMobile();
   await launchApp();
 
-  await typeText('Mobile number', mobile);
-  await pressButton('Send code');
-  await screen.findByText('Enter the code');
-  await typeText('6-digit code', await fetchLatestCode(mobile));
+  await verifyMobile(mobile);
   expect(await screen.findByText('No facility yet')).toBeOnTheScreen();
 
   await pressButton('Create facility');

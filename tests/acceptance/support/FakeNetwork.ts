@@ -51,6 +51,15 @@ class FakeNetwork {
     listener({ isConnected: !isEnabled });
   }
 
+  /** The server processes the next entry, but the app gets no response. */
+  dropNextEntryResponse(): void {
+    this.entryFault = async (response, forwardRequest) => {
+      this.entryFault = undefined;
+      await forwardRequest();
+      response.destroy();
+    };
+  }
+
   private async handleRequest(request: http.IncomingMessage, response: http.ServerResponse) {
     const body = await readText(request);
     const isEntry = request.method === 'POST' && /\/(vitals|notes|complaints)$/.test(request.url!);

@@ -39,6 +39,11 @@ export async function selectOption(label: string, optionLabel: string) {
 /** Sets a DateTimeField to `YYYY-MM-DD` or `YYYY-MM-DD HH:mm` in Indian Standard Time. */
 export async function pickDateTime(label: string, value: string) {
   await pressPickerButton(label);
+  await confirmDateTime(value);
+}
+
+/** Confirms `value` in the picker that is open. */
+export async function confirmDateTime(value: string) {
   await typeText('Picker value', value);
   await pressButton('Set value');
 }

@@ -9,6 +9,7 @@ import { writeSession } from '@/shared/session/sessionStorage';
 
 import { createFakeAdapters } from '../../../dev/fakes/createFakeAdapters';
 import type { Account } from '../../support/hospital';
+import { waitPastImminentMidnight } from '../../support/time';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -19,6 +20,8 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: (timer) => clearTimeout(timer),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+beforeEach(waitPastImminentMidnight);
 
 beforeEach(async () => {
   // Responses of the real server arrive outside act(), as they do on a phone.
@@ -56,7 +59,7 @@ export async function launchApp({
   if (account) {
     await writeSession(device.secureStore, account.session);
   }
-  const { unmount } = renderRouter('client/src/app', {
+  const app = renderRouter('client/src/app', {
     initialUrl,
     wrapper: ({ children }) => (
       <AppProviders apiUrl={apiUrl} deviceAdapters={device}>
@@ -66,5 +69,7 @@ export async function launchApp({
   });
   // renderRouter installs fake timers, under which real requests never complete.
   jest.useRealTimers();
-  return { device, terminateApp: unmount };
+  // A failed query prints this. The element tree of the whole app has thousands of lines.
+  app.toJSON = () => app.queryAllByText(/./).map(({ children }) => children.join(''));
+  return { device, terminateApp: app.unmount };
 }
