@@ -3,10 +3,20 @@
 # A request that waits for the SMS gateway then does not block its whole worker.
 threads = 4
 
+# Migrations and Celery tasks run with PostgreSQL's own settings.
+POSTGRES_OPTIONS = [
+    # The app's requests time out after 15 s.
+    "-c statement_timeout=15s",
+    "-c idle_in_transaction_session_timeout=30s",
+    # With the default of 4, meant for spinning disks, the live screens scan every patient.
+    "-c random_page_cost=1.1",
+    # Compiling a report's query takes longer than it saves.
+    "-c jit=off",
+]
+
 raw_env = [
     # Each thread keeps its own connection. After a PostgreSQL restart, the pool would make a
     # request wait 1, 2, 4... seconds for each dead connection that it discards.
     "DATABASE_POOL_SIZE=0",
-    # The app's requests time out after 15 s. Migrations and Celery tasks have no such limit.
-    "PGOPTIONS=-c statement_timeout=15s -c idle_in_transaction_session_timeout=30s",
+    f"PGOPTIONS={' '.join(POSTGRES_OPTIONS)}",
 ]
