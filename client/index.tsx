@@ -1,11 +1,9 @@
 import { registerRootComponent } from 'expo';
 
 import { Root } from '@/Root';
+import { validateApiUrl } from '@/shared/api/apiUrl';
 import { phoneAdapters } from '@/shared/device/phoneAdapters';
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-if (!apiUrl) {
-  throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled.');
-}
+const apiUrl = validateApiUrl(process.env.EXPO_PUBLIC_API_URL, process.env.NODE_ENV);
 
 registerRootComponent(() => <Root apiUrl={apiUrl} deviceAdapters={phoneAdapters} />);
