@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
-import { AppText, Column } from '@/components/ui';
+import { AppText, Column, useAnnouncement } from '@/components/ui';
 
 export interface FieldProps<Values extends FieldValues, Output> {
   form: UseFormReturn<Values, unknown, Output>;
@@ -19,6 +19,7 @@ interface FieldFrameProps extends PropsWithChildren {
 
 /** The label above a control, and its error or hint below. */
 export function FieldFrame({ label, hint, errorMessage, children }: FieldFrameProps) {
+  useAnnouncement(errorMessage);
   return (
     <Column gap="sm">
       <AppText variant="label" color="textSecondary">
@@ -26,7 +27,7 @@ export function FieldFrame({ label, hint, errorMessage, children }: FieldFramePr
       </AppText>
       {children}
       {!!errorMessage && (
-        <AppText role="alert" aria-live="polite" variant="caption" color="danger">
+        <AppText role="alert" variant="caption" color="danger">
           {errorMessage}
         </AppText>
       )}

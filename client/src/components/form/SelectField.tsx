@@ -70,5 +70,6 @@ export function SelectField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
-  transparent: { opacity: 0 },
+  // TalkBack skips a view whose opacity is 0.
+  transparent: { opacity: 0.01 },
 });

@@ -3,6 +3,7 @@ import { Switch } from 'react-native';
 
 import { ListRow } from '@/components/ui';
 import { useColors } from '@/constants/theme';
+import { spacing } from '@/constants/tokens';
 
 import type { FieldProps } from './FieldFrame';
 
@@ -20,7 +21,9 @@ export function SwitchField<Values extends FieldValues, Output>({
       subtitle={hint}
       trailing={
         <Switch
-          aria-label={label}
+          // The native switch ignores aria-label.
+          accessibilityLabel={label}
+          hitSlop={spacing.md}
           value={field.value}
           onValueChange={field.onChange}
           trackColor={{ false: colors.inputBorder, true: colors.focus }}

@@ -34,6 +34,7 @@ export function TextField<Values extends FieldValues, Output>({
       <Input
         ref={ref}
         label={label}
+        accessibilityHint={fieldState.error?.message ?? hint}
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}

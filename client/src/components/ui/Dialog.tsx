@@ -31,18 +31,21 @@ export function Dialog({ title, onClose, children }: DialogProps) {
       <View style={styles.backdrop}>
         <Pressable
           accessible={false}
+          importantForAccessibility="no"
           tabIndex={-1}
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <View style={styles.dialog}>
+        <View onAccessibilityEscape={onClose} style={styles.dialog}>
           <Row justify="space-between">
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+          <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
         </View>
       </View>
     </Modal>

@@ -10,6 +10,7 @@ import { radius, spacing, type Tone } from '@/constants/tokens';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -21,12 +22,9 @@ interface NoticeProps {
 export function Notice({ message, tone = 'info', icon, trailing }: NoticeProps) {
   const backgroundColor = useColors()[`${tone}Tint`];
   const isAlert = tone === 'danger' || tone === 'warning';
+  useAnnouncement(isAlert ? message : undefined);
   return (
-    <Row
-      role={isAlert ? 'alert' : undefined}
-      aria-live="polite"
-      style={[styles.notice, { backgroundColor }]}
-    >
+    <Row role={isAlert ? 'alert' : undefined} style={[styles.notice, { backgroundColor }]}>
       <Icon icon={icon ?? (isAlert ? TriangleAlert : Info)} size={18} color={tone} />
       <Column grow>
         <AppText variant="bodyStrong" color={tone}>

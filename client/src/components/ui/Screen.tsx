@@ -12,6 +12,7 @@ import { goBack, isSheetRoute } from '@/shared/navigation';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
+import { Sheet } from './Sheet';
 
 // A longer title, such as a patient's full name, is set smaller to fit a small phone.
 const LONG_TITLE_LENGTH = 40;
@@ -30,30 +31,37 @@ export function Screen({ title, subtitle, actions, hasBackButton = true, childre
   const styles = useStyles();
   const isSheet = isSheetRoute(useRoute().name);
   const isBackButtonShown = hasBackButton && !isSheet;
-  return (
-    <View collapsable={false} style={[styles.screen, isSheet && styles.sheet]}>
-      <Row gap="xs" style={[styles.header, isBackButtonShown && styles.headerWithBackButton]}>
-        {isBackButtonShown && (
-          <IconButton isPlain icon={ArrowLeft} label={t('common.back')} onPress={goBack} />
-        )}
-        <Column grow justify="center" style={styles.titles}>
-          <AppText
-            role="heading"
-            variant="heading"
-            numberOfLines={4}
-            style={title.length > LONG_TITLE_LENGTH && styles.longTitle}
-          >
-            {title}
+  const header = (
+    <Row gap="xs" style={[styles.header, isBackButtonShown && styles.headerWithBackButton]}>
+      {isBackButtonShown && (
+        <IconButton isPlain icon={ArrowLeft} label={t('common.back')} onPress={goBack} />
+      )}
+      <Column grow justify="center" style={styles.titles}>
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={4}
+          style={title.length > LONG_TITLE_LENGTH && styles.longTitle}
+        >
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="caption" color="textSecondary">
+            {subtitle}
           </AppText>
-          {!!subtitle && (
-            <AppText variant="caption" color="textSecondary">
-              {subtitle}
-            </AppText>
-          )}
-        </Column>
-        {actions}
-        {isSheet && <IconButton icon={X} label={t('common.close')} onPress={goBack} />}
-      </Row>
+        )}
+      </Column>
+      {actions}
+      {isSheet && <IconButton icon={X} label={t('common.close')} onPress={goBack} />}
+    </Row>
+  );
+  return isSheet ? (
+    <Sheet title={title} header={header}>
+      {children}
+    </Sheet>
+  ) : (
+    <View style={styles.screen}>
+      {header}
       {children}
     </View>
   );
@@ -61,7 +69,6 @@ export function Screen({ title, subtitle, actions, hasBackButton = true, childre
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  sheet: { paddingTop: spacing.md, backgroundColor: colors.surface },
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   headerWithBackButton: { paddingLeft: spacing.xs },
   longTitle: { ...typography.rowTitle, fontWeight: typography.heading.fontWeight },

@@ -55,6 +55,8 @@ function useScrollProps({ onRefresh }: RefreshProps) {
   }
 
   return {
+    // The keyboard of a search field covers the last rows.
+    keyboardDismissMode: 'on-drag' as const,
     keyboardShouldPersistTaps: 'handled' as const,
     contentContainerStyle: {
       flexGrow: 1,

@@ -1,12 +1,22 @@
+import { useSegments } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { createContext, useCallback, useEffect, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@/constants/theme';
 import { motion, radius, spacing } from '@/constants/tokens';
+import { HAS_NATIVE_SHEETS } from '@/shared/navigation';
 import { useRequiredContext } from '@/shared/useRequiredContext';
 
 import { AppText } from './AppText';
@@ -19,16 +29,20 @@ const BOTTOM_OFFSET = 88;
 type ToastKind = 'success' | 'error';
 type ShowToast = (message: string, kind?: ToastKind) => void;
 
+interface Toast {
+  message: string;
+  kind: ToastKind;
+}
+
 const ToastContext = createContext<ShowToast | null>(null);
+const CurrentToastContext = createContext<Toast | undefined>(undefined);
 
 export function useToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
 export function ToastProvider({ children }: PropsWithChildren) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<{ message: string; kind: ToastKind }>();
+  const [toast, setToast] = useState<Toast>();
 
   const showToast = useCallback<ShowToast>((message, kind = 'success') => {
     setToast({ message, kind });
@@ -45,38 +59,58 @@ export function ToastProvider({ children }: PropsWithChildren) {
 
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && (
-        <Animated.View
-          role="status"
-          entering={FadeIn.duration(motion.durationMs)}
-          style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
-        >
-          {toast.kind === 'success' ? (
-            <Icon icon={CircleCheck} color="onPanelSuccess" />
-          ) : (
-            <Icon icon={TriangleAlert} color="accent" />
-          )}
-          <AppText variant="bodyStrong" color="onPanel">
-            {toast.message}
-          </AppText>
-        </Animated.View>
-      )}
+      <CurrentToastContext value={toast}>
+        {children}
+        {toast && <RootToastOutlet />}
+      </CurrentToastContext>
     </ToastContext>
   );
 }
 
+/** A native sheet covers the root view, so it renders its own ToastOutlet. */
+function RootToastOutlet() {
+  const segments: string[] = useSegments();
+  return HAS_NATIVE_SHEETS && segments.includes('(sheets)') ? null : <ToastOutlet />;
+}
+
+export function ToastOutlet() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = use(CurrentToastContext);
+  if (!toast) {
+    return null;
+  }
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      <Animated.View
+        role="status"
+        entering={FadeIn.duration(motion.durationMs)}
+        style={styles.toast}
+      >
+        {toast.kind === 'success' ? (
+          <Icon icon={CircleCheck} color="onPanelSuccess" />
+        ) : (
+          <Icon icon={TriangleAlert} color="accent" />
+        )}
+        <AppText variant="bodyStrong" color="onPanel">
+          {toast.message}
+        </AppText>
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
+  container: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
   toast: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.panel,
-    pointerEvents: 'none',
   },
 }));

@@ -28,6 +28,8 @@ export { ScreenFooter } from './ScreenFooter';
 export { SearchInput } from './SearchInput';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
+export { getSheetOptions } from './Sheet';
 export { SkeletonList } from './SkeletonList';
 export { ToastProvider, useToast } from './Toast';
 export { Touchable } from './Touchable';
+export { useAnnouncement } from './useAnnouncement';

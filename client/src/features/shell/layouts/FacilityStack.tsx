@@ -1,7 +1,7 @@
 import { Stack, type NativeStackNavigationOptions } from 'expo-router';
 
+import { getSheetOptions } from '@/components/ui';
 import { useColors } from '@/constants/theme';
-import { radius } from '@/constants/tokens';
 import { LiveUpdateProvider } from '@/features/live/components/LiveUpdateProvider';
 import { isSheetRoute } from '@/shared/navigation';
 
@@ -9,17 +9,8 @@ export function FacilityStack() {
   const colors = useColors();
 
   function getScreenOptions(routeName: string): NativeStackNavigationOptions {
-    if (!isSheetRoute(routeName)) {
-      return { headerShown: false };
-    }
-    return {
-      headerShown: false,
-      presentation: 'formSheet',
-      sheetAllowedDetents: [routeName.includes('(short)/') ? 0.6 : 0.9],
-      sheetCornerRadius: radius.sheet,
-      sheetGrabberVisible: true,
-      contentStyle: { backgroundColor: colors.surface },
-    };
+    const sheetOptions = isSheetRoute(routeName) ? getSheetOptions(routeName, colors) : {};
+    return { headerShown: false, ...sheetOptions };
   }
 
   return (
