@@ -12,6 +12,7 @@ import { joinDetails, normalizeDigits } from '@/shared/formatting/text';
 import { requiredText } from '@/shared/forms/schemas';
 import { useConfirmDiscardChanges } from '@/shared/forms/useUnsavedChangesGuard';
 import { goBack } from '@/shared/navigation';
+import { useBackButton } from '@/shared/useBackButton';
 
 import { useAddCharge } from '../services/charges';
 import { QuantityField } from './QuantityField';
@@ -52,6 +53,8 @@ export function ChargeForm({ visit, priceItem, onBack }: ChargeFormProps) {
       onBack();
     }
   }
+
+  useBackButton(returnToList);
 
   return (
     <Form
