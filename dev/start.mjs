@@ -1,18 +1,18 @@
 // Starts the server together with Expo: for phones, or with `--preview` for the browser.
 // Any other argument is passed to `expo start`.
-import { networkInterfaces } from 'node:os';
+import { createRequire } from 'node:module';
 
 import concurrently from 'concurrently';
 
-function findLanAddress() {
-  const addresses = Object.values(networkInterfaces()).flat();
-  return addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
-}
+// Expo uses the same lookup for its QR code. The package has no ES module export.
+const { lanNetwork } = createRequire(import.meta.url)('lan-network');
 
 const isPreview = process.argv.includes('--preview');
 const expoArguments = process.argv.slice(2).filter((argument) => argument !== '--preview');
-const apiHost = (!isPreview && findLanAddress()) || 'localhost';
+const isLocalOnly = isPreview || expoArguments.includes('--localhost');
+const apiHost = isLocalOnly ? 'localhost' : (await lanNetwork()).address;
 process.env.EXPO_PUBLIC_API_URL ??= `http://${apiHost}:${process.env.PORT ?? 8000}`;
+console.log(`The app uses the server at ${process.env.EXPO_PUBLIC_API_URL}`);
 
 const expoCommand = isPreview
   ? { command: `expo start --web ${expoArguments.join(' ')}`, cwd: 'dev/preview' }
