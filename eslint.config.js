@@ -20,6 +20,16 @@ module.exports = defineConfig([
     rules: {
       'no-console': 'error',
       'no-restricted-globals': ['error', { name: 'Intl', message: 'Hermes lacks parts of Intl.' }],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          'toLocaleString',
+          'toLocaleDateString',
+          'toLocaleTimeString',
+          'toSorted',
+          'groupBy',
+        ].map((property) => ({ property, message: 'Hermes lacks it or differs from Node.' })),
+      ],
       'no-restricted-imports': [
         'error',
         {
