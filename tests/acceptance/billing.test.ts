@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { addMember, admitPatient, createHospital, createWard } from '../support/hospital';
 import { pressButton, typeText } from './support/actions';
@@ -49,6 +50,16 @@ describe('charges', () => {
     await pressButton('Add ₹700');
 
     expect(await screen.findByLabelText('Total so far ₹1,200')).toBeOnTheScreen();
+  });
+
+  test('the Android back button returns from a charge to the price list', async () => {
+    await openChargesTab(hospital.doctor);
+    await pressButton('Add charge');
+    await pressButton(/Blood count/);
+
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+    expect(await screen.findByRole('button', { name: /Blood count/ })).toBeOnTheScreen();
   });
 
   test('an admin types a charge', async () => {
