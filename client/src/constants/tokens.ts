@@ -76,6 +76,9 @@ export const motion = { durationMs: 200, pressedScale: 0.97 } as const;
 
 export const cardShadow = '0 2px 12px #1B2A4A0F';
 
+/** Android's largest font setting. At iOS's largest (3.6), headers would fill the screen. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   display: { fontSize: 40, lineHeight: 48, fontWeight: '700' },
   title: { fontSize: 28, lineHeight: 36, fontWeight: '700' },

@@ -20,6 +20,7 @@ export function AppText({
   const typography = useTypography();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

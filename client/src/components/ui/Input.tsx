@@ -1,9 +1,9 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, useColors } from '@/constants/theme';
-import { radius, sizes, spacing, typography } from '@/constants/tokens';
+import { MAX_FONT_SCALE, radius, sizes, spacing, typography } from '@/constants/tokens';
 import { recordUserActivity } from '@/shared/session/userActivity';
 
 import { AppText } from './AppText';
@@ -48,6 +48,11 @@ export function Input({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.focus}
+        selectionHandleColor={colors.focus}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // iOS would replace a name or a drug with a dictionary word.
+        autoCorrect={Platform.OS === 'ios' ? false : undefined}
         // An iOS number pad has no return key, so React Native shows this button above it.
         inputAccessoryViewButtonLabel={
           inputProps.returnKeyType === 'next' ? t('common.next') : t('common.done')

@@ -1,6 +1,6 @@
 import { useIsFocused, useRoute, type NativeStackNavigationOptions } from 'expo-router';
-import type { PropsWithChildren, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, {
@@ -61,6 +61,9 @@ function OverlaySheet({ title, header, children }: SheetProps) {
   const heightPercent = isKeyboardVisible ? 100 : getHeightPercent(routeName);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+
+  // A search field under the sheet would keep the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   const dragGesture = Gesture.Pan()
     .withTestId('sheet-drag')
