@@ -1,7 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 
 import { useColors, useTypography } from '@/constants/theme';
-import type { ColorName, TextVariant } from '@/constants/tokens';
+import { MAX_FONT_SCALE, type ColorName, type TextVariant } from '@/constants/tokens';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

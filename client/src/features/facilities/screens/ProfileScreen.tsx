@@ -33,7 +33,10 @@ function ProfileForm({ user }: { user: Schemas['User'] }) {
   const { next } = useLocalSearchParams<{ next?: 'create-facility' }>();
   const showToast = useToast();
   const updateUser = useUpdateCurrentUser();
-  const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: user });
+  const form = useForm({
+    resolver: zodResolver(profileSchema),
+    defaultValues: { ...user, role: user.role || undefined },
+  });
 
   function leaveScreen() {
     if (next === 'create-facility') {
