@@ -1,5 +1,6 @@
 from typing import Any, cast
 
+from django.utils.functional import SimpleLazyObject
 from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.request import Request
@@ -7,6 +8,12 @@ from rest_framework_simplejwt.authentication import JWTStatelessUserAuthenticati
 
 from wardbook.accounts.models import Session
 from wardbook.accounts.services.sessions import SESSION_ID_CLAIM
+from wardbook.core.sql import JoinQuery
+
+SESSION_QUERY = JoinQuery(
+    {"session": Session},
+    "FROM accounts_session AS session WHERE id = %(session_id)s AND revoked_at IS NULL",
+)
 
 
 class SessionTokenAuthentication(JWTStatelessUserAuthentication):
@@ -16,12 +23,12 @@ class SessionTokenAuthentication(JWTStatelessUserAuthentication):
         credentials = super().authenticate(request)
         if credentials is None:
             return None
-        sessions = Session.objects.select_related("user")
-        try:
-            session = sessions.get(id=credentials[1].get(SESSION_ID_CLAIM), revoked_at=None)
-        except Session.DoesNotExist:
-            raise AuthenticationFailed("The session is revoked.", "session_revoked") from None
-        return session.user, session
+        rows = SESSION_QUERY.fetch_rows(session_id=credentials[1].get(SESSION_ID_CLAIM))
+        if not rows:
+            raise AuthenticationFailed("The session is revoked.", "session_revoked")
+        [session] = rows[0]
+        # Only the account routes read the user; the others need the staff profile.
+        return SimpleLazyObject(lambda: session.user), session
 
 
 class SessionTokenScheme(SimpleJWTScheme):

@@ -59,4 +59,5 @@ class TransferRequest(AuthoredModel):
                 name="transfer_pending", fields=["facility"], condition=Q(status="pending")
             ),
             models.Index(name="transfer_created_at", fields=["facility", "created_at"]),
+            models.Index(name="transfer_decided_at", fields=["facility", "-decided_at"]),
         ]

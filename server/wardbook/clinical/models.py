@@ -1,4 +1,5 @@
 from datetime import datetime, timedelta
+from functools import cached_property
 
 from django.db import models
 
@@ -58,6 +59,15 @@ class Vitals(AuthoredModel, Measurements):
 
     class Meta:
         indexes = [models.Index(name="vitals_visit_taken_at", fields=["visit", "-taken_at"])]
+
+    # `list_vitals` fills both properties through annotations, which loads no staff profiles.
+    @cached_property
+    def author_name(self) -> str:
+        return self.author.name
+
+    @cached_property
+    def entered_in_error_by_name(self) -> str | None:
+        return self.entered_in_error_by.name if self.entered_in_error_by else None
 
 
 class LatestVitals(Measurements):

@@ -24,14 +24,33 @@ MIN_SCORED_AGE = relativedelta(years=VITALS_RULES.min_scored_age_years)
 
 
 @dataclass(frozen=True)
-class News2:
-    score: int
-    risk: News2Risk
+class Assessment:
+    # Maps the name of each abnormal measurement to its flag.
+    flags: dict[str, Flag]
+    # None for an incomplete entry, a child, or a visit that is excluded from NEWS2.
+    news2_score: int | None = None
+    news2_risk: News2Risk | None = None
+    # The parameters that the entry lacks for a score; empty where NEWS2 does not apply.
+    news2_missing: tuple[str, ...] = ()
+
+    @property
+    def is_critical(self) -> bool:
+        return self.news2_risk == News2Risk.HIGH or Flag.RED in self.flags.values()
 
 
-def calculate_flags(entry: Vitals) -> dict[str, Flag]:
-    """Map the name of each abnormal measurement of `entry` to its flag."""
-    scores = calculate_parameter_scores(entry) if is_of_scored_age(entry) else {}
+def assess_entry(entry: Vitals) -> Assessment:
+    if not is_of_scored_age(entry):
+        return Assessment(calculate_flags(entry, scores={}))
+    scores = calculate_parameter_scores(entry)
+    flags = calculate_flags(entry, scores)
+    if entry.visit.is_news2_excluded:
+        return Assessment(flags)
+    if missing_names := tuple(name for name in NEWS2_PARAMETERS if name not in scores):
+        return Assessment(flags, news2_missing=missing_names)
+    return Assessment(flags, sum(scores.values()), calculate_news2_risk(scores))
+
+
+def calculate_flags(entry: Vitals, scores: dict[str, int]) -> dict[str, Flag]:
     flags = {name: FLAG_BY_SCORE[score] for name, score in scores.items() if score in FLAG_BY_SCORE}
     if entry.spo2 is not None and entry.spo2 < VITALS_RULES.red_spo2_below:
         flags["spo2"] = Flag.RED
@@ -40,41 +59,20 @@ def calculate_flags(entry: Vitals) -> dict[str, Flag]:
     return flags
 
 
-def calculate_news2(entry: Vitals) -> News2 | None:
-    """Return None for an incomplete entry, a child, or a visit that is excluded from NEWS2."""
-    scores = calculate_parameter_scores(entry).values()
-    if len(scores) < len(NEWS2_PARAMETERS) or not is_news2_applicable(entry):
-        return None
-    total_score = sum(scores)
+def calculate_news2_risk(scores: dict[str, int]) -> News2Risk:
+    total_score = sum(scores.values())
     if total_score >= VITALS_RULES.high_risk_score:
-        return News2(total_score, News2Risk.HIGH)
+        return News2Risk.HIGH
     if total_score >= VITALS_RULES.medium_risk_score:
-        return News2(total_score, News2Risk.MEDIUM)
-    if VITALS_RULES.red_score in scores:
-        return News2(total_score, News2Risk.LOW_MEDIUM)
-    return News2(total_score, News2Risk.LOW)
-
-
-def is_critical(entry: Vitals) -> bool:
-    """Whether `entry` has a red flag or a high NEWS2 risk."""
-    news2 = calculate_news2(entry)
-    is_high_risk = news2 is not None and news2.risk == News2Risk.HIGH
-    return is_high_risk or Flag.RED in calculate_flags(entry).values()
-
-
-def list_missing_parameters(entry: Vitals) -> list[str]:
-    """Return what `entry` lacks for a score; nothing where NEWS2 does not apply."""
-    if not is_news2_applicable(entry):
-        return []
-    return [name for name in NEWS2_PARAMETERS if getattr(entry, name) is None]
-
-
-def is_news2_applicable(entry: Vitals) -> bool:
-    return not entry.visit.is_news2_excluded and is_of_scored_age(entry)
+        return News2Risk.MEDIUM
+    if VITALS_RULES.red_score in scores.values():
+        return News2Risk.LOW_MEDIUM
+    return News2Risk.LOW
 
 
 def is_of_scored_age(entry: Vitals) -> bool:
-    return entry.visit.patient.birth_date + MIN_SCORED_AGE <= timezone.localdate(entry.taken_at)
+    taken_date = timezone.localdate(entry.taken_at, timezone.get_default_timezone())
+    return entry.visit.patient.birth_date + MIN_SCORED_AGE <= taken_date
 
 
 def calculate_parameter_scores(entry: Vitals) -> dict[str, int]:

@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
 from rest_framework.request import Request
@@ -8,7 +7,7 @@ from rest_framework.response import Response
 
 from wardbook.audit.services import record_read_event
 from wardbook.clinical.models import ClinicalNote, Complaint, Vitals
-from wardbook.clinical.selectors import list_complaints, list_notes, list_vitals
+from wardbook.clinical.selectors import get_chart_visit, list_complaints, list_notes, list_vitals
 from wardbook.clinical.serializers.complaints import AddComplaintSerializer, ComplaintSerializer
 from wardbook.clinical.serializers.notes import (
     AddNoteSerializer,
@@ -22,7 +21,6 @@ from wardbook.clinical.services.vitals import mark_vitals_in_error, record_vital
 from wardbook.core.serializers import ReasonSerializer, validate_input
 from wardbook.facilities.roles import Permission
 from wardbook.facilities.scoping import FacilityViewSet
-from wardbook.visits.models import Visit
 
 CHART_ENTRY_PERMISSIONS = {"list": Permission.READ_CHART, "create": Permission.WRITE_CHART}
 
@@ -30,14 +28,13 @@ CHART_ENTRY_PERMISSIONS = {"list": Permission.READ_CHART, "create": Permission.W
 class ChartEntryViewSet(FacilityViewSet):
     def list(self, request: Request, visit_id: UUID) -> Response:
         """List the visit's entries, newest first."""
-        visits = Visit.objects.select_related("patient")
-        visit = get_object_or_404(visits, facility_id=self.actor.facility_id, id=visit_id)
+        visit = get_chart_visit(self.actor.facility_id, visit_id)
         record_read_event(self.actor, "chart.read", visit, patient_id=visit.patient_id)
         entries = self.paginate_queryset(self.get_queryset().filter(visit=visit)) or []
         # Scoring reads the visit of each entry; sharing one instance avoids a query per row.
         for entry in entries:
             entry.visit = visit
-        return self.get_paginated_response(self.get_serializer(entries, many=True).data)
+        return self.build_page_response(entries)
 
 
 class VitalsViewSet(ChartEntryViewSet):

@@ -42,6 +42,10 @@ class FacilityModel(BaseModel):
         abstract = True
 
 
+def is_treating_role(role: str, *, is_clinician: bool) -> bool:
+    return role == Role.DOCTOR or (role == Role.ADMIN and is_clinician)
+
+
 class StaffProfile(FacilityModel):
     user = models.ForeignKey(User, models.PROTECT, related_name="staff_profiles")
     name = models.CharField(max_length=MAX_NAME_LENGTH)
@@ -61,7 +65,7 @@ class StaffProfile(FacilityModel):
     @property
     def is_treating_doctor(self) -> bool:
         """Whether this person can be a primary doctor or a surgeon."""
-        return self.role == Role.DOCTOR or (self.role == Role.ADMIN and self.is_clinician)
+        return is_treating_role(self.role, is_clinician=self.is_clinician)
 
 
 class AuthoredModel(FacilityModel):

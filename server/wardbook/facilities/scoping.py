@@ -1,6 +1,7 @@
 """The view and serializer bases that confine a request to its facility and role."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
+from functools import cache
 from typing import Any, ClassVar, TypeVar, cast
 from uuid import UUID
 
@@ -28,6 +29,17 @@ SETUP_PERMISSIONS = {
 }
 
 
+@cache
+def get_shared_serializer(
+    serializer_class: type[serializers.BaseSerializer], *, can_read_chart: bool
+) -> serializers.BaseSerializer:
+    """Building a serializer's fields takes longer than serializing a row, so it is done once.
+
+    The instance holds no row and no request. Call only its `to_representation`.
+    """
+    return serializer_class(context={"can_read_chart": can_read_chart})
+
+
 class FacilityViewSet(GenericViewSet):
     # Maps each action to its permission. An action that is not listed is denied.
     required_permissions: ClassVar[dict[str, Permission]] = {}
@@ -39,8 +51,12 @@ class FacilityViewSet(GenericViewSet):
         return super().get_queryset().filter(facility_id=self.actor.facility_id)
 
     def get_serializer_context(self) -> dict[str, Any]:
-        # There is no actor while the OpenAPI file is generated.
-        return {**super().get_serializer_context(), "actor": getattr(self, "actor", None)}
+        context = dict(super().get_serializer_context())
+        # There is no actor on an account route or while the OpenAPI file is generated.
+        if hasattr(self, "actor"):
+            context["actor"] = self.actor
+            context["can_read_chart"] = has_permission(self.actor, Permission.READ_CHART)
+        return context
 
     def require_actor_facility(self, facility_id: UUID) -> None:
         if facility_id != self.actor.facility_id:
@@ -59,7 +75,16 @@ class FacilityViewSet(GenericViewSet):
         return validate_input(serializer_class, query, context=self.get_serializer_context())
 
     def build_response(self, row: object, status_code: int = status.HTTP_200_OK) -> Response:
-        return Response(self.get_serializer(row).data, status=status_code)
+        return Response(self.get_response_serializer().to_representation(row), status=status_code)
+
+    def build_page_response(self, page: Iterable[object]) -> Response:
+        serializer = self.get_response_serializer()
+        return self.get_paginated_response([serializer.to_representation(row) for row in page])
+
+    def get_response_serializer(self) -> serializers.BaseSerializer:
+        serializer_class: type = self.get_serializer_class()
+        can_read_chart = self.get_serializer_context().get("can_read_chart", False)
+        return get_shared_serializer(serializer_class, can_read_chart=can_read_chart)
 
     def create_idempotently(
         self, model: type[Row], create_row: Callable[[], Row]
@@ -101,6 +126,6 @@ class ChartFieldsMixin(serializers.Serializer):
         fields = super().get_fields()
         if getattr(self.context.get("view"), "swagger_fake_view", False):
             return fields
-        if has_permission(self.context["actor"], Permission.READ_CHART):
+        if self.context["can_read_chart"]:
             return fields
         return {name: field for name, field in fields.items() if name not in self.chart_fields}

@@ -103,7 +103,7 @@ class OtCaseViewSet(RetrieveModelMixin, FacilityViewSet):
     def list(self, request: Request) -> Response:
         ot_cases = filter_ot_cases(self.get_queryset(), **self.parse_query(OtCaseFilterSerializer))
         page = self.paginate_queryset(ot_cases)
-        return self.get_paginated_response(self.get_serializer(page, many=True).data)
+        return self.build_page_response(page or [])
 
     @extend_schema(
         request=BookOtCaseSerializer, responses={200: OtCaseSerializer, 201: OtCaseSerializer}

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import date
+from functools import lru_cache
 
 from dateutil.relativedelta import relativedelta
 from django.db import models
@@ -17,6 +18,7 @@ class Age:
     unit: AgeUnit
 
 
+@lru_cache(maxsize=4096)
 def calculate_age(birth_date: date, reference_date: date) -> Age:
     """Return years from the age of two, else months, else days. The value is never 0."""
     elapsed = relativedelta(reference_date, birth_date)

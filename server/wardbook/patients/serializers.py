@@ -4,7 +4,6 @@ from typing import Any
 
 from dateutil.relativedelta import relativedelta
 from django.utils import timezone
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from wardbook.core.errors import InvalidFieldError
@@ -82,7 +81,7 @@ class PatientSerializer(PatientSummarySerializer):
     """A patient's whole record, with the active visit if there is one."""
 
     is_deceased = serializers.BooleanField()
-    active_visit = serializers.SerializerMethodField()
+    active_visit = PatientVisitSerializer(allow_null=True, read_only=True)
 
     class Meta:
         model = Patient
@@ -100,12 +99,6 @@ class PatientSerializer(PatientSummarySerializer):
             "active_visit",
             "created_at",
         )
-
-    @extend_schema_field(PatientVisitSerializer(allow_null=True))
-    def get_active_visit(self, patient: Any) -> Any:
-        if not patient.active_visits:
-            return None
-        return PatientVisitSerializer(patient.active_visits[0], context=self.context).data
 
 
 class UpdatePatientSerializer(serializers.Serializer):

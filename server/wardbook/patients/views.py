@@ -1,14 +1,17 @@
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Prefetch
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
 from rest_framework.decorators import action
-from rest_framework.mixins import RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
 
 from wardbook.adt.services.patient_edits import edit_patient
+from wardbook.dashboard.selectors.patient_records import (
+    PATIENT_RECORDS,
+    PATIENT_VISITS,
+    load_active_visits,
+)
 from wardbook.facilities.roles import Permission
 from wardbook.facilities.scoping import FacilityViewSet
 from wardbook.patients.models import Patient
@@ -21,17 +24,10 @@ from wardbook.patients.serializers import (
     UpdatePatientSerializer,
 )
 from wardbook.patients.services import register_patient
-from wardbook.visits.models import DischargeType, Visit, VisitStatus
-
-VISITS = Visit.objects.select_related("bed", "ward", "primary_doctor")
-ACTIVE_VISITS = VISITS.filter(status=VisitStatus.ACTIVE)
-DEATH_VISITS = VISITS.filter(status=VisitStatus.DISCHARGED, discharge_type=DischargeType.DEATH)
 
 
-class PatientViewSet(RetrieveModelMixin, FacilityViewSet):
-    queryset = Patient.objects.annotate(
-        is_deceased=Exists(DEATH_VISITS.filter(patient=OuterRef("id")))
-    ).prefetch_related(Prefetch("visits", ACTIVE_VISITS, to_attr="active_visits"))
+class PatientViewSet(FacilityViewSet):
+    queryset = PATIENT_RECORDS
     serializer_class = PatientSerializer
     required_permissions = {
         "retrieve": Permission.VIEW_FACILITY,
@@ -40,6 +36,9 @@ class PatientViewSet(RetrieveModelMixin, FacilityViewSet):
         "create": Permission.EDIT_PATIENTS,
         "partial_update": Permission.EDIT_PATIENTS,
     }
+
+    def retrieve(self, request: Request, pk: UUID) -> Response:
+        return self.build_response(self.get_record(pk))
 
     @extend_schema(
         request=RegisterPatientSerializer,
@@ -50,27 +49,31 @@ class PatientViewSet(RetrieveModelMixin, FacilityViewSet):
             Patient,
             lambda: register_patient(self.actor, **self.parse_body(RegisterPatientSerializer)),
         )
-        return self.build_response(self.get_queryset().get(id=patient.id), status_code)
+        return self.build_response(self.get_record(patient.id), status_code)
 
     @extend_schema(request=UpdatePatientSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
         edit_patient(self.actor, pk, **self.parse_body(UpdatePatientSerializer))
-        return self.build_response(self.get_object())
+        return self.build_response(self.get_record(pk))
 
     @extend_schema(request=SearchPatientsSerializer, responses=PatientSerializer(many=True))
     @action(detail=False, methods=["post"], url_path="search")
     def search_patients(self, request: Request) -> Response:
         """List the matches, admitted patients first. POST keeps `query` out of access logs."""
         search_filter = build_search_filter(**self.parse_body(SearchPatientsSerializer))
-        is_admitted = Exists(ACTIVE_VISITS.filter(patient=OuterRef("id")))
-        patients = self.get_queryset().filter(search_filter)
-        page = self.paginate_queryset(patients.order_by(is_admitted.desc(), "name", "id"))
-        return self.get_paginated_response(self.get_serializer(page, many=True).data)
+        page = self.paginate_queryset(self.get_queryset().filter(search_filter)) or []
+        load_active_visits(page)
+        return self.build_page_response(page)
 
     @extend_schema(responses=PatientVisitSerializer(many=True))
     @action(detail=True, url_path="visits", serializer_class=PatientVisitSerializer)
     def list_visits(self, request: Request, pk: UUID) -> Response:
         """List the patient's visits, newest first."""
         patient = get_object_or_404(Patient, facility_id=self.actor.facility_id, id=pk)
-        page = self.paginate_queryset(VISITS.filter(patient=patient).order_by("-admitted_at", "id"))
-        return self.get_paginated_response(self.get_serializer(page, many=True).data)
+        visits = PATIENT_VISITS.filter(patient=patient).order_by("-admitted_at", "id")
+        return self.build_page_response(self.paginate_queryset(visits) or [])
+
+    def get_record(self, patient_id: UUID) -> Patient:
+        patient: Patient = get_object_or_404(self.get_queryset(), id=patient_id)
+        load_active_visits([patient])
+        return patient

@@ -93,10 +93,6 @@ class Visit(AuthoredModel):
         return len(list_calendar_dates(self.admitted_at, ended_at))
 
     @property
-    def care_team(self) -> list[StaffProfile]:
-        return [self.primary_doctor, *self.nurses.all()]
-
-    @property
     def needs_doctor(self) -> bool:
         """Whether the primary doctor of an active visit was deactivated or given another role."""
         has_doctor = self.primary_doctor.active and self.primary_doctor.is_treating_doctor

@@ -1,13 +1,12 @@
 from typing import Any
 
-from django.db.models import prefetch_related_objects
 from rest_framework import serializers
 
 from wardbook.accounts.models import Role
 from wardbook.adt.models import TransferRequest
 from wardbook.clinical.serializers.vitals import VITALS_STATUS_FIELDS, VitalsStatusMixin
 from wardbook.core.limits import MAX_REASON_LENGTH
-from wardbook.dashboard.selectors.chart_headers import list_header_prefetches
+from wardbook.dashboard.selectors.chart_headers import get_chart_header
 from wardbook.ot_cases.models import OtCase
 from wardbook.patients.models import Patient
 from wardbook.patients.serializers import PatientSummarySerializer
@@ -48,7 +47,7 @@ class CareTeamMemberSerializer(serializers.Serializer):
     staff_id = serializers.UUIDField(source="id")
     name = serializers.CharField()
     role = serializers.ChoiceField(Role.choices)
-    mobile = serializers.CharField(source="user.mobile", allow_null=True)
+    mobile = serializers.CharField(allow_null=True)
     active = serializers.BooleanField()
 
 
@@ -119,9 +118,9 @@ class VisitSerializer(VitalsStatusMixin, VisitSummarySerializer):
         )
 
     def to_representation(self, visit: Visit) -> dict[str, Any]:
-        # A visit that a service returns has not passed through `select_chart_headers`.
+        # A visit that a service returns has not passed through `list_chart_headers`.
         if not hasattr(visit, "pending_transfers"):
-            prefetch_related_objects([visit], *list_header_prefetches())
+            visit = get_chart_header(visit.facility, visit.id)
         return super().to_representation(visit)
 
 

@@ -35,16 +35,17 @@ def lock_active_visit(facility_id: UUID, visit_id: UUID) -> Visit:
     return visit
 
 
-def occupy_bed(visit: Visit, bed: Bed, started_at: datetime) -> None:
+def occupy_bed(visit: Visit, bed: Bed, started_at: datetime) -> BedAssignment:
     """Open an assignment of the locked `bed`."""
     overlap_error = ConflictError(
         "bed_unavailable", f"Bed {bed.id} has an overlapping assignment.", bed_label=bed.label
     )
     with map_constraint_errors({"bed_assignment_no_overlap": overlap_error}):
-        BedAssignment.objects.create(
+        assignment = BedAssignment.objects.create(
             visit=visit, bed=bed, ward_type_id=bed.ward.ward_type_id, started_at=started_at
         )
     set_bed_status(bed, BedStatus.OCCUPIED)
+    return assignment
 
 
 def release_bed(visit: Visit, bed: Bed, ended_at: datetime) -> None:

@@ -8,7 +8,7 @@ from wardbook.adt.serializers.admissions import AdmitPatientSerializer
 from wardbook.adt.services.admissions import admit_patient
 from wardbook.audit.services import record_read_event
 from wardbook.clinical.services.clinical_details import update_clinical_details
-from wardbook.dashboard.selectors.chart_headers import select_chart_headers
+from wardbook.dashboard.selectors.chart_headers import get_chart_header
 from wardbook.dashboard.views.ward_list import WardListMixin
 from wardbook.facilities.roles import Permission
 from wardbook.facilities.scoping import FacilityViewSet
@@ -17,7 +17,7 @@ from wardbook.visits.serializers import UpdateClinicalDetailsSerializer, VisitSe
 
 
 class VisitViewSet(WardListMixin, FacilityViewSet):
-    queryset = select_chart_headers(Visit.objects.all())
+    queryset = Visit.objects.all()
     serializer_class = VisitSerializer
     required_permissions = {
         "list": Permission.VIEW_FACILITY,
@@ -27,7 +27,7 @@ class VisitViewSet(WardListMixin, FacilityViewSet):
     }
 
     def retrieve(self, request: Request, pk: UUID) -> Response:
-        visit = self.get_object()
+        visit = get_chart_header(self.actor.facility, pk)
         record_read_event(self.actor, "chart.read", visit, patient_id=visit.patient_id)
         return self.build_response(visit)
 
@@ -43,4 +43,4 @@ class VisitViewSet(WardListMixin, FacilityViewSet):
     @extend_schema(request=UpdateClinicalDetailsSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
         update_clinical_details(self.actor, pk, **self.parse_body(UpdateClinicalDetailsSerializer))
-        return self.build_response(self.get_object())
+        return self.build_response(get_chart_header(self.actor.facility, pk))

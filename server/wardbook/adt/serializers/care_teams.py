@@ -25,7 +25,7 @@ class NurseIdsField(serializers.ManyRelatedField):
 
 class CareTeamSerializer(serializers.Serializer):
     primary_doctor_id = FacilityRelatedField(
-        source="primary_doctor", queryset=StaffProfile.objects.select_related("user")
+        source="primary_doctor", queryset=StaffProfile.objects.all()
     )
     nurse_ids = NurseIdsField(
         source="nurses",

@@ -9,7 +9,7 @@ from django.db.models import Max
 from wardbook.adt.services.back_dating import require_not_before, resolve_event_time
 from wardbook.audit.services import record_audit_event
 from wardbook.billing.services.admission_fee import post_admission_fee
-from wardbook.billing.services.bed_days import reconcile_bed_day_charges
+from wardbook.billing.services.bed_days import post_first_bed_day_charges
 from wardbook.clinical.models import Complaint
 from wardbook.core.errors import ConflictError
 from wardbook.core.events import Resource, publish_change
@@ -64,13 +64,13 @@ def admit_patient(
         override_ward_type_id=None if daily_rate_override is None else bed.ward.ward_type_id,
     )
     visit.nurses.add(*nurses)
-    occupy_bed(visit, bed, started_at)
+    assignment = occupy_bed(visit, bed, started_at)
     if admitting_complaint:
         Complaint.objects.create(
             facility=actor.facility, author=actor, visit=visit, text=admitting_complaint
         )
     post_admission_fee(visit, admission_fee_override)
-    reconcile_bed_day_charges(visit)
+    post_first_bed_day_charges(visit, assignment)
 
     record_audit_event(
         actor,

@@ -16,7 +16,7 @@ from wardbook.core.models import update_row
 from wardbook.visits.dates import get_day_start, list_calendar_dates
 from wardbook.visits.models import BedAssignment, Visit, VisitStatus
 from wardbook.visits.services import lock_visit
-from wardbook.wards.models import WardType
+from wardbook.wards.models import WardTypeRate
 
 
 @dataclass(frozen=True)
@@ -25,9 +25,19 @@ class BedDayCharge:
     assignment: BedAssignment
 
 
+def post_first_bed_day_charges(visit: Visit, assignment: BedAssignment) -> None:
+    """Bill a new `visit`, which has no bed-day lines and no assignment other than `assignment`."""
+    add_missing_lines(visit, calculate_bed_day_charges(visit, [assignment]), settled_dates=set())
+
+
 def reconcile_bed_day_charges(visit: Visit) -> None:
     """Add the missing lines of the locked `visit` and void those that no longer apply."""
-    expected_charges = calculate_bed_day_charges(visit)
+    assignments = (
+        visit.bed_assignments.filter(is_cancelled=False)
+        .select_related("bed__ward")
+        .order_by("started_at", "ended_at")
+    )
+    expected_charges = calculate_bed_day_charges(visit, list(assignments))
     settled_dates = set()
     has_voided_line = False
     for line in visit.charge_lines.filter(source=ChargeSource.BED_DAY):
@@ -42,14 +52,20 @@ def reconcile_bed_day_charges(visit: Visit) -> None:
             update_row(line, voided_at=timezone.now())
             has_voided_line = True
 
+    add_missing_lines(visit, expected_charges, settled_dates=settled_dates)
+    if has_voided_line:
+        reduce_excess_discounts(visit)
+
+
+def add_missing_lines(
+    visit: Visit, expected_charges: dict[date, BedDayCharge], *, settled_dates: set[date]
+) -> None:
     ChargeLine.objects.bulk_create(
         build_bed_day_line(visit, service_date, charge)
         for service_date, charge in expected_charges.items()
         if service_date not in settled_dates
     )
     update_row(visit, charges_posted_through=max(expected_charges, default=None))
-    if has_voided_line:
-        reduce_excess_discounts(visit)
 
 
 def post_due_bed_day_charges(visits: QuerySet[Visit]) -> None:
@@ -62,14 +78,12 @@ def post_due_bed_day_charges(visits: QuerySet[Visit]) -> None:
             reconcile_bed_day_charges(lock_visit(facility_id, visit_id))
 
 
-def calculate_bed_day_charges(visit: Visit) -> dict[date, BedDayCharge]:
-    """Price each date at the highest rate among the beds held on it."""
-    assignments = list(
-        visit.bed_assignments.filter(is_cancelled=False)
-        .select_related("bed__ward", "ward_type")
-        .prefetch_related("ward_type__rates")
-        .order_by("started_at", "ended_at")
-    )
+def calculate_bed_day_charges(
+    visit: Visit, assignments: list[BedAssignment]
+) -> dict[date, BedDayCharge]:
+    """Price each date at the highest rate among the beds held on it. `assignments` is in order."""
+    ward_type_ids = {assignment.ward_type_id for assignment in assignments}
+    rates = list(WardTypeRate.objects.filter(ward_type_id__in=ward_type_ids))
     charges: dict[date, BedDayCharge] = {}
     priced_bed_dates: set[tuple[UUID, date]] = set()
     for assignment, next_assignment in zip_longest(assignments, assignments[1:]):
@@ -81,18 +95,20 @@ def calculate_bed_day_charges(visit: Visit) -> dict[date, BedDayCharge]:
                 continue
             priced_bed_dates.add((assignment.bed_id, service_date))
             first_held_at = max(assignment.started_at, get_day_start(service_date))
-            amount = get_daily_rate(visit, assignment.ward_type, first_held_at)
+            amount = get_daily_rate(visit, rates, assignment.ward_type_id, first_held_at)
             if service_date not in charges or amount > charges[service_date].amount:
                 charges[service_date] = BedDayCharge(amount, assignment)
     return charges
 
 
-def get_daily_rate(visit: Visit, ward_type: WardType, held_at: datetime) -> Decimal:
-    if visit.daily_rate_override is not None and visit.override_ward_type_id == ward_type.id:
+def get_daily_rate(
+    visit: Visit, rates: list[WardTypeRate], ward_type_id: UUID, held_at: datetime
+) -> Decimal:
+    if visit.daily_rate_override is not None and visit.override_ward_type_id == ward_type_id:
         return visit.daily_rate_override
-    rates = list(ward_type.rates.all())
-    started_rates = [rate for rate in rates if rate.effective_from <= held_at]
-    return (started_rates[-1] if started_rates else rates[0]).daily_rate
+    type_rates = [rate for rate in rates if rate.ward_type_id == ward_type_id]
+    started_rates = [rate for rate in type_rates if rate.effective_from <= held_at]
+    return (started_rates[-1] if started_rates else type_rates[0]).daily_rate
 
 
 def build_bed_day_line(visit: Visit, service_date: date, charge: BedDayCharge) -> ChargeLine:

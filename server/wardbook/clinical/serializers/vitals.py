@@ -3,7 +3,6 @@ from decimal import ROUND_HALF_UP, Decimal
 from typing import Any, ClassVar
 
 from django.utils import timezone
-from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from wardbook.clinical import selectors
@@ -16,12 +15,7 @@ from wardbook.clinical.models import (
     Vitals,
 )
 from wardbook.clinical.rules import VITALS_RULES
-from wardbook.clinical.scoring import (
-    NEWS2_PARAMETERS,
-    calculate_flags,
-    calculate_news2,
-    list_missing_parameters,
-)
+from wardbook.clinical.scoring import NEWS2_PARAMETERS, assess_entry
 from wardbook.core.errors import InvalidFieldError
 from wardbook.core.serializers import ClientIdSerializer
 from wardbook.facilities.scoping import ChartFieldsMixin
@@ -44,14 +38,20 @@ class FlagsField(serializers.DictField):
 
 
 class VitalsSerializer(serializers.ModelSerializer):
-    author_name = serializers.CharField(source="author.name")
-    flags = serializers.SerializerMethodField()
-    news2_score = serializers.SerializerMethodField()
-    news2_risk = serializers.SerializerMethodField()
-    news2_missing = serializers.SerializerMethodField()
-    entered_in_error_by_name = serializers.CharField(
-        source="entered_in_error_by.name", allow_null=True
+    author_name = serializers.CharField()
+    flags = FlagsField(source="assessment.flags", read_only=True)
+    news2_score = serializers.IntegerField(
+        source="assessment.news2_score", allow_null=True, read_only=True
     )
+    news2_risk = serializers.ChoiceField(
+        News2Risk.choices, source="assessment.news2_risk", allow_null=True, read_only=True
+    )
+    news2_missing = serializers.ListField(
+        child=serializers.ChoiceField(NEWS2_PARAMETERS),
+        source="assessment.news2_missing",
+        read_only=True,
+    )
+    entered_in_error_by_name = serializers.CharField(allow_null=True)
 
     class Meta:
         model = Vitals
@@ -72,22 +72,9 @@ class VitalsSerializer(serializers.ModelSerializer):
             "entered_in_error_reason",
         )
 
-    @extend_schema_field(FlagsField())
-    def get_flags(self, entry: Vitals) -> dict[str, Flag]:
-        return calculate_flags(entry)
-
-    def get_news2_score(self, entry: Vitals) -> int | None:
-        news2 = calculate_news2(entry)
-        return news2.score if news2 else None
-
-    @extend_schema_field(serializers.ChoiceField(News2Risk.choices, allow_null=True))
-    def get_news2_risk(self, entry: Vitals) -> News2Risk | None:
-        news2 = calculate_news2(entry)
-        return news2.risk if news2 else None
-
-    @extend_schema_field(serializers.ListField(child=serializers.ChoiceField(NEWS2_PARAMETERS)))
-    def get_news2_missing(self, entry: Vitals) -> list[str]:
-        return list_missing_parameters(entry)
+    def to_representation(self, entry: Any) -> dict[str, Any]:
+        entry.assessment = assess_entry(entry)
+        return super().to_representation(entry)
 
 
 class LatestVitalsSerializer(serializers.ModelSerializer):

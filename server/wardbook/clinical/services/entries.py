@@ -3,32 +3,17 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from wardbook.clinical.rules import VITALS_RULES
+from wardbook.clinical.selectors import get_chart_visit
 from wardbook.core.errors import InvalidFieldError, require_status
 from wardbook.visits.models import Visit, VisitStatus
 
-CHART_VISIT_FIELDS = (
-    "status",
-    "admitted_at",
-    "discharged_at",
-    "diagnosis",
-    "is_mlc",
-    "spo2_scale",
-    "is_news2_excluded",
-    "patient__birth_date",
-)
-
 
 def lock_chart(facility_id: UUID, visit_id: UUID) -> Visit:
-    """Lock an active or discharged visit and load its CHART_VISIT_FIELDS."""
-    # Unlike its bed or ward, a visit's patient never changes, so this join survives a lock wait.
-    visits = Visit.objects.select_related("patient").select_for_update(no_key=True, of=["self"])
-    visit = get_object_or_404(
-        visits.only(*CHART_VISIT_FIELDS), facility_id=facility_id, id=visit_id
-    )
+    """Lock an active or discharged visit."""
+    visit = get_chart_visit(facility_id, visit_id, for_update=True)
     require_status(visit, VisitStatus.ACTIVE, VisitStatus.DISCHARGED)
     return visit
 

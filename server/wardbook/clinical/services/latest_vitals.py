@@ -5,14 +5,19 @@ from django.db.models.functions import RowNumber
 from django.db.models.lookups import IsNull
 
 from wardbook.clinical.models import MEASUREMENT_FIELDS, Flag, LatestVitals, Vitals
-from wardbook.clinical.scoring import NEWS2_PARAMETERS, calculate_flags, calculate_news2
+from wardbook.clinical.scoring import NEWS2_PARAMETERS, assess_entry
+from wardbook.core.sql import JoinQuery
 from wardbook.visits.models import Visit
+
+LATEST_VITALS_QUERY = JoinQuery(
+    {"latest": LatestVitals}, "FROM clinical_latestvitals AS latest WHERE visit_id = %(visit_id)s"
+)
 
 
 def update_latest_vitals(new_entry: Vitals) -> None:
-    try:
-        latest = LatestVitals.objects.get(visit_id=new_entry.visit_id)
-    except LatestVitals.DoesNotExist:
+    if rows := LATEST_VITALS_QUERY.fetch_rows(visit_id=new_entry.visit_id):
+        [latest] = rows[0]
+    else:
         latest = LatestVitals(visit_id=new_entry.visit_id, taken_at=new_entry.taken_at)
     if new_entry.taken_at < latest.taken_at:
         rebuild_latest_vitals(new_entry.visit)
@@ -54,11 +59,12 @@ def apply_entry(latest: LatestVitals, entry: Vitals) -> None:
         if (value := getattr(entry, name)) is not None:
             setattr(latest, name, value)
             latest.flags.pop(name, None)
-    latest.flags.update(calculate_flags(entry))
+    assessment = assess_entry(entry)
+    latest.flags.update(assessment.flags)
     flags = latest.flags.values()
     latest.flag = next((flag for flag in (Flag.RED, Flag.AMBER) if flag in flags), None)
-    if news2 := calculate_news2(entry):
+    if assessment.news2_score is not None:
         latest.previous_news2_score = latest.news2_score
-        latest.news2_score = news2.score
-        latest.news2_risk = news2.risk
+        latest.news2_score = assessment.news2_score
+        latest.news2_risk = assessment.news2_risk
         latest.news2_taken_at = entry.taken_at

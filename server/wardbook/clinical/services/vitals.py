@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from wardbook.audit.services import record_audit_event
 from wardbook.clinical.models import Vitals
-from wardbook.clinical.scoring import is_critical
+from wardbook.clinical.scoring import assess_entry
 from wardbook.clinical.services.entries import lock_chart, resolve_entry_time
 from wardbook.clinical.services.latest_vitals import rebuild_latest_vitals, update_latest_vitals
 from wardbook.core.errors import ConflictError, InvalidFieldError
@@ -50,7 +50,7 @@ def record_vitals(
 
     record_audit_event(actor, "vitals.recorded", entry, patient_id=visit.patient_id)
     publish_change(actor.facility_id, [Resource.DASHBOARD, Resource.VISITS], visit_id=visit.id)
-    if visit.discharged_at is None and is_critical(entry):
+    if visit.discharged_at is None and assess_entry(entry).is_critical:
         publish_alert(
             actor.facility_id,
             AlertKind.RED_VITALS,

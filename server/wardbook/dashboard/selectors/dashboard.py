@@ -5,24 +5,40 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
-from django.db.models import Count, Min, Q
+from django.db.models import Count, Min
+from django.utils import timezone
 
-from wardbook.adt.models import TransferRequest, TransferStatus, TransferUrgency
+from wardbook.core.sql import fetch_records
 from wardbook.dashboard.selectors.ward_list import (
     IS_ABNORMAL,
     IS_ACTIVE,
     RISK_ORDER,
-    annotate_vitals_due_at,
-    build_admitted_today_condition,
-    build_discharged_today_condition,
     build_overdue_condition,
+    select_vitals_due_at,
 )
 from wardbook.facilities.models import StaffProfile
 from wardbook.ot_cases.models import OtRoom, OtRoomStatus
-from wardbook.visits.models import Visit
+from wardbook.visits.dates import get_day_start
 from wardbook.wards.models import Bed, BedStatus, WardKind
 
 MAX_ABNORMAL_BED_LABEL_COUNT = 3
+PATIENT_FLOW_QUERY = """
+    SELECT
+        (
+            SELECT count(*) FROM visits_visit
+            WHERE facility_id = %(facility_id)s AND admitted_at >= %(day_start)s
+                AND status <> 'cancelled'
+        ) AS admitted_today_count,
+        (
+            SELECT count(*) FROM visits_visit
+            WHERE facility_id = %(facility_id)s AND discharged_at >= %(day_start)s
+                AND status = 'discharged'
+        ) AS discharged_today_count,
+        count(*) AS pending_transfer_count,
+        count(*) FILTER (WHERE urgency = 'urgent') AS urgent_transfer_count
+    FROM adt_transferrequest
+    WHERE facility_id = %(facility_id)s AND status = 'pending'
+"""
 
 
 @dataclass(frozen=True)
@@ -55,8 +71,7 @@ def get_dashboard(actor: StaffProfile) -> dict[str, Any]:
             "ot": summarize_ot_rooms(actor.facility_id),
         },
         **summarize_active_visits(actor),
-        **count_visits_today(actor.facility_id),
-        **count_pending_transfers(actor.facility_id),
+        **count_patient_flow(actor.facility_id),
     }
 
 
@@ -91,8 +106,8 @@ def summarize_ot_rooms(facility_id: UUID) -> Occupancy:
 
 
 def summarize_active_visits(actor: StaffProfile) -> dict[str, Any]:
-    visits = Visit.objects.filter(IS_ACTIVE, facility_id=actor.facility_id)
-    summary = annotate_vitals_due_at(visits, actor).aggregate(
+    visits = select_vitals_due_at(actor.facility.vitals_interval_hours)
+    summary = visits.filter(IS_ACTIVE, facility_id=actor.facility_id).aggregate(
         active_visit_count=Count("id"),
         discharge_advised_count=Count("discharge_advised_at"),
         overdue_count=Count("id", filter=build_overdue_condition()),
@@ -107,21 +122,7 @@ def summarize_active_visits(actor: StaffProfile) -> dict[str, Any]:
     }
 
 
-def count_visits_today(facility_id: UUID) -> dict[str, int]:
-    is_admitted_today = build_admitted_today_condition()
-    is_discharged_today = build_discharged_today_condition()
-    visits = Visit.objects.filter(is_admitted_today | is_discharged_today, facility_id=facility_id)
-    return visits.aggregate(
-        admitted_today_count=Count("id", filter=is_admitted_today),
-        discharged_today_count=Count("id", filter=is_discharged_today),
-    )
-
-
-def count_pending_transfers(facility_id: UUID) -> dict[str, int]:
-    transfers = TransferRequest.objects.filter(
-        facility_id=facility_id, status=TransferStatus.PENDING
-    )
-    return transfers.aggregate(
-        pending_transfer_count=Count("id"),
-        urgent_transfer_count=Count("id", filter=Q(urgency=TransferUrgency.URGENT)),
-    )
+def count_patient_flow(facility_id: UUID) -> dict[str, int]:
+    parameters = {"facility_id": facility_id, "day_start": get_day_start(timezone.localdate())}
+    [counts] = fetch_records(PATIENT_FLOW_QUERY, parameters)
+    return counts

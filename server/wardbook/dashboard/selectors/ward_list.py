@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -11,20 +12,17 @@ from django.db.models import (
     OuterRef,
     Q,
     QuerySet,
-    Subquery,
     Value,
     When,
     Window,
 )
-from django.db.models.functions import Coalesce, JSONObject
+from django.db.models.functions import Coalesce
 from django.utils import timezone
 
-from wardbook.adt.models import TransferRequest, TransferStatus, TransferUrgency
 from wardbook.clinical.models import Flag, News2Risk
 from wardbook.core.models import order_matches_first
 from wardbook.facilities.models import StaffProfile
 from wardbook.facilities.roles import Permission, require_permission
-from wardbook.ot_cases.models import IS_OPEN, OtCase, OtCaseStatus
 from wardbook.visits.dates import get_day_start
 from wardbook.visits.models import Visit, VisitStatus
 
@@ -60,59 +58,24 @@ RISK_ORDER = (
 )
 DISCHARGE_ORDER = ("-discharged_at", "id")
 
-PENDING_TRANSFERS = (
-    TransferRequest.objects.filter(visit=OuterRef("id"), status=TransferStatus.PENDING)
-    .order_by(order_matches_first(Q(urgency=TransferUrgency.URGENT)), "created_at")
-    .values(json=JSONObject(target_kind="target_kind", urgency="urgency"))
-)
-OPEN_OT_CASES = (
-    OtCase.objects.filter(IS_OPEN, visit=OuterRef("id"))
-    .order_by(order_matches_first(Q(status=OtCaseStatus.IN_PROGRESS)), "scheduled_at")
-    .values(json=JSONObject(status="status", scheduled_at="scheduled_at"))
-)
-VISIT_ROWS = (
-    Visit.objects.select_related("patient", "bed", "ward", "primary_doctor", "latest_vitals")
-    .only(
-        "status",
-        "admitted_at",
-        "cancelled_at",
-        "discharge_advised_at",
-        "discharged_at",
-        "discharge_type",
-        "spo2_scale",
-        "is_news2_excluded",
-        "patient__name",
-        "patient__org_patient_id",
-        "patient__sex",
-        "patient__birth_date",
-        "bed__label",
-        "ward__name",
-        "primary_doctor__name",
-        "primary_doctor__active",
-        "primary_doctor__role",
-        "primary_doctor__is_clinician",
-        "latest_vitals",
-    )
-    .annotate(
-        pending_transfer=Subquery(PENDING_TRANSFERS[:1]), open_ot_case=Subquery(OPEN_OT_CASES[:1])
-    )
-)
 
+@cache
+def select_vitals_due_at(facility_interval_hours: int) -> QuerySet:
+    """The SQL form of `clinical.selectors.get_vitals_due_at`, for filters and counts.
 
-def annotate_vitals_due_at(visits: QuerySet, actor: StaffProfile) -> QuerySet:
-    """The SQL form of `clinical.selectors.get_vitals_due_at`, for filters and counts."""
-    interval_hours = Coalesce(
-        "ward__ward_type__vitals_interval_hours", actor.facility.vitals_interval_hours
-    )
+    The cache holds the unevaluated queryset, which is slow to build. Filter it before reading it.
+    """
+    interval_hours = Coalesce("ward__ward_type__vitals_interval_hours", facility_interval_hours)
     counted_from = Coalesce("latest_vitals__taken_at", "admitted_at")
     due_at = When(IS_ACTIVE, then=counted_from + interval_hours * timedelta(hours=1))
-    visits = visits.annotate(vitals_due_at=Case(due_at, output_field=models.DateTimeField()))
-    return visits
+    return Visit.objects.values(
+        "id", vitals_due_at=Case(due_at, output_field=models.DateTimeField())
+    )
 
 
 def build_overdue_condition() -> Q:
-    """The queryset needs `annotate_vitals_due_at`."""
-    return IS_ACTIVE & Q(vitals_due_at__lt=timezone.now())
+    """The queryset must come from `select_vitals_due_at`."""
+    return Q(vitals_due_at__lt=timezone.now())
 
 
 def build_admitted_today_condition() -> Q:
@@ -162,7 +125,7 @@ def build_filter_condition(
     if discharged_today:
         condition &= build_discharged_today_condition()
     if vitals_overdue:
-        condition &= build_overdue_condition()
+        condition &= IS_ACTIVE & build_overdue_condition()
     if abnormal:
         require_permission(actor, Permission.READ_CHART)
         condition &= IS_ABNORMAL
@@ -171,28 +134,27 @@ def build_filter_condition(
     return condition
 
 
-def list_ward_rows(
+def list_matching_visits(
     actor: StaffProfile, *, ordering: str = Ordering.BED, **filters: Any
 ) -> QuerySet:
-    """See `build_filter_condition` for `filters`. Discharged visits come latest first.
+    """Return the `id` and `vitals_due_at` of the visits. Discharged visits come latest first.
 
-    Each row also holds `total_count` and `overdue_count` of the whole list. `total_count` is None
-    for the status discharged, whose count would scan the facility's history.
+    See `build_filter_condition` for `filters`. Each match also holds `total_count` and
+    `overdue_count` of the whole list. `total_count` is None for the status discharged, whose count
+    would scan the facility's history.
     """
     if ordering == Ordering.RISK:
         require_permission(actor, Permission.READ_CHART)
-    rows: QuerySet = (
-        annotate_vitals_due_at(VISIT_ROWS, actor)
-        .annotate(is_my_patient=build_care_team_condition(actor))
-        .filter(build_filter_condition(actor, **filters))
-    )
+    visits = select_vitals_due_at(actor.facility.vitals_interval_hours)
+    matches: QuerySet = visits.filter(build_filter_condition(actor, **filters))
     if filters.get("status") == StatusFilter.DISCHARGED:
-        rows = rows.annotate(total_count=Value(None, models.IntegerField()), overdue_count=Value(0))
-        return rows.order_by(*DISCHARGE_ORDER)
-    rows = rows.annotate(
+        unknown_count = Value(None, models.IntegerField())
+        matches = matches.annotate(total_count=unknown_count, overdue_count=Value(0))
+        return matches.order_by(*DISCHARGE_ORDER)
+    matches = matches.annotate(
         total_count=Window(Count("id")),
         overdue_count=Window(Count("id", filter=build_overdue_condition())),
     )
     if filters.get("discharged_today"):
-        return rows.order_by(*DISCHARGE_ORDER)
-    return rows.order_by(*(RISK_ORDER if ordering == Ordering.RISK else BED_ORDER))
+        return matches.order_by(*DISCHARGE_ORDER)
+    return matches.order_by(*(RISK_ORDER if ordering == Ordering.RISK else BED_ORDER))

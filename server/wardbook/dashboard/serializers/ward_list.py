@@ -1,16 +1,13 @@
-from typing import Any
-
 from rest_framework import serializers
 
 from wardbook.adt.models import TransferTarget, TransferUrgency
-from wardbook.clinical.models import ConsciousnessLevel, LatestVitals, News2Risk
+from wardbook.clinical.models import ConsciousnessLevel, News2Risk
 from wardbook.clinical.serializers.vitals import FlagsField
 from wardbook.dashboard.selectors.ward_list import Ordering, StatusFilter
-from wardbook.facilities.scoping import ChartFieldsMixin
 from wardbook.ot_cases.models import OtCaseStatus
 from wardbook.patients.models import Sex
 from wardbook.patients.serializers import AgeSerializer
-from wardbook.visits.models import DischargeType, Spo2Scale, Visit, VisitStatus
+from wardbook.visits.models import DischargeType, Spo2Scale, VisitStatus
 from wardbook.wards.models import WardKind
 
 
@@ -35,14 +32,6 @@ class VisitFilterSerializer(serializers.Serializer):
     ordering = serializers.ChoiceField(Ordering.choices, default=Ordering.BED.value)
 
 
-class SparseSerializer(serializers.Serializer):
-    """Omits null and false values, which keeps a page of 30 rows under 25 KB."""
-
-    def to_representation(self, instance: Any) -> dict[str, Any]:
-        values = super().to_representation(instance).items()
-        return {name: value for name, value in values if value is not None and value is not False}
-
-
 class RowPatientSerializer(serializers.Serializer):
     name = serializers.CharField()
     sex = serializers.ChoiceField(Sex.choices)
@@ -50,7 +39,7 @@ class RowPatientSerializer(serializers.Serializer):
     org_patient_id = serializers.CharField()
 
 
-class RowVitalsSerializer(SparseSerializer):
+class RowVitalsSerializer(serializers.Serializer):
     pulse = serializers.IntegerField(required=False)
     sys_bp = serializers.IntegerField(required=False)
     dia_bp = serializers.IntegerField(required=False)
@@ -66,12 +55,6 @@ class RowVitalsSerializer(SparseSerializer):
         required=False, help_text="Present if the score is older than last_vitals_at."
     )
 
-    def to_representation(self, instance: LatestVitals) -> dict[str, Any]:
-        values = super().to_representation(instance)
-        if instance.news2_taken_at == instance.taken_at:
-            del values["news2_taken_at"]
-        return values
-
 
 class RowTransferSerializer(serializers.Serializer):
     target_kind = serializers.ChoiceField(TransferTarget.choices)
@@ -83,21 +66,19 @@ class RowOtCaseSerializer(serializers.Serializer):
     scheduled_at = serializers.DateTimeField(allow_null=True)
 
 
-class VisitRowSerializer(ChartFieldsMixin, SparseSerializer):
+class VisitRowSerializer(serializers.Serializer):
     """A row of the ward list. Null and false values are omitted."""
-
-    chart_fields = ("latest_vitals", "spo2_scale", "is_news2_excluded")
 
     id = serializers.UUIDField()
     status = serializers.ChoiceField(VisitStatus.choices)
     patient_id = serializers.UUIDField()
     patient = RowPatientSerializer()
     bed_id = serializers.UUIDField()
-    bed_label = serializers.CharField(source="bed.label")
+    bed_label = serializers.CharField()
     ward_id = serializers.UUIDField()
-    ward_name = serializers.CharField(source="ward.name")
+    ward_name = serializers.CharField()
     primary_doctor_id = serializers.UUIDField()
-    primary_doctor_name = serializers.CharField(source="primary_doctor.name")
+    primary_doctor_name = serializers.CharField()
     needs_doctor = serializers.BooleanField(required=False)
     is_my_patient = serializers.BooleanField(required=False)
     admitted_at = serializers.DateTimeField()
@@ -105,7 +86,7 @@ class VisitRowSerializer(ChartFieldsMixin, SparseSerializer):
     discharge_advised_at = serializers.DateTimeField(required=False)
     discharged_at = serializers.DateTimeField(required=False)
     discharge_type = serializers.ChoiceField(DischargeType.choices, required=False)
-    last_vitals_at = serializers.DateTimeField(source="latest_vitals.taken_at", required=False)
+    last_vitals_at = serializers.DateTimeField(required=False)
     vitals_due_at = serializers.DateTimeField(required=False)
     latest_vitals = RowVitalsSerializer(required=False)
     spo2_scale = serializers.ChoiceField(
@@ -114,9 +95,3 @@ class VisitRowSerializer(ChartFieldsMixin, SparseSerializer):
     is_news2_excluded = serializers.BooleanField(required=False)
     pending_transfer = RowTransferSerializer(required=False)
     open_ot_case = RowOtCaseSerializer(required=False)
-
-    def to_representation(self, instance: Visit) -> dict[str, Any]:
-        values = super().to_representation(instance)
-        if values.get("spo2_scale") == Spo2Scale.SCALE_1:
-            del values["spo2_scale"]
-        return values

@@ -33,4 +33,4 @@ class TimelineViewSet(FacilityViewSet):
             with_vitals=can_read_chart and include_vitals,
         )
         page = self.paginate_queryset(events)
-        return self.get_paginated_response(self.get_serializer(page, many=True).data)
+        return self.build_page_response(page or [])

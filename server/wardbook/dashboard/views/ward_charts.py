@@ -25,4 +25,6 @@ class WardChartsViewSet(FacilityViewSet):
     def list_charts(self, request: Request, pk: UUID) -> Response:
         ward = self.get_object()
         record_read_event(self.actor, "ward_charts.read", ward, ward_name=ward.name)
-        return self.build_response({"ward": ward, "results": list_ward_charts(ward)})
+        return self.build_response(
+            {"ward": ward, "results": list_ward_charts(self.actor.facility, ward)}
+        )

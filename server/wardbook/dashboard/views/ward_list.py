@@ -5,7 +5,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from wardbook.core.pagination import OffsetPagination
-from wardbook.dashboard.selectors.ward_list import list_ward_rows
+from wardbook.dashboard.selectors.ward_list import list_matching_visits
+from wardbook.dashboard.selectors.ward_rows import list_ward_rows
 from wardbook.dashboard.serializers.ward_list import VisitFilterSerializer, VisitRowSerializer
 from wardbook.facilities.scoping import FacilityViewSet
 
@@ -27,9 +28,8 @@ class WardListMixin(FacilityViewSet):
     @extend_schema(parameters=[VisitFilterSerializer], responses=VisitRowSerializer(many=True))
     def list(self, request: Request) -> Response:
         filters = self.parse_query(VisitFilterSerializer)
-        rows = self.paginate_queryset(list_ward_rows(self.actor, **filters))
-        serializer = VisitRowSerializer(rows, many=True, context=self.get_serializer_context())
-        response = self.get_paginated_response(serializer.data)
-        response.data["total_count"] = rows[0].total_count if rows else 0
-        response.data["overdue_count"] = rows[0].overdue_count if rows else 0
+        matches = list(self.paginate_queryset(list_matching_visits(self.actor, **filters)) or [])
+        response = self.get_paginated_response(list_ward_rows(self.actor, matches))
+        response.data["total_count"] = matches[0]["total_count"] if matches else 0
+        response.data["overdue_count"] = matches[0]["overdue_count"] if matches else 0
         return response

@@ -9,8 +9,7 @@ from testing.times import parse_ist
 from wardbook.adt.services.discharges import discharge_patient
 from wardbook.audit.models import AuditEvent
 from wardbook.core.models import update_row
-from wardbook.dashboard.selectors.chart_headers import select_chart_headers
-from wardbook.visits.models import Visit
+from wardbook.dashboard.selectors.chart_headers import list_chart_headers
 from wardbook.visits.serializers import VisitSerializer
 
 
@@ -103,10 +102,11 @@ def test_reading_a_chart_is_audited_once_an_hour(
 def test_many_headers_take_four_queries(doctor, nurse, django_assert_num_queries):
     visits = [create_visit(doctor, nurses=[nurse]) for _ in range(3)]
     post_vitals(nurse, visits[0], pulse=72)
-    headers = select_chart_headers(Visit.objects.all())
 
     with django_assert_num_queries(4):
-        assert len(VisitSerializer(headers, many=True, context={"actor": nurse}).data) == 3
+        headers = list_chart_headers(nurse.facility, [visit.id for visit in visits])
+        serializer = VisitSerializer(headers, many=True, context={"can_read_chart": True})
+        assert len(serializer.data) == 3
 
 
 class TestClinicalDetails:
