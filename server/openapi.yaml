@@ -6012,8 +6012,8 @@ components:
         active_visit:
           allOf:
           - $ref: '#/components/schemas/PatientVisit'
-          nullable: true
           readOnly: true
+          nullable: true
         created_at:
           type: string
           format: date-time
@@ -6493,8 +6493,6 @@ components:
       - urgency
     RowVitals:
       type: object
-      description: Omits null and false values, which keeps a page of 30 rows under
-        25 KB.
       properties:
         pulse:
           type: integer
@@ -7728,8 +7726,8 @@ components:
           readOnly: true
         news2_score:
           type: integer
-          nullable: true
           readOnly: true
+          nullable: true
         news2_risk:
           enum:
           - low
@@ -7738,8 +7736,8 @@ components:
           - high
           - null
           type: string
-          nullable: true
           readOnly: true
+          nullable: true
         news2_missing:
           type: array
           items:
