@@ -10,8 +10,10 @@ from testing.factories import BedFactory, PatientFactory, WardTypeFactory, creat
 from testing.invariants import assert_beds_match_active_visits
 from testing.stays import admit_at, create_discharged_visit, discharge_at, freeze_time
 from testing.times import parse_ist
+from testing.transfers import post_transfer
 from wardbook.adt.services.discharges import discharge_patient
 from wardbook.audit.models import AuditEvent
+from wardbook.ot_cases.tests.support import create_started_case
 from wardbook.wards.models import Bed
 from wardbook.wards.services.bed_status import block_bed, mark_bed_free, unblock_bed
 from wardbook.wards.services.setup import update_ward
@@ -50,6 +52,36 @@ def test_cancelled_admission_keeps_its_charges_as_voided(admin, doctor):
         admin.id,
         "Wrong patient",
     )
+
+
+def test_cancelled_admission_sends_its_bed_to_cleaning(admin, doctor):
+    post_correction(admin, create_visit(doctor), "cancel")
+
+    assert Bed.objects.get().status == "cleaning"
+
+
+def test_cancelling_a_discharged_visit_leaves_the_next_patient_in_its_bed(admin, doctor):
+    visit = create_discharged_visit(doctor)
+    create_visit(doctor, bed=mark_bed_free(admin, visit.bed))
+
+    response = post_correction(admin, visit, "cancel")
+
+    assert (response.json()["status"], Bed.objects.get().status) == ("cancelled", "occupied")
+
+
+def test_cancelled_admission_cancels_its_pending_transfer(admin, doctor):
+    visit = create_visit(doctor)
+    post_transfer(doctor, visit)
+
+    post_correction(admin, visit, "cancel")
+
+    assert visit.transfers.get().status == "cancelled"
+
+
+def test_admission_cannot_be_cancelled_during_an_ot_case(admin, doctor):
+    visit = create_started_case(doctor).visit
+
+    assert get_error(post_correction(admin, visit, "cancel")) == (409, "ot_case_in_progress")
 
 
 def test_cancelled_admission_releases_its_interval_for_back_dating(admin, doctor):

@@ -1,5 +1,6 @@
 import uuid
 from functools import partial
+from unittest.mock import patch
 
 import pytest
 
@@ -166,6 +167,14 @@ def test_dialysis_is_handed_off_on_approval_with_a_note(admin, doctor, nurse):
         "transfer",
         "Handed off for dialysis: High potassium",
     )
+
+
+@pytest.mark.parametrize(("urgency", "expected_alert_count"), [("urgent", 1), ("routine", 0)])
+def test_only_an_urgent_request_raises_an_alert(doctor, urgency, expected_alert_count):
+    with patch("wardbook.adt.services.transfers.publish_alert") as publish_alert:
+        post_transfer(doctor, create_visit(doctor), urgency=urgency)
+
+    assert publish_alert.call_count == expected_alert_count
 
 
 def test_rejection_needs_a_reason(doctor, clerk):

@@ -16,6 +16,7 @@ from testing.stays import (
 )
 from testing.times import parse_ist
 from wardbook.billing.tasks import post_bed_day_charges
+from wardbook.wards.services.bed_status import mark_bed_free
 
 
 def list_billed_amounts(staff, visit):
@@ -60,6 +61,16 @@ def test_new_rate_applies_from_the_next_date(admin, doctor):
     discharge_at("2027-03-04 11:00", visit)
 
     assert list_billed_amounts(doctor, visit) == [1500, 1500, 1800]
+
+
+def test_return_to_a_bed_on_the_same_date_keeps_its_earlier_rate(facility, admin, doctor):
+    visit = admit_at("2027-03-03 10:00", doctor)
+    transfer_at("2027-03-03 11:00", visit, BedFactory(facility=facility))
+    change_rate_at("2027-03-03 12:00", admin, visit.bed, 1800)
+    transfer_at("2027-03-03 13:00", visit, mark_bed_free(doctor, visit.bed))
+    discharge_at("2027-03-03 14:00", visit)
+
+    assert list_billed_amounts(doctor, visit) == [1500]
 
 
 def test_back_dated_death_drops_the_posted_date_after_it(doctor):

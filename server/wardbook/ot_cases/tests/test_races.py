@@ -1,11 +1,13 @@
 from functools import partial
 
 import pytest
+from django.db import IntegrityError
 
 from testing.api import create_client, get_error
 from testing.concurrency import run_concurrently
 from testing.factories import create_visit
 from testing.times import parse_ist
+from wardbook.core.models import update_row
 from wardbook.ot_cases.models import OtCase
 from wardbook.ot_cases.tests.support import (
     build_slot,
@@ -65,3 +67,11 @@ def test_simultaneous_completions_charge_once(doctor, time_machine):
 
     assert sorted(map(get_error, responses)) == [(200, None), (409, "invalid_state")]
     assert ot_case.charge_lines.count() == 1
+
+
+def test_database_refuses_overlapping_slots_of_a_room(doctor, ot_room):
+    create_scheduled_case(doctor, "2027-03-02 11:00", ot_room=ot_room)
+    other_case = create_scheduled_case(doctor, "2027-03-02 11:30")
+
+    with pytest.raises(IntegrityError, match="ot_case_no_room_overlap"):
+        update_row(other_case, ot_room=ot_room)
