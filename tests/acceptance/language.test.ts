@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createHospital } from '../support/hospital';
 import { pressButton, pressControl } from './support/actions';
@@ -25,4 +25,14 @@ test('the language chosen in Settings applies to screens that are already open',
 
   expect(await screen.findByText('अस्पताल सेटअप')).toBeOnTheScreen();
   expect(screen.getByRole('tab', { name: 'मरीज़' })).toBeOnTheScreen();
+});
+
+test('a change of language leaves no field error in the previous one', async () => {
+  await launchApp();
+  await pressButton('Send code');
+  await screen.findByText('This is required.');
+
+  await pressButton('हिन्दी');
+
+  await waitFor(() => expect(screen.queryByText('This is required.')).not.toBeOnTheScreen());
 });

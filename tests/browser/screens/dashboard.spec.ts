@@ -7,6 +7,9 @@ test('dashboard', async ({ page, t, demo, openApp, captureScreen }) => {
   await openApp('/', demo.doctor);
   await expect(page.getByText(t('live.statuses.live'), { exact: true })).toBeVisible();
   await captureScreen('dashboard');
+
+  await page.getByText(t('dashboard.dischargeAdvisedHint')).scrollIntoViewIfNeeded();
+  await captureScreen('dashboard-attention');
 });
 
 test('dashboard of the staff role, polling', async ({ page, t, demo, openApp, captureScreen }) => {

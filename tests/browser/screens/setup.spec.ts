@@ -105,6 +105,10 @@ test('price list', async ({ page, t, demo, openApp, captureScreen }) => {
   await page.getByRole('textbox', { name: t('setup.prices.search') }).fill('MRI');
   await expect(page.getByText(t('setup.prices.noMatchTitle'))).toBeVisible();
   await captureScreen('setup-prices-no-match');
+
+  await page.getByRole('button', { name: t('setup.prices.add') }).click();
+  await expect(page.getByText(t('setup.prices.save'))).toBeVisible();
+  await captureScreen('setup-price-add');
 });
 
 test('setup fails to load', async ({ page, t, demo, openApp, captureScreen }) => {

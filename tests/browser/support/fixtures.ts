@@ -62,10 +62,10 @@ export const test = baseTest.extend<Fixtures>({
         animations: 'disabled',
       });
 
-      // These rules judge the browser's scroll views and sheet frame; a phone has native ones.
+      // This rule judges the browser's scroll views; a phone has native ones.
       const axe = new AxeBuilder({ page })
         .setLegacyMode()
-        .disableRules(['scrollable-region-focusable', 'aria-dialog-name']);
+        .disableRules(['scrollable-region-focusable']);
       const seriousViolations = (await axe.analyze()).violations
         .filter(({ impact }) => impact === 'serious' || impact === 'critical')
         .map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`);

@@ -39,9 +39,9 @@ export function Screen({ title, subtitle, actions, hasBackButton = true, childre
       <Column grow justify="center" style={styles.titles}>
         <AppText
           role="heading"
-          variant="heading"
+          variant={title.length > LONG_TITLE_LENGTH ? 'rowTitle' : 'heading'}
           numberOfLines={4}
-          style={title.length > LONG_TITLE_LENGTH && styles.longTitle}
+          style={styles.title}
         >
           {title}
         </AppText>
@@ -71,6 +71,6 @@ const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   headerWithBackButton: { paddingLeft: spacing.xs },
-  longTitle: { ...typography.rowTitle, fontWeight: typography.heading.fontWeight },
+  title: { fontWeight: typography.heading.fontWeight },
   titles: { minHeight: sizes.touchTarget },
 }));

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -16,9 +17,12 @@ const mobileSchema = z.object({ mobile: requiredText });
 
 /** Sends a code to the typed number, then opens the CodeForm at `codePathname`. */
 export function MobileForm({ codePathname }: { codePathname: string }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const sendCode = useSendCode();
   const form = useForm({ resolver: zodResolver(mobileSchema), defaultValues: { mobile: '' } });
+
+  // A field error holds translated text, and the language switch is on the same screen.
+  useEffect(() => form.clearErrors(), [form, i18n.language]);
 
   /** Resolves with the seconds until a resend is allowed. */
   async function requestCode(mobile: string): Promise<number> {

@@ -51,7 +51,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  tab: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm },
+  tab: { flex: 1, alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xs },
   pill: {
     paddingHorizontal: spacing.lg,
     paddingVertical: 6,
@@ -59,6 +59,13 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selectedPill: { backgroundColor: colors.primaryTint },
-  dot: { width: 4, height: 4, borderRadius: radius.pill, backgroundColor: colors.surface },
+  // Without the margin, the dot reads as a sign on the Devanagari label below it.
+  dot: {
+    width: 4,
+    height: 4,
+    marginBottom: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surface,
+  },
   selectedDot: { backgroundColor: colors.accent },
 }));
