@@ -12,6 +12,8 @@ POSTGRES_OPTIONS = [
     "-c random_page_cost=1.1",
     # Compiling a report's query takes longer than it saves.
     "-c jit=off",
+    # Comparing every join order of the transfer list takes 30 ms, and running it takes 1 ms.
+    "-c join_collapse_limit=6",
 ]
 
 raw_env = [

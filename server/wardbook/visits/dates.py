@@ -9,10 +9,16 @@ def get_day_start(calendar_date: date) -> datetime:
     return datetime.combine(calendar_date, time.min, timezone.get_default_timezone())
 
 
-def list_calendar_dates(started_at: datetime, ended_at: datetime) -> list[date]:
-    """Return each date that [started_at, ended_at) touches; an empty interval touches one."""
+def count_calendar_dates(started_at: datetime, ended_at: datetime) -> int:
+    """Count the dates that [started_at, ended_at) touches; an empty interval touches one."""
     time_zone = timezone.get_default_timezone()
-    first_date = timezone.localdate(started_at, time_zone)
-    last_date = timezone.localdate(max(started_at, ended_at - timedelta.resolution), time_zone)
-    date_count = (last_date - first_date).days + 1
+    first_date = started_at.astimezone(time_zone).date()
+    last_date = (ended_at - timedelta.resolution).astimezone(time_zone).date()
+    return max((last_date - first_date).days + 1, 1)
+
+
+def list_calendar_dates(started_at: datetime, ended_at: datetime) -> list[date]:
+    """Return the dates that `count_calendar_dates` counts."""
+    first_date = timezone.localdate(started_at)
+    date_count = count_calendar_dates(started_at, ended_at)
     return [first_date + timedelta(days=offset) for offset in range(date_count)]

@@ -7,7 +7,7 @@ from django.utils import timezone
 from wardbook.core.models import BaseModel, TimestampRange
 from wardbook.facilities.models import AuthoredModel, StaffProfile
 from wardbook.patients.models import Patient
-from wardbook.visits.dates import list_calendar_dates
+from wardbook.visits.dates import count_calendar_dates
 from wardbook.wards.models import Bed, Ward, WardType
 
 
@@ -90,7 +90,7 @@ class Visit(AuthoredModel):
     def day_count(self) -> int:
         """The number of calendar dates of the stay: "Day N" on screen."""
         ended_at = self.discharged_at or self.cancelled_at or timezone.now()
-        return len(list_calendar_dates(self.admitted_at, ended_at))
+        return count_calendar_dates(self.admitted_at, ended_at)
 
     @property
     def needs_doctor(self) -> bool:

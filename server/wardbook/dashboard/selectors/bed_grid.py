@@ -14,7 +14,7 @@ from wardbook.clinical.models import Flag
 from wardbook.facilities.models import StaffProfile
 from wardbook.facilities.roles import Permission, has_permission
 from wardbook.patients.age import calculate_age
-from wardbook.visits.dates import list_calendar_dates
+from wardbook.visits.dates import count_calendar_dates
 from wardbook.visits.models import VisitStatus
 
 COLUMNS = (
@@ -44,8 +44,8 @@ def list_bed_rows(actor: StaffProfile, beds: QuerySet) -> list[dict[str, Any]]:
     now = timezone.localtime()
     return [
         {
-            "id": record["id"],
-            "ward_id": record["ward_id"],
+            "id": str(record["id"]),
+            "ward_id": str(record["ward_id"]),
             "ward_name": record["ward__name"],
             "ward_kind": record["ward__ward_type__kind"],
             "label": record["label"],
@@ -70,7 +70,7 @@ def build_occupant(
         "name": record["visit__patient__name"],
         "sex": record["visit__patient__sex"],
         "age": {"value": age.value, "unit": age.unit},
-        "day_count": len(list_calendar_dates(record["visit__admitted_at"], now)),
+        "day_count": count_calendar_dates(record["visit__admitted_at"], now),
     }
     if can_read_chart:
         occupant["has_red_flag"] = record["visit__latest_vitals__flag"] == Flag.RED

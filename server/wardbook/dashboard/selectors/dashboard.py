@@ -17,11 +17,25 @@ from wardbook.dashboard.selectors.ward_list import (
     select_vitals_due_at,
 )
 from wardbook.facilities.models import StaffProfile
-from wardbook.ot_cases.models import OtRoom, OtRoomStatus
 from wardbook.visits.dates import get_day_start
-from wardbook.wards.models import Bed, BedStatus, WardKind
+from wardbook.wards.models import BedStatus, WardKind
 
 MAX_ABNORMAL_BED_LABEL_COUNT = 3
+UNITS = (*WardKind.values, "ot")
+# An OT room in use counts like an occupied bed.
+UNIT_STATUS_QUERY = """
+    SELECT ward_type.kind AS unit, bed.status, count(*)
+    FROM wards_bed AS bed
+    JOIN wards_ward AS ward ON ward.id = bed.ward_id
+    JOIN wards_wardtype AS ward_type ON ward_type.id = ward.ward_type_id
+    WHERE bed.facility_id = %(facility_id)s AND bed.active AND ward.active
+    GROUP BY ward_type.kind, bed.status
+    UNION ALL
+    SELECT 'ot', replace(status, 'in_use', 'occupied'), count(*)
+    FROM ot_cases_otroom
+    WHERE facility_id = %(facility_id)s AND active
+    GROUP BY status
+"""
 PATIENT_FLOW_QUERY = """
     SELECT
         (
@@ -63,45 +77,29 @@ class Occupancy:
 
 
 def get_dashboard(actor: StaffProfile) -> dict[str, Any]:
-    bed_counts_by_kind = count_beds(actor.facility_id)
+    counts_by_unit = count_statuses_by_unit(actor.facility_id)
+    bed_counts: Counter[str] = sum((counts_by_unit[kind] for kind in WardKind.values), Counter())
     return {
-        "occupancy": summarize_beds(sum(bed_counts_by_kind.values(), Counter())),
-        "units": {
-            **{kind: summarize_beds(bed_counts_by_kind[kind]) for kind in WardKind.values},
-            "ot": summarize_ot_rooms(actor.facility_id),
-        },
+        "occupancy": summarize_occupancy(bed_counts),
+        "units": {unit: summarize_occupancy(counts_by_unit[unit]) for unit in UNITS},
         **summarize_active_visits(actor),
         **count_patient_flow(actor.facility_id),
     }
 
 
-def count_beds(facility_id: UUID) -> dict[str, Counter[str]]:
-    """Return the number of beds by ward kind and bed status."""
-    beds = Bed.objects.filter(facility_id=facility_id, active=True, ward__active=True)
-    groups = beds.values_list("ward__ward_type__kind", "status").annotate(Count("id"))
-    counts_by_kind: dict[str, Counter[str]] = defaultdict(Counter)
-    for kind, status, bed_count in groups:
-        counts_by_kind[kind][status] = bed_count
-    return counts_by_kind
+def count_statuses_by_unit(facility_id: UUID) -> dict[str, Counter[str]]:
+    counts_by_unit: dict[str, Counter[str]] = defaultdict(Counter)
+    for group in fetch_records(UNIT_STATUS_QUERY, {"facility_id": facility_id}):
+        counts_by_unit[group["unit"]][group["status"]] = group["count"]
+    return counts_by_unit
 
 
-def summarize_beds(count_by_status: Counter[str]) -> Occupancy:
+def summarize_occupancy(count_by_status: Counter[str]) -> Occupancy:
     return Occupancy(
         total_count=count_by_status.total(),
         occupied_count=count_by_status[BedStatus.OCCUPIED],
         free_count=count_by_status[BedStatus.FREE],
         blocked_count=count_by_status[BedStatus.BLOCKED],
-    )
-
-
-def summarize_ot_rooms(facility_id: UUID) -> Occupancy:
-    rooms = OtRoom.objects.filter(facility_id=facility_id, active=True)
-    count_by_status = Counter(rooms.values_list("status", flat=True))
-    return Occupancy(
-        total_count=count_by_status.total(),
-        occupied_count=count_by_status[OtRoomStatus.IN_USE],
-        free_count=count_by_status[OtRoomStatus.FREE],
-        blocked_count=count_by_status[OtRoomStatus.BLOCKED],
     )
 
 

@@ -7,9 +7,7 @@ from django.db import models
 from django.db.models import (
     Case,
     Count,
-    Exists,
     F,
-    OuterRef,
     Q,
     QuerySet,
     Value,
@@ -89,8 +87,10 @@ def build_discharged_today_condition() -> Q:
 
 
 def build_care_team_condition(staff: StaffProfile) -> Q:
-    nursed_visits = Visit.nurses.through.objects.filter(visit=OuterRef("id"), staffprofile=staff)
-    return Q(primary_doctor=staff) | Q(Exists(nursed_visits))
+    # With OR in place of the union, PostgreSQL scans the whole history for a person without visits.
+    treated_ids = Visit.objects.filter(primary_doctor=staff).values("id")
+    nursed_ids = Visit.nurses.through.objects.filter(staffprofile=staff).values("visit_id")
+    return Q(id__in=treated_ids.union(nursed_ids, all=True))
 
 
 def build_filter_condition(

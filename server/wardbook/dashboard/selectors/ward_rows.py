@@ -14,7 +14,7 @@ from wardbook.core.sql import fetch_records
 from wardbook.facilities.models import StaffProfile, is_treating_role
 from wardbook.facilities.roles import Permission, has_permission
 from wardbook.patients.age import calculate_age
-from wardbook.visits.dates import list_calendar_dates
+from wardbook.visits.dates import count_calendar_dates
 from wardbook.visits.models import Spo2Scale, VisitStatus
 
 ROW_QUERY = """
@@ -109,7 +109,7 @@ def build_row(record: dict[str, Any], now: datetime, *, can_read_chart: bool) ->
             "age": {"value": age.value, "unit": age.unit},
             "org_patient_id": record["org_patient_id"],
         },
-        "day_count": len(list_calendar_dates(record["admitted_at"], ended_at)),
+        "day_count": count_calendar_dates(record["admitted_at"], ended_at),
         "needs_doctor": record["status"] == VisitStatus.ACTIVE and not has_doctor,
     }
     if can_read_chart:
