@@ -14,6 +14,10 @@
       #root {
         display: flex;
       }
+      /* SelectField's hidden picker keeps 1% opacity for TalkBack, which axe takes for faint text. */
+      select {
+        opacity: 0 !important;
+      }
     </style>
   </head>
   <body>
