@@ -47,6 +47,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         {
+          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+          message: "Use getServerNow(); the phone's clock can be wrong.",
+        },
+        {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Use a colour from constants/tokens.',
         },

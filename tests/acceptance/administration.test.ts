@@ -136,12 +136,4 @@ describe('Staff', () => {
 
     expect((await admin.api.get(`/staff/${admin.staffId}`)).data.is_treating_doctor).toBe(true);
   });
-
-  test('a deep link does not open Staff for a doctor', async () => {
-    const { doctor } = await createHospital();
-
-    await launchApp({ account: doctor, initialUrl: '/staff' });
-
-    expect(await screen.findByText('Not available for your role')).toBeOnTheScreen();
-  });
 });

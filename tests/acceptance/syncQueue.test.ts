@@ -31,6 +31,23 @@ test('an entry that is queued when the app is killed is sent at the next start',
   expect(await fetchVitals(nurse, visit)).toMatchObject([{ pulse: 88 }]);
 });
 
+test('an entry that is sent after a restart reaches the stored ward before it is reopened', async () => {
+  const { nurse } = await createOccupiedWard();
+  const { network, terminateApp, relaunchApp, readStoredJson } = await openWardList(nurse);
+  network.setAirplaneMode(true);
+  await addPulse('135');
+  terminateApp();
+  network.fault = undefined;
+
+  await relaunchApp('/more');
+  // The list row, the chart header and the chart's entries.
+  await waitFor(async () => expect((await readStoredJson()).match(/"pulse":135/g)).toHaveLength(3));
+  network.setAirplaneMode(true);
+  await pressControl('tab', 'Patients');
+
+  expect(await screen.findByText('Pulse 135')).toBeOnTheScreen();
+});
+
 test('an entry is stored once when the app is killed in the middle of its request', async () => {
   const { nurse, visit } = await createOccupiedWard();
   const { network, terminateApp, relaunchApp } = await openWardList(nurse);
@@ -98,13 +115,29 @@ test('an entry taken before a discharge is stored after it', async () => {
   expect(await fetchVitals(nurse, visit)).toMatchObject([{ pulse: 88 }]);
 });
 
-test('a phone that is 3 hours fast records the real time, also after an offline start', async () => {
+test('a phone that is 3 hours fast records the real time', async () => {
   const { nurse, visit } = await createOccupiedWard();
   const realTimeMs = Date.now();
   advanceClock(3 * 60);
+  const { network } = await openWardList(nurse);
+  network.setAirplaneMode(true);
+
+  await addPulse('88');
+  network.setAirplaneMode(false);
+
+  await waitForEmptyQueue();
+  const [entry] = await fetchVitals(nurse, visit);
+  expect(Date.parse(entry.taken_at) / HOUR_MS).toBeCloseTo(realTimeMs / HOUR_MS, 1);
+});
+
+test('a start without a connection applies the stored clock offset', async () => {
+  const { nurse, visit } = await createOccupiedWard();
   const { network, terminateApp, relaunchApp } = await openWardList(nurse);
   network.setAirplaneMode(true);
   terminateApp();
+  const realTimeMs = Date.now();
+  advanceClock(3 * 60);
+  await AsyncStorage.setItem('wardbook.serverOffsetMs', String(-3 * HOUR_MS));
   await relaunchApp();
 
   await addPulse('88');

@@ -48,6 +48,7 @@ export function openPersistedCache(device: DeviceAdapters, cacheId = 'nurse.sunr
         timestamp: Date.now(),
         clientState: dehydrate(queryClient, { shouldDehydrateQuery: shouldPersistQuery }),
       }),
+    readJson: async () => JSON.stringify(await cache.persister.restoreClient()),
     readQueryKeys: async () =>
       (await cache.persister.restoreClient())?.clientState.queries.map(({ queryKey }) => queryKey),
   };

@@ -47,9 +47,10 @@ export async function openWardList(account: Member, expectedResources = ['visits
     device,
     network,
     listStoredResources,
+    readStoredJson: cache.readJson,
     terminateApp: () => app.terminateApp(),
-    relaunchApp: async () => {
-      app = await launchApp({ device, ...launchOptions });
+    relaunchApp: async (initialUrl = launchOptions.initialUrl) => {
+      app = await launchApp({ device, ...launchOptions, initialUrl });
     },
   };
 }

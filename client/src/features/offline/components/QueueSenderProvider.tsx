@@ -1,4 +1,4 @@
-import { useQueryClient, type Query, type QueryClient } from '@tanstack/react-query';
+import { useIsRestoring, useQueryClient } from '@tanstack/react-query';
 import { createContext, useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 
 import { createApiClient } from '@/shared/api/client';
@@ -8,9 +8,8 @@ import { useRequiredContext } from '@/shared/useRequiredContext';
 
 import { useOfflineContext } from '../services/OfflineContext';
 import { postEntry } from '../services/postEntry';
-import type { QueuedEntry } from '../services/queuedEntry';
 import { QueueSender } from '../services/QueueSender';
-import { getQueryWardId } from '../services/wardCharts';
+import { refetchAffectedQueries } from '../services/refetchAffectedQueries';
 
 interface QueueSenderContextValue {
   queueSender: QueueSender;
@@ -30,6 +29,7 @@ export function QueueSenderProvider({ children }: PropsWithChildren) {
   const { syncQueue } = useOfflineContext();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const isRestoring = useIsRestoring();
   const [lastFlush, setLastFlush] = useState({ hasFailures: false });
 
   const queueSender = useMemo(() => {
@@ -52,9 +52,9 @@ export function QueueSenderProvider({ children }: PropsWithChildren) {
     const entries = syncQueue.getState().entries.filter(({ status }) => status === 'confirmed');
     // The next run cancels this refetch, which then resolves without having fetched the entries.
     let isSuperseded = false;
-    if (isOnline && entries.length > 0) {
+    if (isOnline && !isRestoring && entries.length > 0) {
       // After a failed refetch the entries stay on screen until the next flush or reconnect.
-      refetchAffectedQueries(queryClient, entries).then(
+      refetchAffectedQueries(queryClient, api, entries).then(
         () => !isSuperseded && syncQueue.evictEntries(entries),
         () => undefined,
       );
@@ -62,26 +62,7 @@ export function QueueSenderProvider({ children }: PropsWithChildren) {
     return () => {
       isSuperseded = true;
     };
-  }, [isOnline, lastFlush, queryClient, syncQueue]);
+  }, [api, isOnline, isRestoring, lastFlush, queryClient, syncQueue]);
 
   return <QueueSenderContext value={{ queueSender, ...lastFlush }}>{children}</QueueSenderContext>;
-}
-
-/** Refetches the focused screen, and the entries' wards so that they are current offline. */
-async function refetchAffectedQueries(queryClient: QueryClient, entries: QueuedEntry[]) {
-  const wardIds = new Set<unknown>(entries.map(({ visit }) => visit.ward_id));
-
-  function isAffected(query: Query): boolean {
-    const isWardQuery = wardIds.has(getQueryWardId(query.queryKey));
-    // A query restored from storage has no queryFn until a screen uses it.
-    const isFetchable = query.options.queryFn !== undefined && !query.isStatic();
-    return isFetchable && (query.isActive() || isWardQuery);
-  }
-
-  // A request that started before the confirmation can lack the entry.
-  await queryClient.cancelQueries({ predicate: isAffected });
-  await queryClient.invalidateQueries({ refetchType: 'none' });
-  // `refetchQueries` would skip the queries of a covered screen.
-  const queries = queryClient.getQueryCache().findAll({ predicate: isAffected });
-  await Promise.all(queries.map((query) => query.fetch()));
 }
