@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
 import { DeviceEventEmitter, Linking } from 'react-native';
 
-import { addCalendarDays, toInstant } from '@/shared/formatting/time';
+import { toInstant } from '@/shared/formatting/time';
 
 import {
   addMember,
@@ -13,6 +13,7 @@ import {
   type Hospital,
 } from '../support/hospital';
 import { createSurgicalHospital, startOtCase } from '../support/ot';
+import { getDateFromToday } from '../support/time';
 import { pickDateTime, pressButton, pressControl, typeText } from './support/actions';
 import { chooseBed, fillAdmission, fillCareTeamAndComplaint } from './support/admission';
 import { launchApp } from './support/app';
@@ -159,7 +160,7 @@ describe('Discharge', () => {
   }
 
   test('back-dating updates the final charges', async () => {
-    const yesterday = addCalendarDays(new Date(), -1);
+    const yesterday = getDateFromToday(-1);
     const admission = { admitted_at: toInstant(yesterday) };
     await openDischarge(await admitPatient(hospital, beds[0], { admission }));
     await screen.findByLabelText('Total ₹3,000');

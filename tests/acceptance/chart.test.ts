@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { addCalendarDays } from '@/shared/formatting/time';
-
-import { createChart, getPastTime, NORMAL_VITALS, recordVitals } from '../support/chart';
+import { createChart, NORMAL_VITALS, recordVitals } from '../support/chart';
 import { addMember } from '../support/hospital';
+import { getDateFromToday, getPastTime } from '../support/time';
 import {
   confirmDateTime,
   pickDateTime,
@@ -53,7 +52,7 @@ describe('vitals form', () => {
     const { nurse, chartPath } = await createChart({
       admission: { admitted_at: getPastTime(48 * 60) },
     });
-    const yesterday = addCalendarDays(new Date(), -1);
+    const yesterday = getDateFromToday(-1);
     await launchApp({ account: nurse, initialUrl: `${chartPath}/add-vitals` });
 
     await typeText('Pulse', '80');

@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { addMember, createHospital } from '../support/hospital';
-import {
-  createSurgicalHospital,
-  getDateFromToday,
-  getTimeFromNow,
-  requestOtCase,
-  scheduleOtCase,
-  startOtCase,
-} from '../support/ot';
+import { createSurgicalHospital, requestOtCase, scheduleOtCase, startOtCase } from '../support/ot';
+import { getDateFromToday, getTimeFromNow } from '../support/time';
 import {
   confirmDateTime,
   pickDateTime,

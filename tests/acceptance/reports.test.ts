@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { parse } from 'papaparse';
 
-import { addCalendarDays } from '@/shared/formatting/time';
-
 import { admitPatient, createHospital, createWard } from '../support/hospital';
+import { getDateFromToday } from '../support/time';
 import { pickDateTime, pressButton, pressControl } from './support/actions';
 import { launchApp } from './support/app';
 
@@ -14,7 +13,7 @@ beforeAll(async () => {
   hospital = await createHospital();
   const { api } = hospital.admin;
   const { beds } = await createWard(hospital);
-  const yesterday = addCalendarDays(new Date(), -1);
+  const yesterday = getDateFromToday(-1);
   let visit;
   for (const [index, name] of ['सुनीता पाटिल', 'முருகன்', '=1+1'].entries()) {
     const admission = { admitted_at: `${yesterday}T10:0${index}:00+05:30` };

@@ -7,7 +7,8 @@ import { applyQueuedVitals } from '@/features/vitals/services/queuedVitals';
 import { getFlagThreshold, getNormalRange } from '@/features/vitals/services/ranges';
 import { assessVitals } from '@/features/vitals/services/scoring';
 
-import { createChart, getPastTime, NORMAL_VITALS, recordVitals } from '../support/chart';
+import { createChart, NORMAL_VITALS, recordVitals } from '../support/chart';
+import { getPastTime } from '../support/time';
 
 let sharedChart;
 let rules;

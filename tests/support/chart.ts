@@ -24,7 +24,3 @@ export async function createChart(options: Parameters<typeof admitPatient>[2] = 
 export async function recordVitals(author: Member, visit: { id: string }, body: object) {
   return (await author.api.post(`/visits/${visit.id}/vitals`, body)).data;
 }
-
-export function getPastTime(minuteCount: number): string {
-  return new Date(Date.now() - minuteCount * 60_000).toISOString();
-}

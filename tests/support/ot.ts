@@ -1,17 +1,5 @@
 import { admitPatient, createHospital, createWard, type Hospital } from './hospital';
-
-const MS_PER_MINUTE = 60_000;
-const IST_OFFSET_MINUTES = 330;
-
-/** The date in India, as `YYYY-MM-DD`, that lies `dayCount` days from now. */
-export function getDateFromToday(dayCount: number): string {
-  const offsetMinutes = IST_OFFSET_MINUTES + dayCount * 24 * 60;
-  return getTimeFromNow(offsetMinutes).slice(0, 10);
-}
-
-export function getTimeFromNow(minuteCount: number): string {
-  return new Date(Date.now() + minuteCount * MS_PER_MINUTE).toISOString();
-}
+import { getTimeFromNow } from './time';
 
 export async function createOtRoom({ admin }: Hospital, name = 'OT 1') {
   return (await admin.api.post('/ot-rooms', { name, hourly_rate: '3000' })).data;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addCalendarDays, toInstant } from '@/shared/formatting/time';
+import { toInstant } from '@/shared/formatting/time';
 
 import {
   addMember,
@@ -9,6 +9,7 @@ import {
   createWard,
   registerPatient,
 } from '../../support/hospital';
+import { getDateFromToday } from '../../support/time';
 import { pressButton, pressControl, typeText } from '../support/actions';
 import { fillAdmission } from '../support/admission';
 import { launchApp } from '../support/app';
@@ -55,7 +56,7 @@ test('check 4: of two devices that admit to one bed, the second is told that it 
 test('check 10: a discharge on day 2 lists two bed days and sends the bed to cleaning', async () => {
   const hospital = await createHospital();
   const ward = await createWard(hospital, { dailyRate: '1500' });
-  const yesterday = toInstant(addCalendarDays(new Date(), -1));
+  const yesterday = toInstant(getDateFromToday(-1));
   const visit = await admitPatient(hospital, ward.beds[0], {
     admission: { admitted_at: yesterday },
   });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { admitPatient } from '../../support/hospital';
-import { createSurgicalHospital, getDateFromToday, requestOtCase } from '../../support/ot';
+import { createSurgicalHospital, requestOtCase } from '../../support/ot';
+import { getDateFromToday } from '../../support/time';
 import { pickDateTime, pressButton, pressControl, typeText } from '../support/actions';
 import { launchApp } from '../support/app';
 

@@ -6,7 +6,7 @@ import { text as readText } from 'node:stream/consumers';
 import NetInfo from '@react-native-community/netinfo';
 
 /** Takes the place of the server's response. `forwardRequest` lets the server process it first. */
-export type Fault = (
+type Fault = (
   response: http.ServerResponse,
   forwardRequest: () => Promise<http.IncomingMessage>,
 ) => unknown;

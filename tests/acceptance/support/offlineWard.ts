@@ -12,7 +12,7 @@ import { pressButton, typeText } from './actions';
 import { launchApp } from './app';
 import { startFakeNetwork } from './FakeNetwork';
 
-export const PATIENT_NAMES = ['Ramesh Kulkarni', 'Farida Shaikh', 'Joseph Mathew'];
+const PATIENT_NAMES = ['Ramesh Kulkarni', 'Farida Shaikh', 'Joseph Mathew'];
 
 /** "Ward A" with the first `patientCount` of PATIENT_NAMES in bed order, and its nurse. */
 export async function createOccupiedWard(patientCount = 1) {

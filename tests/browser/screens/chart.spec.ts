@@ -1,5 +1,6 @@
-import { createChart, getPastTime, NORMAL_VITALS, recordVitals } from '../../support/chart';
+import { createChart, NORMAL_VITALS, recordVitals } from '../../support/chart';
 import { addMember } from '../../support/hospital';
+import { getPastTime } from '../../support/time';
 import { expect, test } from '../support/fixtures';
 
 const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subrahmanyam Chandrasekharaiah';

@@ -4,12 +4,11 @@ import { admitPatient, createHospital, type Member } from '../../support/hospita
 import {
   createOtRoom,
   createSurgicalHospital,
-  getDateFromToday,
-  getTimeFromNow,
   requestOtCase,
   scheduleOtCase,
   startOtCase,
 } from '../../support/ot';
+import { getDateFromToday, getTimeFromNow } from '../../support/time';
 import { expect, test } from '../support/fixtures';
 
 const LONG_NAME = 'Venkata Narasimha Lakshmi Subrahmanya Sastry Chandrasekharan';

@@ -4,7 +4,7 @@ import { ChoiceCard, Column, type Option } from '@/components/ui';
 
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
-/** One card per option, for choices that need a description. */
+/** One card per option, for labels that are too long for segments. */
 export function ChoiceField<Values extends FieldValues, Output>({
   form,
   name,
@@ -20,7 +20,6 @@ export function ChoiceField<Values extends FieldValues, Output>({
           <ChoiceCard
             key={option.value}
             title={option.label}
-            subtitle={option.description}
             isSelected={option.value === field.value}
             onPress={() => field.onChange(option.value)}
           />

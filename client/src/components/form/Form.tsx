@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState, type PropsWithChildren, type React
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Notice, Row, type ButtonVariant } from '@/components/ui';
+import { Button, Notice, Row } from '@/components/ui';
 import type { Confirmation } from '@/shared/device/adapters/dialogs';
 import { useDevice } from '@/shared/device/DeviceContext';
 import { useFormSubmit } from '@/shared/forms/useFormSubmit';
@@ -13,7 +13,6 @@ import { FormLayout } from './FormLayout';
 interface FormProps<Values extends FieldValues, Output, Result> extends PropsWithChildren {
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
-  submitVariant?: ButtonVariant;
   /** For a form that cannot be sent until other data has loaded. */
   isSubmitDisabled?: boolean;
   /** Asked after validation and before `onSubmit`, for an irreversible action. */
@@ -32,7 +31,6 @@ interface FormProps<Values extends FieldValues, Output, Result> extends PropsWit
 export function Form<Values extends FieldValues, Output, Result>({
   form,
   submitLabel,
-  submitVariant = 'accent',
   isSubmitDisabled,
   confirmation,
   onSubmit,
@@ -72,7 +70,7 @@ export function Form<Values extends FieldValues, Output, Result>({
             {secondaryAction}
             <Button
               grow
-              variant={submitVariant}
+              variant="accent"
               label={submission.isRetryable ? t('common.retry') : submitLabel}
               isBusy={submission.isSubmitting || !!saved}
               isDisabled={isSubmitDisabled}

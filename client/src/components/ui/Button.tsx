@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-export type ButtonVariant = 'accent' | 'primary' | 'secondary' | 'danger' | 'text';
+type ButtonVariant = 'accent' | 'primary' | 'secondary' | 'danger' | 'text';
 
 const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; foreground: ColorName }> = {
   accent: { background: 'accent', foreground: 'onAccent' },

@@ -1,7 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 
 import { createThemedStyles } from '@/constants/theme';
@@ -11,41 +9,25 @@ import { Icon } from './Icon';
 import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 
-const ICONS = {
-  radio: { selected: CircleCheck, unselected: Circle },
-  checkbox: { selected: SquareCheck, unselected: Square },
-};
-
 interface ChoiceCardProps {
   title: string;
   subtitle?: string;
   isSelected: boolean;
   onPress: () => void;
-  role?: 'radio' | 'checkbox';
-  isDisabled?: boolean;
   trailing?: ReactNode;
 }
 
-export function ChoiceCard({
-  title,
-  subtitle,
-  isSelected,
-  onPress,
-  role = 'radio',
-  isDisabled,
-  trailing,
-}: ChoiceCardProps) {
+export function ChoiceCard({ title, subtitle, isSelected, onPress, trailing }: ChoiceCardProps) {
   const styles = useStyles();
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-checked={isSelected}
-      disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.card, isSelected && styles.selected, isDisabled && styles.disabled]}
+      style={[styles.card, isSelected && styles.selected]}
     >
       <Icon
-        icon={ICONS[role][isSelected ? 'selected' : 'unselected']}
+        icon={isSelected ? CircleCheck : Circle}
         color={isSelected ? 'primary' : 'textSecondary'}
       />
       <RowText title={title} subtitle={subtitle} />
@@ -73,5 +55,4 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg - 1,
     paddingVertical: spacing.md - 1,
   },
-  disabled: { opacity: 0.5 },
 }));

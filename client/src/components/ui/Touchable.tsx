@@ -8,7 +8,7 @@ import {
 
 import { motion } from '@/constants/tokens';
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,7 +1,7 @@
 export { AppText } from './AppText';
 export { Badge } from './Badge';
 export { BedTag } from './BedTag';
-export { Button, type ButtonVariant } from './Button';
+export { Button } from './Button';
 export { Card } from './Card';
 export { Chip, ChipBar } from './Chip';
 export { ChoiceCard } from './ChoiceCard';

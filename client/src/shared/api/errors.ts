@@ -5,7 +5,7 @@ import type { Schemas } from './types';
 
 type ErrorParams = Record<string, unknown>;
 
-export interface FieldError {
+interface FieldError {
   fieldName: string;
   code: string;
   params: ErrorParams;

@@ -5,7 +5,7 @@ import { useDevice } from '@/shared/device/DeviceContext';
 import { useSession } from '@/shared/session/SessionProvider';
 
 export type DocumentName = 'discharge-summary' | 'statement' | 'wristband';
-export type DocumentAction = 'print' | 'share';
+type DocumentAction = 'print' | 'share';
 
 /** Fetches the document anew each time: it is never cached, and the server audits the request. */
 export function useDocumentAction(visitId: string) {

@@ -2,7 +2,7 @@ import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 
 import type { DeviceAdapters } from '@/shared/device/DeviceContext';
 
-export const STORAGE_KEY_NAME = 'wardbook.storageKey';
+const STORAGE_KEY_NAME = 'wardbook.storageKey';
 
 /** Compresses and encrypts JSON for AsyncStorage. Sign-out does not delete the key. */
 export class StorageCipher {

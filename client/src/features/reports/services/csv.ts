@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 
-export type CsvValue = string | number | null;
+type CsvValue = string | number | null;
 
 export interface CsvColumn<Row> {
   header: string;

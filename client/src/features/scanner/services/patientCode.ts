@@ -6,7 +6,7 @@ const LABEL_PATTERN = /^wardbook:patient:([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f
 // One line of printable text within the server's limit for `org_patient_id`.
 const PATIENT_ID_PATTERN = /^[^\x00-\x1f]{1,50}$/;
 
-export type PatientCode =
+type PatientCode =
   | { kind: 'label'; patientId: string }
   | { kind: 'card'; details: PatientPrefill }
   /** A bare identifier. Fourteen digits can be either a patient ID or an ABHA number. */

@@ -9,7 +9,7 @@ import type { LatestVitals, Measurements, ScoredVisit, VitalsRules } from './typ
 export type QueuedVitals = Measurements & Assessment & { id: string; taken_at: string };
 
 /** A chart header or a ward list row. */
-export type VitalsStatus = ScoredVisit &
+type VitalsStatus = ScoredVisit &
   Pick<
     Schemas['Visit'],
     'id' | 'latest_vitals' | 'last_vitals_at' | 'vitals_due_at' | 'vitals_interval_hours'

@@ -7,7 +7,7 @@ export interface ValueRange {
   max: number;
 }
 
-export interface FlagThreshold {
+interface FlagThreshold {
   direction: 'low' | 'high';
   /** The flagged value lies below a `low` threshold, or above a `high` one. */
   value: number;
