@@ -69,7 +69,15 @@ export async function launchApp({
   });
   // renderRouter installs fake timers, under which real requests never complete.
   jest.useRealTimers();
-  // A failed query prints this. The element tree of the whole app has thousands of lines.
-  app.toJSON = () => app.queryAllByText(/./).map(({ children }) => children.join(''));
+  // A failed query prints `toJSON()`. The element tree of the whole app has thousands of lines.
+  const getElementTree = app.toJSON;
+  app.toJSON = () => listTexts(getElementTree());
   return { device, terminateApp: app.unmount };
+}
+
+function listTexts(node): string[] {
+  if (typeof node === 'string') {
+    return [node];
+  }
+  return (Array.isArray(node) ? node : (node?.children ?? [])).flatMap(listTexts);
 }
