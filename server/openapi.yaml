@@ -5111,6 +5111,11 @@ components:
           type: string
           format: date-time
           readOnly: true
+        older_value_times:
+          type: object
+          additionalProperties:
+            type: string
+            format: date-time
         pulse:
           type: integer
           readOnly: true
@@ -5199,6 +5204,7 @@ components:
       - news2_risk
       - news2_score
       - news2_taken_at
+      - older_value_times
       - previous_news2_score
       - pulse
       - resp_rate
@@ -6525,6 +6531,11 @@ components:
             - red
             - amber
             type: string
+        older_value_times:
+          type: object
+          additionalProperties:
+            type: string
+            format: date-time
         news2_score:
           type: integer
         news2_risk:
@@ -6838,6 +6849,10 @@ components:
           - null
           type: string
           nullable: true
+        ot_case_id:
+          type: string
+          format: uuid
+          nullable: true
         clinical_text:
           type: string
         vitals:
@@ -6849,6 +6864,7 @@ components:
       - discharge_type
       - kind
       - occurred_at
+      - ot_case_id
       - reason
       - subject
       - target_kind

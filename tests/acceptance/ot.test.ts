@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addMember, createHospital } from '../support/hospital';
 import { createSurgicalHospital, requestOtCase, scheduleOtCase, startOtCase } from '../support/ot';
@@ -161,4 +161,17 @@ test('an admin deactivates an OT room', async () => {
   await pressButton('Deactivate');
 
   expect(await screen.findByText('Deactivated')).toBeOnTheScreen();
+});
+
+test('an OT entry of the timeline opens its case', async () => {
+  const hospital = await createSurgicalHospital();
+  const otCase = await requestOtCase(hospital);
+  await launchApp({
+    account: hospital.doctor,
+    initialUrl: `/visits/${hospital.visit.id}?tab=timeline`,
+  });
+
+  await pressButton('OT case: Appendectomy');
+
+  await waitFor(() => expect(screen).toHavePathname(`/ot-cases/${otCase.id}`));
 });

@@ -8,6 +8,7 @@ import { getFlagThreshold, getNormalRange } from '@/features/vitals/services/ran
 import { assessVitals } from '@/features/vitals/services/scoring';
 
 import { createChart, NORMAL_VITALS, recordVitals } from '../support/chart';
+import { buildQueuedEntry } from '../support/offlineStorage';
 import { getPastTime } from '../support/time';
 
 let sharedChart;
@@ -47,15 +48,17 @@ async function expectEqualAssessments(author, visit, overrides) {
   });
 }
 
-function buildQueuedEntry(visit, body, status = 'queued') {
-  return { id: body.taken_at, kind: 'vitals', visit, body, status };
-}
-
 function parseVitalsStatus({ latest_vitals, last_vitals_at, vitals_due_at }) {
   return {
     ...latest_vitals,
     taken_at: Date.parse(latest_vitals.taken_at),
     news2_taken_at: Date.parse(latest_vitals.news2_taken_at),
+    older_value_times: Object.fromEntries(
+      Object.entries(latest_vitals.older_value_times).map(([name, time]) => [
+        name,
+        Date.parse(time),
+      ]),
+    ),
     last_vitals_at: Date.parse(last_vitals_at),
     vitals_due_at: Date.parse(vitals_due_at),
   };
@@ -118,12 +121,25 @@ describe('queued vitals', () => {
       { resp_rate: 30, taken_at: getPastTime(120) },
     ];
 
-    const queuedEntries = bodies.map((body) => buildQueuedEntry(visit, body));
+    const queuedEntries = bodies.map((body) => buildQueuedEntry({ visit, body }));
     const offlineVisit = applyQueuedVitals(storedVisit, queuedEntries, rules);
 
     await Promise.all(bodies.map((body) => recordVitals(nurse, visit, body)));
     const { data: syncedVisit } = await nurse.api.get(chartPath);
     expect(parseVitalsStatus(offlineVisit)).toEqual(parseVitalsStatus(syncedVisit));
+  });
+
+  test('count where they are the latest of their measurement, but not the latest entry', async () => {
+    const { nurse, visit, chartPath } = await createChart();
+    await recordVitals(nurse, visit, { ...NORMAL_VITALS, taken_at: getPastTime(90) });
+    await recordVitals(nurse, visit, { pulse: 80, taken_at: getPastTime(10) });
+    const { data: storedVisit } = await nurse.api.get(chartPath);
+    const body = { pulse: 135, spo2: 85, taken_at: getPastTime(30) };
+
+    const offlineVisit = applyQueuedVitals(storedVisit, [buildQueuedEntry({ visit, body })], rules);
+
+    expect(offlineVisit.latest_vitals).toMatchObject({ pulse: 80, spo2: 85, flag: 'red' });
+    expect(offlineVisit.latest_vitals.flags).toEqual({ spo2: 'red' });
   });
 
   test('count once when the server already holds the entry', async () => {
@@ -132,14 +148,14 @@ describe('queued vitals', () => {
     await recordVitals(nurse, visit, body);
     const { data: syncedVisit } = await nurse.api.get(chartPath);
 
-    const mergedVisit = applyQueuedVitals(syncedVisit, [buildQueuedEntry(visit, body)], rules);
+    const mergedVisit = applyQueuedVitals(syncedVisit, [buildQueuedEntry({ visit, body })], rules);
 
     expect(parseVitalsStatus(mergedVisit)).toEqual(parseVitalsStatus(syncedVisit));
   });
 
   test('do not count after the server refused them', () => {
     const { visit } = sharedChart;
-    const entry = buildQueuedEntry(visit, { spo2: 90, taken_at: getPastTime(5) }, 'refused');
+    const entry = buildQueuedEntry({ visit, status: 'refused' });
 
     expect(applyQueuedVitals(visit, [entry], rules)).toBe(visit);
   });

@@ -80,6 +80,8 @@ class LatestVitals(Measurements):
         Visit, models.CASCADE, primary_key=True, related_name="latest_vitals"
     )
     taken_at = models.DateTimeField()
+    # Maps the name of each value that was taken before `taken_at` to its ISO timestamp.
+    older_value_times = models.JSONField(default=dict, db_default={})
     # Maps the name of each abnormal measurement to its Flag; `flag` is the most severe of them.
     flags = models.JSONField(default=dict)
     flag = models.CharField(choices=Flag, null=True)

@@ -37,6 +37,12 @@ class FlagsField(serializers.DictField):
     child = serializers.ChoiceField(Flag.choices)
 
 
+class OlderValueTimesField(serializers.DictField):
+    """Maps the name of each value that is older than the latest entry to when it was taken."""
+
+    child = serializers.DateTimeField()
+
+
 class VitalsSerializer(serializers.ModelSerializer):
     author_name = serializers.CharField()
     flags = FlagsField(source="assessment.flags", read_only=True)
@@ -81,11 +87,13 @@ class LatestVitalsSerializer(serializers.ModelSerializer):
     """The latest value of each measurement, and the score of the latest complete entry."""
 
     flags = FlagsField()
+    older_value_times = OlderValueTimesField()
 
     class Meta:
         model = LatestVitals
         fields = read_only_fields = (
             "taken_at",
+            "older_value_times",
             *MEASUREMENT_FIELDS,
             "flags",
             "flag",

@@ -3,6 +3,7 @@
 from django.db.models import F, Window
 from django.db.models.functions import RowNumber
 from django.db.models.lookups import IsNull
+from django.utils.timezone import localtime
 
 from wardbook.clinical.models import MEASUREMENT_FIELDS, Flag, LatestVitals, Vitals
 from wardbook.clinical.scoring import NEWS2_PARAMETERS, assess_entry
@@ -54,11 +55,14 @@ def list_deciding_entries(visit: Visit) -> list[Vitals]:
 
 def apply_entry(latest: LatestVitals, entry: Vitals) -> None:
     """Merge `entry`, which is not older than any entry merged before, into `latest`."""
-    latest.taken_at = entry.taken_at
     for name in MEASUREMENT_FIELDS:
         if (value := getattr(entry, name)) is not None:
             setattr(latest, name, value)
             latest.flags.pop(name, None)
+            latest.older_value_times.pop(name, None)
+        elif getattr(latest, name) is not None and latest.taken_at < entry.taken_at:
+            latest.older_value_times.setdefault(name, localtime(latest.taken_at).isoformat())
+    latest.taken_at = entry.taken_at
     assessment = assess_entry(entry)
     latest.flags.update(assessment.flags)
     flags = latest.flags.values()

@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
 from datetime import datetime
+from uuid import UUID
 
 from django.db import models
 
@@ -48,6 +49,7 @@ class TimelineEvent:
     reason: str = ""
     target_kind: str | None = None
     discharge_type: str | None = None
+    ot_case_id: UUID | None = None
     clinical_text: str = ""
     vitals: Vitals | None = None
 
@@ -114,7 +116,7 @@ def add_transfer_details(event: TimelineEvent, transfer: TransferRequest) -> Tim
 
 
 def add_ot_case_details(event: TimelineEvent, ot_case: OtCase) -> TimelineEvent:
-    event = replace(event, subject=ot_case.procedure)
+    event = replace(event, subject=ot_case.procedure, ot_case_id=ot_case.id)
     if event.kind == TimelineKind.OT_CASE_STARTED and ot_case.started_at:
         return replace(event, occurred_at=ot_case.started_at)
     if event.kind == TimelineKind.OT_CASE_COMPLETED and ot_case.ended_at:

@@ -29,6 +29,7 @@ ROW_QUERY = """
         vitals.temp_c::text, vitals.spo2, vitals.resp_rate, vitals.is_on_oxygen,
         vitals.consciousness_level, vitals.flags::json, vitals.news2_score, vitals.news2_risk,
         NULLIF(vitals.news2_taken_at, vitals.taken_at) AS news2_taken_at,
+        vitals.older_value_times::json,
         (SELECT label FROM wards_bed WHERE id = visit.bed_id) AS bed_label,
         (SELECT name FROM wards_ward WHERE id = visit.ward_id) AS ward_name,
         visit.primary_doctor_id = %(actor_id)s OR EXISTS (
@@ -126,6 +127,7 @@ def build_latest_vitals(record: dict[str, Any]) -> dict[str, Any] | None:
     vitals = {name: record[name] for name in VITALS_COLUMNS}
     if record["news2_taken_at"]:
         vitals["news2_taken_at"] = timezone.localtime(record["news2_taken_at"])
+    vitals["older_value_times"] = record["older_value_times"] or None
     return omit_null_and_false(vitals)
 
 

@@ -21,5 +21,6 @@ class TimelineEventSerializer(ChartFieldsMixin):
     reason = serializers.CharField(allow_blank=True)
     target_kind = serializers.ChoiceField(TransferTarget.choices, allow_null=True)
     discharge_type = serializers.ChoiceField(DischargeType.choices, allow_null=True)
+    ot_case_id = serializers.UUIDField(allow_null=True)
     clinical_text = serializers.CharField(allow_blank=True, required=False)
     vitals = VitalsSerializer(allow_null=True, required=False)

@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from wardbook.adt.models import TransferTarget, TransferUrgency
 from wardbook.clinical.models import ConsciousnessLevel, News2Risk
-from wardbook.clinical.serializers.vitals import FlagsField
+from wardbook.clinical.serializers.vitals import FlagsField, OlderValueTimesField
 from wardbook.dashboard.selectors.ward_list import Ordering, StatusFilter
 from wardbook.ot_cases.models import OtCaseStatus
 from wardbook.patients.models import Sex
@@ -49,6 +49,7 @@ class RowVitalsSerializer(serializers.Serializer):
     is_on_oxygen = serializers.BooleanField(required=False)
     consciousness_level = serializers.ChoiceField(ConsciousnessLevel.choices, required=False)
     flags = FlagsField()
+    older_value_times = OlderValueTimesField(required=False)
     news2_score = serializers.IntegerField(required=False)
     news2_risk = serializers.ChoiceField(News2Risk.choices, required=False)
     news2_taken_at = serializers.DateTimeField(

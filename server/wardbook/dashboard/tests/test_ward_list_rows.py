@@ -31,10 +31,16 @@ def test_ward_type_overrides_the_vitals_interval(facility, doctor):
 
 def test_row_holds_the_latest_value_of_each_measurement(doctor):
     visit = create_visit(doctor)
-    store_vitals(doctor, visit, {"spo2": 90, "taken_at": get_past_time(hours=1)})
+    earlier_time = "2027-03-03T09:00:00+05:30"
+    store_vitals(doctor, visit, {"spo2": 90, "taken_at": earlier_time})
     store_vitals(doctor, visit, {"pulse": 72})
 
-    expected_vitals = {"pulse": 72, "spo2": 90, "flags": {"spo2": "red"}}
+    expected_vitals = {
+        "pulse": 72,
+        "spo2": 90,
+        "flags": {"spo2": "red"},
+        "older_value_times": {"spo2": earlier_time},
+    }
     assert get_only_row(doctor)["latest_vitals"] == expected_vitals
 
 

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Bed from 'lucide-react-native/icons/bed';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
@@ -10,7 +12,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, Column, IconCircle, Row } from '@/components/ui';
+import { AppText, Column, IconButton, IconCircle, Row } from '@/components/ui';
 import { createThemedStyles } from '@/constants/theme';
 import { spacing, type Tone } from '@/constants/tokens';
 import { MeasurementList } from '@/features/vitals/components/MeasurementList';
@@ -70,6 +72,14 @@ export function TimelineRow({ event, isFirstOfDate, isLastOfDate }: TimelineRowP
           {!!text && <AppText>{text}</AppText>}
           {event.vitals && <MeasurementList reading={event.vitals} />}
         </Column>
+        {event.ot_case_id !== null && (
+          <IconButton
+            isPlain
+            icon={ChevronRight}
+            label={t('chart.actions.otCase', { procedure: event.subject })}
+            onPress={() => router.push(`/ot-cases/${event.ot_case_id}`)}
+          />
+        )}
       </Row>
     </>
   );

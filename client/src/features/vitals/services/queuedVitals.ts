@@ -1,12 +1,26 @@
 import { addHours } from 'date-fns/addHours';
+import { isBefore } from 'date-fns/isBefore';
 
 import type { QueuedEntry } from '@/features/offline/services/queuedEntry';
 import type { Schemas } from '@/shared/api/types';
 
-import { assessVitals, PARAMETER_NAMES, type Assessment } from './scoring';
-import type { LatestVitals, Measurements, ScoredVisit, VitalsRules } from './types';
+import { assessVitals, getMostSevereFlag, PARAMETER_NAMES, type Assessment } from './scoring';
+import type { LatestVitals, Measurements, Reading, ScoredVisit, VitalsRules } from './types';
 
-export type QueuedVitals = Measurements & Assessment & { id: string; taken_at: string };
+export const EMPTY_MEASUREMENTS: Measurements = {
+  pulse: null,
+  spo2: null,
+  sys_bp: null,
+  dia_bp: null,
+  temp_c: null,
+  resp_rate: null,
+  is_on_oxygen: null,
+  consciousness_level: null,
+};
+
+const MEASUREMENT_NAMES = [...PARAMETER_NAMES, 'dia_bp'] as const;
+
+type QueuedVitals = Measurements & Assessment & { id: string; taken_at: string };
 
 /** A chart header or a ward list row. */
 type VitalsStatus = ScoredVisit &
@@ -44,48 +58,48 @@ export function listQueuedVitals(
   queuedEntries: readonly QueuedEntry[],
   rules: VitalsRules,
 ): QueuedVitals[] {
-  return queuedEntries.flatMap(({ id, kind, body, visit: entryVisit }) => {
+  return queuedEntries.flatMap(({ kind, body, visit: entryVisit }) => {
     if (kind !== 'vitals' || entryVisit.id !== visit.id) {
       return [];
     }
-    const measurements = mergeMeasurements(body, null);
-    const assessment = assessVitals(measurements, visit, rules);
-    return { id, taken_at: body.taken_at, ...measurements, ...assessment };
+    const reading = { ...EMPTY_MEASUREMENTS, ...body };
+    return { ...reading, ...assessVitals(reading, visit, rules) };
   });
 }
 
 function mergeEntry(latest: LatestVitals | null, entry: QueuedVitals): LatestVitals {
-  // The times of single latest values are unknown, so an earlier entry only fills missing ones.
-  const isEarlier = latest !== null && Date.parse(entry.taken_at) < Date.parse(latest.taken_at);
-  const [newer, older] = isEarlier ? [latest, entry] : [entry, latest];
-
-  const flags: LatestVitals['flags'] = {};
-  for (const name of PARAMETER_NAMES) {
-    const flag = (newer[name] === null ? older : newer)?.flags[name];
-    if (flag) {
-      flags[name] = flag;
+  const merged: Omit<LatestVitals, 'flag'> = {
+    ...EMPTY_MEASUREMENTS,
+    ...mergeNews2(latest, entry),
+    taken_at:
+      latest && isBefore(entry.taken_at, latest.taken_at) ? latest.taken_at : entry.taken_at,
+    older_value_times: {},
+    flags: {},
+  };
+  for (const name of MEASUREMENT_NAMES) {
+    const { [name]: value, flags, taken_at } = findLatestReading(name, latest, entry);
+    Object.assign(merged, { [name]: value });
+    if (flags[name]) {
+      merged.flags[name] = flags[name];
+    }
+    if (value !== null && isBefore(taken_at, merged.taken_at)) {
+      merged.older_value_times[name] = taken_at;
     }
   }
-  return {
-    ...mergeMeasurements(newer, older),
-    ...mergeNews2(latest, entry),
-    taken_at: newer.taken_at,
-    flags,
-    flag: (['red', 'amber'] as const).find((flag) => Object.values(flags).includes(flag)) ?? null,
-  };
+  return { ...merged, flag: getMostSevereFlag(merged.flags) };
 }
 
-function mergeMeasurements(newer: Partial<Measurements>, older: Measurements | null): Measurements {
-  return {
-    pulse: newer.pulse ?? older?.pulse ?? null,
-    spo2: newer.spo2 ?? older?.spo2 ?? null,
-    sys_bp: newer.sys_bp ?? older?.sys_bp ?? null,
-    dia_bp: newer.dia_bp ?? older?.dia_bp ?? null,
-    temp_c: newer.temp_c ?? older?.temp_c ?? null,
-    resp_rate: newer.resp_rate ?? older?.resp_rate ?? null,
-    is_on_oxygen: newer.is_on_oxygen ?? older?.is_on_oxygen ?? null,
-    consciousness_level: newer.consciousness_level ?? older?.consciousness_level ?? null,
-  };
+/** Whichever of `latest` and `entry` holds the later value of `name`, with that value's time. */
+function findLatestReading(
+  name: keyof Measurements,
+  latest: LatestVitals | null,
+  entry: QueuedVitals,
+): Reading & { taken_at: string } {
+  if (latest === null || latest[name] === null) {
+    return entry;
+  }
+  const stored = { ...latest, taken_at: latest.older_value_times[name] ?? latest.taken_at };
+  return entry[name] === null || isBefore(entry.taken_at, stored.taken_at) ? stored : entry;
 }
 
 function mergeNews2(latest: LatestVitals | null, entry: QueuedVitals) {

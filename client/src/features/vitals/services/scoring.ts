@@ -1,6 +1,7 @@
 // Applies the server's `vitals_rules` with the same steps as its `clinical/scoring.py`.
 import type {
   BandedName,
+  Flag,
   Measurements,
   News2Risk,
   ParameterName,
@@ -49,6 +50,10 @@ export function isCritical({ flags, news2_risk }: Assessment): boolean {
 
 export function hasRedFlag(flags: Assessment['flags']): boolean {
   return Object.values(flags).includes('red');
+}
+
+export function getMostSevereFlag(flags: Assessment['flags']): Flag | null {
+  return hasRedFlag(flags) ? 'red' : (Object.values(flags)[0] ?? null);
 }
 
 export function isOfScoredAge({ patient: { age } }: ScoredVisit, rules: VitalsRules): boolean {

@@ -1,20 +1,16 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 
 import { getVisitKey } from '@/features/visits/services/visit';
+import { EMPTY_MEASUREMENTS } from '@/features/vitals/services/queuedVitals';
+import { getMostSevereFlag } from '@/features/vitals/services/scoring';
 import { useApiQuery } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 export type VisitRow = ReturnType<typeof expandVisitRow>;
 
 const EMPTY_LATEST_VITALS = {
-  pulse: null,
-  sys_bp: null,
-  dia_bp: null,
-  temp_c: null,
-  spo2: null,
-  resp_rate: null,
-  is_on_oxygen: null,
-  consciousness_level: null,
+  ...EMPTY_MEASUREMENTS,
+  older_value_times: {},
   news2_score: null,
   news2_risk: null,
   previous_news2_score: null,
@@ -41,12 +37,11 @@ function expandLatestVitals(
   vitals: Schemas['RowVitals'],
   takenAt: string,
 ): Schemas['LatestVitals'] {
-  const flags = Object.values(vitals.flags);
   return {
     ...EMPTY_LATEST_VITALS,
     taken_at: takenAt,
     news2_taken_at: vitals.news2_risk ? takenAt : null,
-    flag: flags.includes('red') ? 'red' : (flags[0] ?? null),
+    flag: getMostSevereFlag(vitals.flags),
     ...vitals,
   };
 }
