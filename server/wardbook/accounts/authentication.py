@@ -8,12 +8,6 @@ from rest_framework_simplejwt.authentication import JWTStatelessUserAuthenticati
 
 from wardbook.accounts.models import Session
 from wardbook.accounts.services.sessions import SESSION_ID_CLAIM
-from wardbook.core.sql import JoinQuery
-
-SESSION_QUERY = JoinQuery(
-    {"session": Session},
-    "FROM accounts_session AS session WHERE id = %(session_id)s AND revoked_at IS NULL",
-)
 
 
 class SessionTokenAuthentication(JWTStatelessUserAuthentication):
@@ -23,10 +17,10 @@ class SessionTokenAuthentication(JWTStatelessUserAuthentication):
         credentials = super().authenticate(request)
         if credentials is None:
             return None
-        rows = SESSION_QUERY.fetch_rows(session_id=credentials[1].get(SESSION_ID_CLAIM))
-        if not rows:
-            raise AuthenticationFailed("The session is revoked.", "session_revoked")
-        [session] = rows[0]
+        try:
+            session = Session.objects.get(id=credentials[1].get(SESSION_ID_CLAIM), revoked_at=None)
+        except Session.DoesNotExist:
+            raise AuthenticationFailed("The session is revoked.", "session_revoked") from None
         # Only the account routes read the user; the others need the staff profile.
         return SimpleLazyObject(lambda: session.user), session
 

@@ -6,19 +6,12 @@ from django.utils import timezone
 
 from wardbook.audit.models import AuditEvent
 from wardbook.core.models import BaseModel
-from wardbook.core.sql import fetch_records
 
 if TYPE_CHECKING:
     from wardbook.accounts.models import User
     from wardbook.facilities.models import StaffProfile
 
 READ_EVENT_INTERVAL = timedelta(hours=1)
-RECENT_EVENT_QUERY = """
-    SELECT id FROM audit_auditevent
-    WHERE actor_id = %(actor_id)s AND created_at > %(since)s
-        AND action = %(action)s AND entity_id = %(entity_id)s
-    LIMIT 1
-"""
 
 
 def record_audit_event(
@@ -63,13 +56,13 @@ def record_read_event(
     **details: object,
 ) -> None:
     """Record that `actor` read `entity`, at most once per READ_EVENT_INTERVAL."""
-    parameters = {
-        "actor_id": actor.id,
-        "action": action,
-        "entity_id": entity.id,
-        "since": timezone.now() - READ_EVENT_INTERVAL,
-    }
-    if fetch_records(RECENT_EVENT_QUERY, parameters):
+    is_recorded = AuditEvent.objects.filter(
+        actor=actor,
+        action=action,
+        entity_id=entity.id,
+        created_at__gt=timezone.now() - READ_EVENT_INTERVAL,
+    ).exists()
+    if is_recorded:
         return
     event = build_audit_event(actor, action, entity, patient_id, details)
     # A chart opens with parallel requests. They derive the same id, so only one row is inserted.

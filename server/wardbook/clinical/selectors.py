@@ -1,36 +1,20 @@
 from datetime import datetime, timedelta
-from typing import cast
 from uuid import UUID
 
 from django.db.models import F, Prefetch, QuerySet
-from django.http import Http404
+from django.shortcuts import get_object_or_404
 
 from wardbook.clinical.models import ClinicalNote, Complaint, NoteRevision, Vitals
-from wardbook.core.sql import JoinQuery
-from wardbook.patients.models import Patient
 from wardbook.visits.models import Visit, VisitStatus
-
-CHART_VISIT_CLAUSE = """
-    FROM visits_visit AS visit
-    JOIN patients_patient AS patient ON patient.id = visit.patient_id
-    WHERE visit.facility_id = %(facility_id)s AND visit.id = %(visit_id)s
-"""
-CHART_VISIT_QUERY = JoinQuery({"visit": Visit, "patient": Patient}, CHART_VISIT_CLAUSE)
-# Unlike its bed or ward, a visit's patient never changes, so this join survives a lock wait.
-LOCKING_CHART_VISIT_QUERY = JoinQuery(
-    {"visit": Visit, "patient": Patient}, f"{CHART_VISIT_CLAUSE} FOR NO KEY UPDATE OF visit"
-)
 
 
 def get_chart_visit(facility_id: UUID, visit_id: UUID, *, for_update: bool = False) -> Visit:
     """Return the visit with its patient, whose age decides how vitals are scored."""
-    query = LOCKING_CHART_VISIT_QUERY if for_update else CHART_VISIT_QUERY
-    rows = query.fetch_rows(facility_id=facility_id, visit_id=visit_id)
-    if not rows:
-        raise Http404
-    visit, patient = rows[0]
-    visit.patient = patient
-    return cast(Visit, visit)
+    visits = Visit.objects.select_related("patient")
+    if for_update:
+        # Unlike its bed or ward, a visit's patient never changes, so the join survives a lock wait.
+        visits = visits.select_for_update(no_key=True, of=["self"])
+    return get_object_or_404(visits, facility_id=facility_id, id=visit_id)
 
 
 def list_vitals() -> QuerySet[Vitals]:

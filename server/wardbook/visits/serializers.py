@@ -47,7 +47,7 @@ class CareTeamMemberSerializer(serializers.Serializer):
     staff_id = serializers.UUIDField(source="id")
     name = serializers.CharField()
     role = serializers.ChoiceField(Role.choices)
-    mobile = serializers.CharField(allow_null=True)
+    mobile = serializers.CharField(source="user.mobile", allow_null=True)
     active = serializers.BooleanField()
 
 

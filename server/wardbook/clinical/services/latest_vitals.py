@@ -7,18 +7,13 @@ from django.utils.timezone import localtime
 
 from wardbook.clinical.models import MEASUREMENT_FIELDS, Flag, LatestVitals, Vitals
 from wardbook.clinical.scoring import NEWS2_PARAMETERS, assess_entry
-from wardbook.core.sql import JoinQuery
 from wardbook.visits.models import Visit
-
-LATEST_VITALS_QUERY = JoinQuery(
-    {"latest": LatestVitals}, "FROM clinical_latestvitals AS latest WHERE visit_id = %(visit_id)s"
-)
 
 
 def update_latest_vitals(new_entry: Vitals) -> None:
-    if rows := LATEST_VITALS_QUERY.fetch_rows(visit_id=new_entry.visit_id):
-        [latest] = rows[0]
-    else:
+    try:
+        latest = LatestVitals.objects.get(visit_id=new_entry.visit_id)
+    except LatestVitals.DoesNotExist:
         latest = LatestVitals(visit_id=new_entry.visit_id, taken_at=new_entry.taken_at)
     if new_entry.taken_at < latest.taken_at:
         rebuild_latest_vitals(new_entry.visit)

@@ -6,53 +6,24 @@ from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
 from django.db.models import Count, Min
-from django.utils import timezone
 
-from wardbook.core.sql import fetch_records
+from wardbook.adt.models import TransferRequest, TransferStatus, TransferUrgency
 from wardbook.dashboard.selectors.ward_list import (
     IS_ABNORMAL,
     IS_ACTIVE,
     RISK_ORDER,
+    build_admitted_today_condition,
+    build_discharged_today_condition,
     build_overdue_condition,
     select_vitals_due_at,
 )
 from wardbook.facilities.models import StaffProfile
-from wardbook.visits.dates import get_day_start
-from wardbook.wards.models import BedStatus, WardKind
+from wardbook.ot_cases.models import OtRoom, OtRoomStatus
+from wardbook.visits.models import Visit
+from wardbook.wards.models import Bed, BedStatus, WardKind
 
 MAX_ABNORMAL_BED_LABEL_COUNT = 3
 UNITS = (*WardKind.values, "ot")
-# An OT room in use counts like an occupied bed.
-UNIT_STATUS_QUERY = """
-    SELECT ward_type.kind AS unit, bed.status, count(*)
-    FROM wards_bed AS bed
-    JOIN wards_ward AS ward ON ward.id = bed.ward_id
-    JOIN wards_wardtype AS ward_type ON ward_type.id = ward.ward_type_id
-    WHERE bed.facility_id = %(facility_id)s AND bed.active AND ward.active
-    GROUP BY ward_type.kind, bed.status
-    UNION ALL
-    SELECT 'ot', replace(status, 'in_use', 'occupied'), count(*)
-    FROM ot_cases_otroom
-    WHERE facility_id = %(facility_id)s AND active
-    GROUP BY status
-"""
-PATIENT_FLOW_QUERY = """
-    SELECT
-        (
-            SELECT count(*) FROM visits_visit
-            WHERE facility_id = %(facility_id)s AND admitted_at >= %(day_start)s
-                AND status <> 'cancelled'
-        ) AS admitted_today_count,
-        (
-            SELECT count(*) FROM visits_visit
-            WHERE facility_id = %(facility_id)s AND discharged_at >= %(day_start)s
-                AND status = 'discharged'
-        ) AS discharged_today_count,
-        count(*) AS pending_transfer_count,
-        count(*) FILTER (WHERE urgency = 'urgent') AS urgent_transfer_count
-    FROM adt_transferrequest
-    WHERE facility_id = %(facility_id)s AND status = 'pending'
-"""
 
 
 @dataclass(frozen=True)
@@ -89,8 +60,13 @@ def get_dashboard(actor: StaffProfile) -> dict[str, Any]:
 
 def count_statuses_by_unit(facility_id: UUID) -> dict[str, Counter[str]]:
     counts_by_unit: dict[str, Counter[str]] = defaultdict(Counter)
-    for group in fetch_records(UNIT_STATUS_QUERY, {"facility_id": facility_id}):
-        counts_by_unit[group["unit"]][group["status"]] = group["count"]
+    beds = Bed.objects.filter(facility_id=facility_id, active=True, ward__active=True)
+    bed_groups = beds.values_list("ward__ward_type__kind", "status").annotate(Count("id"))
+    for kind, status, bed_count in bed_groups:
+        counts_by_unit[kind][status] = bed_count
+    ot_rooms = OtRoom.objects.filter(facility_id=facility_id, active=True)
+    for status in ot_rooms.values_list("status", flat=True):
+        counts_by_unit["ot"][BedStatus.OCCUPIED if status == OtRoomStatus.IN_USE else status] += 1
     return counts_by_unit
 
 
@@ -121,6 +97,18 @@ def summarize_active_visits(actor: StaffProfile) -> dict[str, Any]:
 
 
 def count_patient_flow(facility_id: UUID) -> dict[str, int]:
-    parameters = {"facility_id": facility_id, "day_start": get_day_start(timezone.localdate())}
-    [counts] = fetch_records(PATIENT_FLOW_QUERY, parameters)
-    return counts
+    is_admitted_today = build_admitted_today_condition()
+    is_discharged_today = build_discharged_today_condition()
+    visits = Visit.objects.filter(is_admitted_today | is_discharged_today, facility_id=facility_id)
+    transfers = TransferRequest.objects.filter(
+        facility_id=facility_id, status=TransferStatus.PENDING
+    )
+    count_by_urgency = Counter(transfers.values_list("urgency", flat=True))
+    return {
+        **visits.aggregate(
+            admitted_today_count=Count("id", filter=is_admitted_today),
+            discharged_today_count=Count("id", filter=is_discharged_today),
+        ),
+        "pending_transfer_count": count_by_urgency.total(),
+        "urgent_transfer_count": count_by_urgency[TransferUrgency.URGENT],
+    }

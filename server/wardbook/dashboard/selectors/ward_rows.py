@@ -1,16 +1,16 @@
 """The rows of one page of the ward list.
 
-They are plain dicts in the shape of `VisitRowSerializer`: model instances and serializer fields
-would take several times as long as the query.
+This is the most frequent read, so it is one SQL statement whose rows become plain dicts in the
+shape of `VisitRowSerializer`. Model instances and serializer fields take longer than the query.
 """
 
 from datetime import datetime
 from typing import Any
 
+from django.db import connection
 from django.utils import timezone
 
 from wardbook.clinical.models import MEASUREMENT_FIELDS
-from wardbook.core.sql import fetch_records
 from wardbook.facilities.models import StaffProfile, is_treating_role
 from wardbook.facilities.roles import Permission, has_permission
 from wardbook.patients.age import calculate_age
@@ -81,12 +81,16 @@ VITALS_COLUMNS = (*MEASUREMENT_FIELDS, "flags", "news2_score", "news2_risk")
 
 def list_ward_rows(actor: StaffProfile, matches: list[dict[str, Any]]) -> list[dict[str, Any]]:
     """Return a row for each of `matches`, which is a page of `list_matching_visits`."""
-    parameters = {
+    parameters: dict[str, Any] = {
         "facility_id": actor.facility_id,
         "actor_id": actor.id,
         "visit_ids": [match["id"] for match in matches],
     }
-    record_by_id = {record["id"]: record for record in fetch_records(ROW_QUERY, parameters)}
+    with connection.cursor() as cursor:
+        cursor.execute(ROW_QUERY, parameters)
+        column_names = [column.name for column in cursor.description]
+        records = [dict(zip(column_names, row, strict=True)) for row in cursor.fetchall()]
+    record_by_id = {record["id"]: record for record in records}
     can_read_chart = has_permission(actor, Permission.READ_CHART)
     now = timezone.localtime()
     return [
