@@ -11,7 +11,7 @@ from wardbook.clinical.services.notes import add_note
 from wardbook.clinical.services.vitals import record_vitals
 from wardbook.wards.models import WardKind
 
-CHART_HISTORY = timedelta(days=3)
+CHART_HISTORY = timedelta(days=2)
 VITALS_INTERVAL = timedelta(hours=4)
 # The mean of each measurement, and its spread between patients and between readings.
 DISTRIBUTIONS = {
@@ -36,6 +36,7 @@ RECENT_VALUES_BY_LABEL: dict[str, list[dict[str, Any]]] = {
     "V-01": [{"consciousness_level": "voice"}, {"consciousness_level": "pain"}],
 }
 OVERDUE_MINUTES_BY_LABEL = {"A-02": 80, "A-15": 25, "B-04": 55, "C-16": 35, "D-08": 15}
+SCRIPTED_CHART_LABELS = {*RECENT_VALUES_BY_LABEL, *OVERDUE_MINUTES_BY_LABEL}
 PROGRESS_NOTES = [
     "Comfortable overnight and taking orally. Continue the same treatment.",
     "Symptomatically better. Chest clear, abdomen soft. Repeat CBC and creatinine tomorrow.",

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from decimal import Decimal
 from functools import partial
+from itertools import groupby
 from uuid import UUID, uuid4
 
 import time_machine
@@ -31,8 +32,8 @@ PROCEDURE_BY_DIAGNOSIS = {
     "Diabetic foot ulcer": DemoProcedure("Wound debridement", 75, 9000),
     "Fracture of the femur": DemoProcedure("Femur nailing", 120, 55000),
 }
-# Also keeps the past cases clear of CURRENT_SLOTS.
-MIN_RECOVERY_DURATION = timedelta(hours=8)
+# Keeps each admission earlier than the first of CURRENT_SLOTS.
+MIN_STAY_BEFORE_CASE = timedelta(hours=8)
 NOTES = "Uneventful under general anaesthesia. Swab and instrument counts correct."
 # Room index, and the hours between the start of the case in progress and the start of the slot.
 CURRENT_SLOTS = [(0, 0), (0, 2.5), (1, -2.5), (1, 3), (2, -3), (2, 1.5)]
@@ -53,13 +54,11 @@ def add_demo_ot_cases(hospital: DemoHospital) -> None:
 
 
 def plan_past_cases(hospital: DemoHospital, rooms: list[OtRoom], stays: list[DemoStay]) -> None:
-    """Operate on the day after admission. Consecutive stays take different slots of a day."""
-    slots = [(room, hour) for hour in (8, 11, 14, 17) for room in rooms]
-    for index, stay in enumerate(stays):
-        room, hour = slots[index % len(slots)]
-        scheduled_at = get_next_day_time(stay.admitted_at, hour)
-        if stay.discharged_at and scheduled_at + MIN_RECOVERY_DURATION < stay.discharged_at:
-            plan_case(hospital, stay, room, scheduled_at)
+    """Operate on the day after admission, on at most one patient per room and day."""
+    slots = list(zip(rooms, (8, 11, 14), strict=True))
+    for _, day_stays in groupby(stays, lambda stay: timezone.localdate(stay.admitted_at)):
+        for stay, (room, hour) in zip(day_stays, slots, strict=False):
+            plan_case(hospital, stay, room, get_next_day_time(stay.admitted_at, hour))
 
 
 def plan_current_cases(hospital: DemoHospital, rooms: list[OtRoom], stays: list[DemoStay]) -> None:
@@ -74,9 +73,12 @@ def plan_current_cases(hospital: DemoHospital, rooms: list[OtRoom], stays: list[
         ),
         *((rooms[index], get_next_day_time(hospital.now, hour)) for index, hour in TOMORROW_SLOTS),
     ]
-    for stay, (room, scheduled_at) in zip(stays, slots, strict=False):
+    latest_stay, *other_stays = (
+        stay for stay in reversed(stays) if stay.admitted_at < hospital.now - MIN_STAY_BEFORE_CASE
+    )
+    for stay, (room, scheduled_at) in zip(other_stays, slots, strict=False):
         plan_case(hospital, stay, room, scheduled_at)
-    plan_booking(hospital, stays[-1], None, None)
+    plan_booking(hospital, latest_stay, None, None)
 
 
 def get_next_day_time(instant: datetime, hour: float) -> datetime:

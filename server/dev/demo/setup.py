@@ -16,7 +16,8 @@ from wardbook.wards.models import Bed
 from wardbook.wards.services.setup import create_beds, create_ward, create_ward_type
 
 DEMO_LICENCE_NO = "MH-PUN-2019-0412"
-HISTORY_DURATION = timedelta(days=30)
+# The beds fill during the first week, which a report of the last 30 days does not reach.
+HISTORY_DURATION = timedelta(days=36)
 
 COLLEAGUE_NAMES = {
     Role.DOCTOR: ["Dr Priya Menon", "Dr Arindam Bose", "Dr Harleen Gill", "Dr Sameer Khan"],

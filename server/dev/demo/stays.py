@@ -1,6 +1,7 @@
 from datetime import datetime, timedelta
 from functools import partial
 
+from dev.demo.charts import SCRIPTED_CHART_LABELS
 from dev.demo.context import DemoHospital, DemoStay
 from dev.demo.patients import register_demo_patient
 from dev.demo.setup import HISTORY_DURATION
@@ -21,6 +22,9 @@ CONDITIONS = [
     ("Urinary tract infection", "Burning urine with fever and chills"),
     ("Fracture of the femur", "Fall at home, unable to stand"),
 ]
+# Together these keep the hospital as full in its history as it is now.
+STAY_DAYS_RANGE = (3, 15)
+MEAN_VACANT_HOURS = 66
 DISCHARGE_TYPE_WEIGHTS = {"routine": 88, "against_advice": 5, "referred": 5, "death": 2}
 BLOCK_REASON_BY_LABEL = {
     "A-06": "Rail repair",
@@ -42,7 +46,10 @@ def add_demo_stays(hospital: DemoHospital) -> None:
 
 def plan_current_state(hospital: DemoHospital, bed: Bed) -> datetime:
     """Plan what `bed` holds now, and return the time from which it is reserved for that."""
-    started_at = hospital.now - timedelta(hours=hospital.random.uniform(1, 150))
+    elapsed_duration = choose_stay_duration(hospital) * hospital.random.random()
+    # A scripted chart needs time for its entries.
+    min_duration = timedelta(hours=50 if bed.label in SCRIPTED_CHART_LABELS else 1)
+    started_at = hospital.now - max(elapsed_duration, min_duration)
     if bed.label in UNUSED_LABELS:
         return hospital.now - HISTORY_DURATION
     if bed.label in FREE_LABELS:
@@ -60,13 +67,18 @@ def plan_current_state(hospital: DemoHospital, bed: Bed) -> datetime:
 
 def plan_past_stays(hospital: DemoHospital, bed: Bed, next_stay_at: datetime) -> None:
     while True:
-        discharged_at = next_stay_at - timedelta(hours=hospital.random.uniform(2, 700))
-        next_stay_at = discharged_at - timedelta(days=hospital.random.uniform(2, 9))
+        vacant_hours = 2 + hospital.random.expovariate(1 / MEAN_VACANT_HOURS)
+        discharged_at = next_stay_at - timedelta(hours=vacant_hours)
+        next_stay_at = discharged_at - choose_stay_duration(hospital)
         if next_stay_at < hospital.now - HISTORY_DURATION:
             return
         plan_stay(hospital, bed, next_stay_at, discharged_at)
         cleaned_at = discharged_at + timedelta(minutes=45)
         hospital.schedule_event(cleaned_at, partial(mark_bed_free, hospital.clerk, bed))
+
+
+def choose_stay_duration(hospital: DemoHospital) -> timedelta:
+    return timedelta(days=hospital.random.uniform(*STAY_DAYS_RANGE))
 
 
 def plan_stay(
