@@ -22,7 +22,7 @@ def add_note(instance, doctor):
     visit_id = str(create_visit(doctor).id)
     client = ApiClient(instance.api_url, doctor)
     client.request_json("POST", f"/visits/{visit_id}/notes", {"text": "Stable"})
-    return {"type": "occupancy.changed", "resources": [], "visit_id": visit_id}
+    return {"type": "occupancy.changed", "resources": [], "visit_id": visit_id, "ward_id": None}
 
 
 def test_a_change_reaches_a_socket_on_another_instance(instances, doctor, socket):

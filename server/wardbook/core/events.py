@@ -54,13 +54,21 @@ def get_user_group(user_id: UUID) -> str:
 
 
 def publish_change(
-    facility_id: UUID, resources: Iterable[Resource], *, visit_id: UUID | None = None
+    facility_id: UUID,
+    resources: Iterable[Resource],
+    *,
+    visit_id: UUID | None = None,
+    ward_id: UUID | None = None,
 ) -> None:
-    """Tell the facility's phones to refetch `resources` and the chart of `visit_id`."""
+    """Tell the facility's phones to refetch `resources` and the chart of `visit_id`.
+
+    With `ward_id`, they do not refetch the visit lists of other wards.
+    """
     event = {
         "type": "occupancy.changed",
         "resources": [resource.value for resource in resources],
         "visit_id": str(visit_id) if visit_id else None,
+        "ward_id": str(ward_id) if ward_id else None,
     }
     publish_event(get_facility_group(facility_id), event)
 

@@ -82,7 +82,10 @@ def admit_patient(
         admission_fee_override=admission_fee_override,
     )
     publish_change(
-        actor.facility_id, [Resource.DASHBOARD, Resource.VISITS, Resource.BEDS], visit_id=visit.id
+        actor.facility_id,
+        [Resource.DASHBOARD, Resource.VISITS, Resource.BEDS],
+        visit_id=visit.id,
+        ward_id=visit.ward_id,
     )
     return visit
 

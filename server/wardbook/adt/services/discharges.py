@@ -13,7 +13,7 @@ from wardbook.billing.models import ChargeLine
 from wardbook.billing.selectors import calculate_total_amount, list_charge_lines
 from wardbook.billing.services.bed_days import reconcile_bed_day_charges
 from wardbook.core.errors import ConflictError, InvalidFieldError
-from wardbook.core.events import VISIT_RESOURCES, publish_change
+from wardbook.core.events import Resource, publish_change
 from wardbook.core.models import update_row
 from wardbook.facilities.models import StaffProfile
 from wardbook.ot_cases.models import UNSTARTED_STATUSES, OtCaseStatus
@@ -65,7 +65,12 @@ def discharge_patient(
     record_audit_event(
         actor, "visit.discharged", visit, patient_id=visit.patient_id, discharge_type=discharge_type
     )
-    publish_change(actor.facility_id, VISIT_RESOURCES, visit_id=visit.id)
+    publish_change(
+        actor.facility_id,
+        [Resource.DASHBOARD, Resource.VISITS, Resource.BEDS, Resource.OT_CASES],
+        visit_id=visit.id,
+        ward_id=visit.ward_id,
+    )
     return visit
 
 
@@ -123,6 +128,7 @@ def cancel_open_requests(actor: StaffProfile, visit: Visit) -> None:
     for transfer in visit.transfers.filter(status=TransferStatus.PENDING):
         update_row(transfer, status=TransferStatus.CANCELLED, decided_by=actor, decided_at=now)
         record_audit_event(actor, "transfer.cancelled", transfer, patient_id=visit.patient_id)
+        publish_change(actor.facility_id, [Resource.TRANSFERS])
     for ot_case in visit.ot_cases.filter(status__in=UNSTARTED_STATUSES):
         update_row(ot_case, status=OtCaseStatus.CANCELLED, cancelled_at=now)
         record_audit_event(

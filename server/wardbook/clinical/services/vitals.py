@@ -49,7 +49,12 @@ def record_vitals(
     update_latest_vitals(entry)
 
     record_audit_event(actor, "vitals.recorded", entry, patient_id=visit.patient_id)
-    publish_change(actor.facility_id, [Resource.DASHBOARD, Resource.VISITS], visit_id=visit.id)
+    publish_change(
+        actor.facility_id,
+        [Resource.DASHBOARD, Resource.VISITS],
+        visit_id=visit.id,
+        ward_id=visit.ward_id,
+    )
     if visit.discharged_at is None and assess_entry(entry).is_critical:
         publish_alert(
             actor.facility_id,
@@ -83,5 +88,10 @@ def mark_vitals_in_error(
     record_audit_event(
         actor, "vitals.marked_in_error", entry, patient_id=visit.patient_id, reason=reason
     )
-    publish_change(actor.facility_id, [Resource.DASHBOARD, Resource.VISITS], visit_id=visit.id)
+    publish_change(
+        actor.facility_id,
+        [Resource.DASHBOARD, Resource.VISITS],
+        visit_id=visit.id,
+        ward_id=visit.ward_id,
+    )
     return entry

@@ -12,6 +12,8 @@ from config.asgi import application
 from testing.api import create_client
 from testing.factories import BedFactory, FacilityFactory, PatientFactory, create_visit
 from wardbook.accounts.services.sessions import revoke_session, start_session
+from wardbook.adt.services.discharges import discharge_patient
+from wardbook.adt.services.transfers import request_transfer
 from wardbook.core.events import (
     AlertKind,
     Resource,
@@ -25,7 +27,12 @@ from wardbook.dashboard import consumers
 pytestmark = pytest.mark.django_db(transaction=True)
 
 TIMEOUT_SECONDS = 20
-BEDS_CHANGED = {"type": "occupancy.changed", "resources": ["beds"], "visit_id": None}
+BEDS_CHANGED = {
+    "type": "occupancy.changed",
+    "resources": ["beds"],
+    "visit_id": None,
+    "ward_id": None,
+}
 
 
 def run_sync(function, *args, **kwargs):
@@ -101,7 +108,18 @@ async def test_admission_event_names_resources_and_no_patient_data(subscribe_as,
         "type": "occupancy.changed",
         "resources": ["dashboard", "visits", "beds"],
         "visit_id": str(visit.id),
+        "ward_id": str(visit.ward_id),
     }
+
+
+async def test_discharge_names_transfers_when_it_cancels_one(subscribe_as, doctor):
+    visit = await run_sync(create_visit, doctor)
+    await run_sync(request_transfer, doctor, visit_id=visit.id, target_kind="icu", reason="Sepsis")
+    socket = await subscribe_as(doctor)
+
+    await run_sync(discharge_patient, doctor, visit.id, discharge_type="routine")
+
+    assert (await receive_event(socket))["resources"] == ["transfers"]
 
 
 async def test_event_of_another_facility_is_not_delivered(subscribe_as, facility, nurse):

@@ -7,6 +7,8 @@ export function usePendingTransferCount(): number {
     queryKey: ['transfers', 'pending'],
     url: '/transfers',
     params: { status: 'pending', limit: MAX_PAGE_SIZE },
+    // Events and polling invalidate it, so a change of tab need not refetch it.
+    staleTime: Infinity,
   });
   return transfers.length;
 }

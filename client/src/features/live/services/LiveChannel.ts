@@ -8,6 +8,7 @@ export interface Alert {
 export interface Change {
   resources: string[];
   visit_id: string | null;
+  ward_id: string | null;
 }
 
 export type LiveEvent =

@@ -46,8 +46,8 @@ function receiveEvent(event) {
   sockets.at(-1).onmessage({ data: JSON.stringify(event) });
 }
 
-function receiveChange(resources, visitId = null) {
-  receiveEvent({ type: 'occupancy.changed', resources, visit_id: visitId });
+function receiveChange(resources, visitId = null, wardId = null) {
+  receiveEvent({ type: 'occupancy.changed', resources, visit_id: visitId, ward_id: wardId });
 }
 
 /** Also waits out the refetch that follows a connection. */
@@ -105,6 +105,17 @@ test('an admission refetches the charts of an open ward', async () => {
   await jest.advanceTimersByTimeAsync(JITTER_MS);
 
   expect(fetchCharts).toHaveBeenCalledTimes(1);
+});
+
+test("a change in one ward does not refetch another ward's list", async () => {
+  await acceptConnection();
+  const filters = [{ ward_id: 'general', limit: 500 }, { status: 'active' }, { ward_id: 'icu' }];
+  const queryFns = filters.map((filter) => addQuery(['visits', filter]));
+
+  receiveChange(['visits'], 'a', 'general');
+  await jest.advanceTimersByTimeAsync(JITTER_MS);
+
+  expect(queryFns.map(({ mock }) => mock.calls.length)).toEqual([1, 1, 0]);
 });
 
 test('an event marks an unfocused screen stale without refetching it', async () => {

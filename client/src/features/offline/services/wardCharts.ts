@@ -8,12 +8,15 @@ import { usePermission } from '@/shared/session/FacilityContext';
 
 export const WARD_CHARTS_RESOURCE = 'ward_charts';
 
+export function getWardChartsRequest(wardId: string | undefined) {
+  return { queryKey: [WARD_CHARTS_RESOURCE, { ward_id: wardId }], url: `/wards/${wardId}/charts` };
+}
+
 /** Fetches a ward's charts, which serve its round, its handover and its charts when offline. */
 export function useWardCharts(wardId: string | undefined) {
   const canReadChart = usePermission('read_chart');
   return useApiQuery<Schemas['WardCharts']>({
-    queryKey: [WARD_CHARTS_RESOURCE, { ward_id: wardId }],
-    url: `/wards/${wardId}/charts`,
+    ...getWardChartsRequest(wardId),
     enabled: canReadChart && !!wardId,
   });
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PagedList, QueryContent, SkeletonList } from '@/components/ui';
 import { useWards } from '@/features/beds/services/wards';
-import { useWardCharts } from '@/features/offline/services/wardCharts';
+import { useWardChartPrefetch } from '@/features/offline/services/useWardChartPrefetch';
 import { TabScreen } from '@/features/shell/components/TabScreen';
 import type { Schemas } from '@/shared/api/types';
 import { useServerNow } from '@/shared/serverClock';
@@ -49,8 +49,12 @@ function FilteredList({ wards, filters, onChange }: FilteredListProps) {
   const canReadChart = usePermission('read_chart');
   const now = useServerNow();
   const { query, list } = useWardList(filters, now);
-  // Stores the ward's charts for use offline.
-  useWardCharts(filters.ward_id);
+  const prefetchCharts = useWardChartPrefetch(filters.ward_id, query.dataUpdatedAt);
+
+  function refreshScreen() {
+    prefetchCharts();
+    return queryClient.invalidateQueries();
+  }
 
   return (
     <>
@@ -82,7 +86,7 @@ function FilteredList({ wards, filters, onChange }: FilteredListProps) {
               </>
             }
             ListEmptyComponent={<EmptyWardList filters={filters} onChange={onChange} />}
-            onRefresh={() => queryClient.invalidateQueries()}
+            onRefresh={refreshScreen}
           />
         )}
       </QueryContent>
