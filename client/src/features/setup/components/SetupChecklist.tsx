@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Bed from 'lucide-react-native/icons/bed';
 import Check from 'lucide-react-native/icons/check';
-import DoorOpen from 'lucide-react-native/icons/door-open';
+import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
 import Layers from 'lucide-react-native/icons/layers';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -28,7 +28,7 @@ interface Step {
 
 const STEPS: Step[] = [
   { name: 'ward_type', icon: Layers, href: '/setup/ward-types/new' },
-  { name: 'ward', icon: DoorOpen, href: '/setup/wards/new', prerequisite: 'ward_type' },
+  { name: 'ward', icon: Grid2x2, href: '/setup/wards/new', prerequisite: 'ward_type' },
   { name: 'bed', icon: Bed, href: '/setup/beds/new', prerequisite: 'ward' },
   { name: 'price_item', icon: IndianRupee, href: '/setup/prices', isOptional: true },
   { name: 'doctor', icon: Stethoscope, href: '/staff/invite?role=doctor' },
@@ -40,13 +40,10 @@ export function SetupChecklist() {
   const { t } = useTranslation();
   const canManageSetup = usePermission('manage_setup');
   const { data: summary } = useSetupSummary();
-  if (!canManageSetup || !summary) {
+  if (!canManageSetup || !summary || isSetupComplete(summary)) {
     return null;
   }
   const doneCount = REQUIRED_STEPS.filter((step) => isStepDone(summary, step.name)).length;
-  if (doneCount === REQUIRED_STEPS.length) {
-    return null;
-  }
   return (
     <ListGroup>
       <Column gap="sm" style={styles.header}>
@@ -91,6 +88,10 @@ function StepRow({ step, summary }: { step: Step; summary: Schemas['SetupSummary
       onPress={isAvailable ? () => router.push(step.href) : undefined}
     />
   );
+}
+
+export function isSetupComplete(summary: Schemas['SetupSummary']): boolean {
+  return REQUIRED_STEPS.every((step) => isStepDone(summary, step.name));
 }
 
 function isStepDone(summary: Schemas['SetupSummary'], stepName: StepName): boolean {

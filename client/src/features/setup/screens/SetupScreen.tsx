@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Bed from 'lucide-react-native/icons/bed';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Image from 'lucide-react-native/icons/image';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
@@ -15,6 +15,7 @@ import { joinDetails } from '@/shared/formatting/text';
 import { useFacility } from '@/shared/session/FacilityContext';
 
 import { SetupChecklist } from '../components/SetupChecklist';
+import { SetupCompleteCard } from '../components/SetupCompleteCard';
 import { useSetupSummary } from '../services/setupSummary';
 
 interface LinksProps {
@@ -31,6 +32,7 @@ export function SetupScreen() {
         {(summary) => (
           <ScreenBody onRefresh={summaryQuery.refetch}>
             <SetupChecklist />
+            <SetupCompleteCard summary={summary} />
             <UnitLinks summary={summary} />
             <FacilityLinks summary={summary} />
           </ScreenBody>
@@ -61,7 +63,7 @@ function UnitLinks({ summary }: LinksProps) {
           onPress={() => router.push('/setup/wards')}
         />
         <ListRow
-          icon={CalendarClock}
+          icon={DoorOpen}
           title={t('beds.units.ot')}
           subtitle={t('setup.hub.otRoomCount', { count: summary.ot_room_count })}
           onPress={() => router.push('/setup/ot-rooms')}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import DoorOpen from 'lucide-react-native/icons/door-open';
+import Grid2x2 from 'lucide-react-native/icons/grid-2x2';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, EmptyState, ListRow, Screen } from '@/components/ui';
@@ -21,7 +21,7 @@ export function WardsScreen() {
         addHref="/setup/wards/new"
         emptyState={
           <EmptyState
-            icon={DoorOpen}
+            icon={Grid2x2}
             title={t('setup.wards.emptyTitle')}
             message={t('setup.wards.emptyMessage')}
           />
