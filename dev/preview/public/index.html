@@ -18,6 +18,10 @@
       select {
         opacity: 0 !important;
       }
+      /* React Native Web ignores `thumbColor` while a switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: white !important;
+      }
     </style>
   </head>
   <body>
