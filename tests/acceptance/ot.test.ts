@@ -138,7 +138,7 @@ test('a blocked room shows its reason on the overview', async () => {
   await typeText('Reason', 'Fumigation');
   await pressButton('Block OT 1');
 
-  expect(await screen.findByText('Fumigation')).toBeOnTheScreen();
+  expect(await screen.findByText('Reason: Fumigation')).toBeOnTheScreen();
 });
 
 test('an admin adds an OT room', async () => {

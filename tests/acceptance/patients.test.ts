@@ -41,7 +41,7 @@ describe('Register patient', () => {
   test('a bad value is explained and the typed values stay', async () => {
     await launchApp({ account: (await createHospital()).doctor, initialUrl });
     await fillRegistration('Sunita Patil');
-    await typeText('ABHA number', '91-1234');
+    await typeText('ABHA number (optional)', '91-1234');
 
     await pressButton('Save and admit');
 
@@ -90,7 +90,7 @@ describe('Register patient', () => {
     const holder = await registerPatient(hospital, { abha: '91123456789012' });
     await launchApp({ account: hospital.doctor, initialUrl });
     await fillRegistration('Sunita Patil');
-    await typeText('ABHA number', '91 1234 5678 9012');
+    await typeText('ABHA number (optional)', '91 1234 5678 9012');
 
     await pressButton('Save and admit');
 
@@ -98,13 +98,13 @@ describe('Register patient', () => {
   });
 });
 
-describe('Edit details', () => {
+describe('Edit patient', () => {
   test('saving keeps an allergy that a colleague added meanwhile', async () => {
     const hospital = await createHospital();
     const patient = await registerPatient(hospital, SUNITA);
     await launchApp({ account: hospital.doctor, initialUrl: `/patient/${patient.id}` });
-    await pressButton('Edit details');
-    await typeText('Address', '12 MG Road');
+    await pressButton('Edit patient');
+    await typeText('Address (optional)', '12 MG Road');
     await hospital.admin.api.patch(`/patients/${patient.id}`, { allergies: 'Penicillin' });
 
     await pressButton('Save details');
@@ -156,8 +156,8 @@ describe('Scan QR code', () => {
     );
 
     expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('Sunita Patil');
-    expect(screen.getByLabelText('ABHA number')).toHaveDisplayValue('91-1234-5678-9012');
-    expect(screen.getByLabelText('Address')).toHaveDisplayValue(address);
+    expect(screen.getByLabelText('ABHA number (optional)')).toHaveDisplayValue('91-1234-5678-9012');
+    expect(screen.getByLabelText('Address (optional)')).toHaveDisplayValue(address);
     expect(screen.getByRole('radio', { name: 'Female' })).toBeChecked();
     expect(screen.getByText('5 Nov 1974')).toBeOnTheScreen();
   });

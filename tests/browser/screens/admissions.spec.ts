@@ -64,7 +64,7 @@ test('admit conflicts', async ({ page, t, openApp, captureScreen }) => {
   await page.getByLabel(t('admissions.complaint.label')).fill('Chest pain');
   const otherVisit = await admitPatient(hospital, beds[0]);
   await page.getByRole('button', { name: t('admissions.admit.submit', { bed }) }).click();
-  await expect(page.getByText(t('admissions.bedPicker.freeCount', { count: 2 }))).toBeVisible();
+  await expect(page.getByText(t('beds.counts.free', { count: 2 }))).toBeVisible();
   await captureScreen('admit-bed-taken');
 
   await openApp(`/admit?patientId=${otherVisit.patient_id}`, hospital.admin);

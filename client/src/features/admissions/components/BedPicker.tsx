@@ -3,7 +3,8 @@ import BedIcon from 'lucide-react-native/icons/bed';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, Button, ChoiceCard, EmptyState, QueryContent, Section } from '@/components/ui';
+import { Button, ChoiceCard, EmptyState, QueryContent, Section } from '@/components/ui';
+import { FreeCountBadge } from '@/features/beds/components/FreeCountBadge';
 import { useActiveBeds } from '@/features/beds/services/beds';
 import { useWards } from '@/features/beds/services/wards';
 import type { Schemas } from '@/shared/api/types';
@@ -65,6 +66,7 @@ function WardList({ wards, beds, value, onChange }: WardListProps) {
     <Section title={t('admissions.bedPicker.ward')}>
       {wards.map((ward) => {
         const wardBeds = beds.filter((bed) => bed.ward_id === ward.id);
+        const freeCount = wardBeds.filter((bed) => bed.status === 'free').length;
         const isOpen = ward.id === openWardId;
         return (
           <Fragment key={ward.id}>
@@ -75,7 +77,7 @@ function WardList({ wards, beds, value, onChange }: WardListProps) {
                 t('admissions.ratePerDay', { rate: ward.ward_type.daily_rate }),
               )}
               isSelected={isOpen}
-              trailing={<FreeBedBadge beds={wardBeds} />}
+              trailing={<FreeCountBadge freeCount={freeCount} isNearlyFull={freeCount === 1} />}
               onPress={() => isOpen || selectBed(undefined, ward)}
             />
             {isOpen && (
@@ -90,20 +92,6 @@ function WardList({ wards, beds, value, onChange }: WardListProps) {
         );
       })}
     </Section>
-  );
-}
-
-function FreeBedBadge({ beds }: { beds: Schemas['Bed'][] }) {
-  const { t } = useTranslation();
-  const freeBedCount = beds.filter((bed) => bed.status === 'free').length;
-  if (freeBedCount === 0) {
-    return <Badge tone="danger" label={t('admissions.bedPicker.full')} />;
-  }
-  return (
-    <Badge
-      tone={freeBedCount === 1 ? 'danger' : 'success'}
-      label={t('admissions.bedPicker.freeCount', { count: freeBedCount })}
-    />
   );
 }
 

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { useEffect } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -44,6 +45,15 @@ function DoctorField({ doctors }: { doctors: Schemas['Staff'][] }) {
   const { t } = useTranslation();
   const form = useFormContext<CareTeamValues>();
   const Field = doctors.length > MAX_DOCTOR_CARD_COUNT ? SelectField : ChoiceField;
+  const onlyDoctorId = doctors.length === 1 ? doctors[0]?.id : undefined;
+  const { setValue } = form;
+
+  useEffect(() => {
+    if (onlyDoctorId) {
+      setValue('primary_doctor_id', onlyDoctorId);
+    }
+  }, [onlyDoctorId, setValue]);
+
   return (
     <Field
       form={form}

@@ -7,6 +7,7 @@ import { AppText, SkeletonList } from '@/components/ui';
 import { ChargeSummary } from '@/features/charges/components/ChargeSummary';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
 import { getVisitKey } from '@/features/visits/services/visit';
+import { hasErrorCode } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
 import { useServerNow } from '@/shared/serverClock';
 
@@ -40,6 +41,10 @@ export function DischargeForm({ visit }: { visit: Schemas['Visit'] }) {
   const charges = previewQuery.data;
   const isDeath = dischargeType === 'death';
   const textKey = isDeath ? 'admissions.discharge.death' : 'admissions.discharge.departure';
+  const isTimeInvalid = hasErrorCode(previewQuery.error, 'validation_error');
+  const previewErrorNotice = previewQuery.isError && (
+    <PreviewErrorNotice error={previewQuery.error} onRetry={previewQuery.refetch} />
+  );
 
   return (
     <Form
@@ -68,6 +73,7 @@ export function DischargeForm({ visit }: { visit: Schemas['Visit'] }) {
       }
     >
       <PatientBanner visit={visit} />
+      {!isTimeInvalid && previewErrorNotice}
       <OpenRequestsNotice visit={visit} />
       <SegmentedField
         form={form}
@@ -86,9 +92,7 @@ export function DischargeForm({ visit }: { visit: Schemas['Visit'] }) {
         placeholder={t('common.now')}
         maximumDate={now}
       />
-      {previewQuery.error && (
-        <PreviewErrorNotice error={previewQuery.error} onRetry={previewQuery.refetch} />
-      )}
+      {isTimeInvalid && previewErrorNotice}
       <TextField
         form={form}
         name="discharge_notes"

@@ -54,7 +54,7 @@ function DischargeResult({ visit }: { visit: Schemas['Visit'] }) {
         {/* A cached total dates from before the discharge, which can have changed it. */}
         {chargesQuery.isSuccess && chargesQuery.isFetchedAfterMount && (
           <TotalPanel
-            label={t('admissions.discharge.finalCharges')}
+            label={t('charges.finalTotal')}
             caption={t('patients.record.dayCount', { count: visit.day_count })}
             amount={chargesQuery.data.total_amount}
           />

@@ -4,16 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Column,
-  EmptyState,
-  PagedList,
-  QueryContent,
-  ScreenBody,
-  SearchInput,
-} from '@/components/ui';
+import { Column, PagedList, QueryContent, SearchInput } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
 import { PatientCard } from '@/features/patients/components/PatientCard';
+import { SearchMessage } from '@/features/patients/components/SearchMessage';
 import { usePatientSearch } from '@/features/patients/services/patients';
 import type { Schemas } from '@/shared/api/types';
 
@@ -37,13 +31,11 @@ export function PatientPicker({ onSelect }: PatientPickerProps) {
       {searchText ? (
         <PatientResults searchText={searchText} onSelect={onSelect} />
       ) : (
-        <ScreenBody>
-          <EmptyState
-            icon={UserSearch}
-            title={t('audit.patientSearchTitle')}
-            message={t('audit.patientSearchMessage')}
-          />
-        </ScreenBody>
+        <SearchMessage
+          icon={UserSearch}
+          title={t('audit.patientSearchTitle')}
+          message={t('audit.patientSearchMessage')}
+        />
       )}
     </>
   );
@@ -53,6 +45,15 @@ function PatientResults({ searchText, onSelect }: PatientPickerProps & { searchT
   const { t } = useTranslation();
   const hasDigit = /[0-9०-९]/.test(searchText);
   const query = usePatientSearch({ mode: hasDigit ? 'patient_id' : 'name', query: searchText });
+  if (query.data?.length === 0) {
+    return (
+      <SearchMessage
+        icon={SearchX}
+        title={t('audit.noPatientTitle')}
+        message={t('audit.noPatientMessage')}
+      />
+    );
+  }
   return (
     <QueryContent query={query}>
       {(patients) => (
@@ -62,13 +63,6 @@ function PatientResults({ searchText, onSelect }: PatientPickerProps & { searchT
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <PatientCard patient={item} onPress={() => onSelect(item)} />}
           keyboardDismissMode="on-drag"
-          ListEmptyComponent={
-            <EmptyState
-              icon={SearchX}
-              title={t('audit.noPatientTitle')}
-              message={t('audit.noPatientMessage')}
-            />
-          }
         />
       )}
     </QueryContent>

@@ -49,13 +49,15 @@ export function AuditLogScreen() {
         <Chip
           label={patient?.name ?? t('audit.patient')}
           isSelected={isPatientChipSelected}
-          trailingIcon={isPatientChipSelected ? X : Search}
+          icon={Search}
+          trailingIcon={isPatientChipSelected ? X : undefined}
           onPress={togglePatientFilter}
         />
         <Chip
           label={t('audit.dates')}
           isSelected={!!dateRange}
-          trailingIcon={dateRange ? X : Calendar}
+          icon={Calendar}
+          trailingIcon={dateRange ? X : undefined}
           onPress={toggleDateFilter}
         />
       </ChipBar>

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import Plus from 'lucide-react-native/icons/plus';
-import Printer from 'lucide-react-native/icons/printer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, IconButton, Notice, QueryContent, Row, ScreenList } from '@/components/ui';
+import { Button, Column, Notice, QueryContent, Row, ScreenList } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
 import type { Schemas } from '@/shared/api/types';
 import { usePermission } from '@/shared/session/FacilityContext';
@@ -50,13 +49,17 @@ function ChargesHeader({ visit, totalAmount }: { visit: BilledVisit; totalAmount
   const canAdd = usePermission('add_charges') && (visit.status === 'active' || canOverride);
 
   if (visit.status === 'cancelled') {
-    return <Notice tone="neutral" message={t('charges.cancelledVisit')} />;
+    return (
+      <Column style={styles.header}>
+        <Notice tone="neutral" message={t('charges.cancelledVisit')} />
+      </Column>
+    );
   }
   return (
     <Column gap="sm" style={styles.header}>
       <TotalPanel
         label={t(visit.status === 'active' ? 'charges.runningTotal' : 'charges.finalTotal')}
-        caption={t('charges.dayCount', { count: visit.day_count })}
+        caption={t('patients.record.dayCount', { count: visit.day_count })}
         amount={totalAmount}
       />
       {canAdd && (
@@ -75,11 +78,6 @@ function ChargesHeader({ visit, totalAmount }: { visit: BilledVisit; totalAmount
               onPress={() => router.push(`/visits/${visit.id}/add-discount`)}
             />
           )}
-          <IconButton
-            icon={Printer}
-            label={t('charges.printStatement')}
-            onPress={() => router.push(`/visits/${visit.id}/documents`)}
-          />
         </Row>
       )}
     </Column>

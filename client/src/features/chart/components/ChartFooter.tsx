@@ -3,21 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Row, ScreenFooter } from '@/components/ui';
 import type { Schemas } from '@/shared/api/types';
-import { useFacility } from '@/shared/session/FacilityContext';
+import { useFacility, usePermission } from '@/shared/session/FacilityContext';
 
 import { listAllowedActions, type ChartAction } from '../services/actions';
-
-const SHORTCUT_NAMES: Record<Schemas['Visit']['status'], ChartAction['name'][]> = {
-  active: ['addVitals', 'addNote'],
-  discharged: ['documents'],
-  cancelled: [],
-};
 
 /** The most frequent actions that the role may take, and the button that lists all of them. */
 export function ChartFooter({ visit }: { visit: Schemas['Visit'] }) {
   const { t } = useTranslation();
+  const isCharting = usePermission('write_chart') && visit.status === 'active';
+  const shortcutNames: ChartAction['name'][] = isCharting
+    ? ['addVitals', 'addNote']
+    : ['documents'];
   const shortcuts = listAllowedActions(visit.status, useFacility().permissions).filter(({ name }) =>
-    SHORTCUT_NAMES[visit.status].includes(name),
+    shortcutNames.includes(name),
   );
   return (
     <ScreenFooter>

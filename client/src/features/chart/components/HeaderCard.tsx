@@ -3,8 +3,9 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { BedTag, Card, IconButton, Row, RowText, Touchable } from '@/components/ui';
+import { AppText, BedTag, Card, IconButton, Row, RowText, Touchable } from '@/components/ui';
 import { sizes, spacing } from '@/constants/tokens';
+import { formatStayLength } from '@/features/visits/services/formatStayLength';
 import type { Schemas } from '@/shared/api/types';
 import { joinDetails } from '@/shared/formatting/text';
 
@@ -29,16 +30,16 @@ export function HeaderCard({ visit }: { visit: Schemas['Visit'] }) {
           <BedTag label={visit.bed_label} />
           <Touchable onPress={openCareTeam} style={styles.summary}>
             <RowText
-              title={joinDetails(visit.ward_name, t('common.dayOfStay', { day: visit.day_count }))}
+              title={joinDetails(visit.ward_name, formatStayLength(visit))}
               subtitle={joinDetails(
                 visit.primary_doctor_name,
                 nurseCount > 0 && t('chart.header.nurseCount', { count: nurseCount }),
-                visit.diagnosis,
               )}
             />
           </Touchable>
           <IconButton icon={Phone} label={t('chart.header.callCareTeam')} onPress={openCareTeam} />
         </Row>
+        {!!visit.diagnosis && <AppText variant="bodyStrong">{visit.diagnosis}</AppText>}
         <HeaderBadges visit={visit} />
       </ScrollView>
     </Card>

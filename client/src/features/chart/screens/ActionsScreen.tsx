@@ -70,16 +70,16 @@ function ActionGroup({ group, visit }: { group: ChartAction['group']; visit: Sch
   return (
     <Section title={t(`chart.actions.groups.${group}`)}>
       <ListGroup>
-        {actions.map(({ name, icon, getPath }) => (
+        {actions.flatMap(({ name, icon, getPath }) => [
+          name === 'discharge' && <DischargeAdvisedRow key="adviseDischarge" visit={visit} />,
           <ListRow
             key={name}
             icon={icon}
             tone={group === 'corrections' ? 'warning' : 'primary'}
             title={t(`chart.actions.names.${name}`)}
             onPress={() => router.replace(getPath(visit))}
-          />
-        ))}
-        {actions.some(({ name }) => name === 'discharge') && <DischargeAdvisedRow visit={visit} />}
+          />,
+        ])}
       </ListGroup>
     </Section>
   );

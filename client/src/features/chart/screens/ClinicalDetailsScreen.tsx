@@ -65,7 +65,12 @@ function ClinicalDetailsForm({ visit }: { visit: Schemas['Visit'] }) {
       <PatientBanner visit={visit} />
       <TextField form={form} name="diagnosis" label={t('chart.details.diagnosis')} multiline />
       <ListGroup>
-        <SwitchField form={form} name="is_mlc" label={t('chart.details.mlc')} />
+        <SwitchField
+          form={form}
+          name="is_mlc"
+          label={t('admissions.complaint.mlc')}
+          hint={t('admissions.complaint.mlcHint')}
+        />
       </ListGroup>
       {canSupervise && (
         <Section title={t('chart.details.news2')}>

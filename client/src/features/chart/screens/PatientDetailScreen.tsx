@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Column, IconButton, QueryContent, Screen, SegmentedControl } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
@@ -62,12 +62,20 @@ function Chart({ visit }: { visit: Schemas['Visit'] }) {
     <>
       <Column gap="md" style={styles.header}>
         <HeaderCard visit={visit} />
-        <SegmentedControl
-          label={t('chart.sections')}
-          options={tabs.map((value) => ({ value, label: t(`chart.tabs.${value}`) }))}
-          value={selectedTab}
-          onChange={(tab) => router.setParams({ tab })}
-        />
+        {/* Under a large font the tabs scroll, because a second row would crowd out the chart. */}
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.tabs}
+        >
+          <SegmentedControl
+            label={t('chart.sections')}
+            options={tabs.map((value) => ({ value, label: t(`chart.tabs.${value}`) }))}
+            value={selectedTab}
+            onChange={(tab) => router.setParams({ tab })}
+          />
+        </ScrollView>
       </Column>
       <Column grow>
         <TabContent visit={visit} />
@@ -79,4 +87,5 @@ function Chart({ visit }: { visit: Schemas['Visit'] }) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  tabs: { flexGrow: 1, flexDirection: 'column' },
 });

@@ -60,7 +60,7 @@ function DischargeTypeForm({ visit }: { visit: Schemas['Visit'] }) {
         label={t('corrections.dischargeType.label')}
         options={otherTypes.map((value) => ({ value, label: t(`common.dischargeTypes.${value}`) }))}
       />
-      <TextField form={form} name="reason" label={t('common.reason')} />
+      <TextField form={form} name="reason" label={t('common.reason')} multiline />
     </Form>
   );
 }

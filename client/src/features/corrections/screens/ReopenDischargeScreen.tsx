@@ -64,7 +64,7 @@ function ReopenDischargeForm({ visit }: { visit: Schemas['Visit'] }) {
           bed: visit.bed_label,
         })}
       />
-      <TextField form={form} name="reason" label={t('common.reason')} />
+      <TextField form={form} name="reason" label={t('common.reason')} multiline />
       {isNewBedNeeded && <BedField form={form} name="bed_id" />}
     </Form>
   );

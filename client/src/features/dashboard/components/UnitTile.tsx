@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Badge, Card, Column, Icon, ProgressBar, Row } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
 import { WARD_KIND_ICONS } from '@/features/beds/components/bedAppearance';
+import { FreeCountBadge } from '@/features/beds/components/FreeCountBadge';
 import { openWardList } from '@/features/wardList/services/filters';
 
 import type { Dashboard } from '../services/dashboard';
@@ -25,8 +26,9 @@ export function UnitTile({ kind, units }: UnitTileProps) {
   const isNearlyFull = percent !== null && (percent >= NEARLY_FULL_PERCENT || free_count === 0);
 
   function openUnit() {
-    if (kind === 'ot') {
-      router.navigate('/beds?kind=ot');
+    // A unit without a usable bed has no patients; the Beds tab says what it lacks.
+    if (kind === 'ot' || usable_count === 0) {
+      router.navigate(`/beds?kind=${kind}`);
     } else {
       openWardList({ ward_kind: kind });
     }
@@ -57,10 +59,7 @@ export function UnitTile({ kind, units }: UnitTileProps) {
               {occupied_count}
               <AppText color="textSecondary"> / {usable_count}</AppText>
             </AppText>
-            <Badge
-              tone={isNearlyFull ? 'danger' : 'success'}
-              label={t('dashboard.free', { count: free_count })}
-            />
+            <FreeCountBadge freeCount={free_count} isNearlyFull={isNearlyFull} />
           </>
         )}
       </Row>

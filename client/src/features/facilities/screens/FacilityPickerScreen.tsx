@@ -20,6 +20,7 @@ import { AccessErrorNotice } from '@/features/auth/components/AccessErrorNotice'
 import { LinkMobileRow } from '@/features/auth/components/LinkMobileRow';
 import { UnsentEntryNotices } from '@/features/offline/components/UnsentEntryNotices';
 import { useConfirmedSignOut } from '@/features/offline/services/useConfirmedSignOut';
+import { formatMobile } from '@/shared/formatting/text';
 import { useSession } from '@/shared/session/SessionProvider';
 
 import { FacilityList } from '../components/FacilityList';
@@ -50,7 +51,7 @@ export function FacilityPickerScreen() {
     <EmptyState
       icon={Hourglass}
       title={t('facilities.picker.waitingTitle')}
-      message={t('facilities.picker.waitingMessage')}
+      message={t('facilities.picker.waitingMessage', { mobile: formatMobile(user?.mobile ?? '') })}
     />
   ) : (
     <EmptyState
@@ -84,7 +85,7 @@ export function FacilityPickerScreen() {
       {facilitiesQuery.data && (
         <ScreenFooter>
           <Button
-            variant={isEmpty ? 'accent' : 'secondary'}
+            variant={isEmpty && !isWaitingForInvite ? 'accent' : 'secondary'}
             icon={Plus}
             label={t('facilities.create.title')}
             onPress={() =>

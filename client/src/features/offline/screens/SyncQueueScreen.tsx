@@ -20,6 +20,7 @@ import { QueuedEntryCard } from '../components/QueuedEntryCard';
 import { useQueueSender } from '../components/QueueSenderProvider';
 import { UnreadableEntriesNotice } from '../components/UnreadableEntriesNotice';
 import { UnsentEntryNotices } from '../components/UnsentEntryNotices';
+import { useSyncQueueState } from '../services/OfflineContext';
 import { useQueuedEntries } from '../services/useQueuedEntries';
 
 export function SyncQueueScreen() {
@@ -28,6 +29,7 @@ export function SyncQueueScreen() {
   const queuedEntries = entries.filter(({ status }) => status === 'queued');
   const unsentEntries = [...entries.filter(({ status }) => status === 'refused'), ...queuedEntries];
   const count = unsentEntries.length;
+  const hasUnreadableEntries = useSyncQueueState().unreadableKeys.length > 0;
   return (
     <Screen
       title={t('offline.queue.title')}
@@ -44,12 +46,14 @@ export function SyncQueueScreen() {
           </Column>
         }
         ListEmptyComponent={
-          <EmptyState
-            icon={CloudCheck}
-            tone="success"
-            title={t('offline.queue.emptyTitle')}
-            message={t('offline.queue.emptyMessage')}
-          />
+          hasUnreadableEntries ? null : (
+            <EmptyState
+              icon={CloudCheck}
+              tone="success"
+              title={t('offline.queue.emptyTitle')}
+              message={t('offline.queue.emptyMessage')}
+            />
+          )
         }
       />
       {queuedEntries.length > 0 && (

@@ -59,7 +59,9 @@ function RoomHeading({ room, otCases, isToday }: RoomWithCases & { isToday: bool
         {isToday && <OtRoomBadge room={room} />}
       </Row>
       {isToday && !!room.block_reason && (
-        <AppText color="textSecondary">{room.block_reason}</AppText>
+        <AppText color="textSecondary">
+          {t('ot.rooms.blockReason', { reason: room.block_reason })}
+        </AppText>
       )}
       {otCases.length === 0 && <AppText color="textSecondary">{t('ot.nothingBooked')}</AppText>}
     </Column>

@@ -37,7 +37,11 @@ export function OtRoomCard({ room, openCases }: { room: OtRoom; openCases: OtCas
         )}
         {canBlock && room.status === 'blocked' && <UnblockButton room={room} />}
       </Row>
-      {!!room.block_reason && <AppText color="textSecondary">{room.block_reason}</AppText>}
+      {!!room.block_reason && (
+        <AppText color="textSecondary">
+          {t('ot.rooms.blockReason', { reason: room.block_reason })}
+        </AppText>
+      )}
       {currentCase && (
         <>
           <OtCaseLink otCase={currentCase} />

@@ -1,8 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import { useTranslation } from 'react-i18next';
 
 import { ReasonForm } from '@/components/form';
-import { AppText, QueryContent, Screen, useToast } from '@/components/ui';
+import { ListGroup, ListRow, QueryContent, Screen, useToast } from '@/components/ui';
 import { goBack } from '@/shared/navigation';
 
 import { useBlockOtRoom, useOtRoom } from '../services/otRooms';
@@ -14,7 +15,7 @@ export function BlockOtRoomScreen() {
   const roomQuery = useOtRoom(otRoomId);
   const blockRoom = useBlockOtRoom(otRoomId);
   return (
-    <Screen title={t('ot.rooms.blockTitle')} subtitle={roomQuery.data?.name}>
+    <Screen title={t('ot.rooms.blockTitle')}>
       <QueryContent query={roomQuery}>
         {({ name }) => (
           <ReasonForm
@@ -25,7 +26,9 @@ export function BlockOtRoomScreen() {
               goBack();
             }}
           >
-            <AppText color="textSecondary">{t('ot.rooms.blockHint')}</AppText>
+            <ListGroup>
+              <ListRow icon={DoorOpen} title={name} subtitle={t('ot.rooms.blockHint')} />
+            </ListGroup>
           </ReasonForm>
         )}
       </QueryContent>

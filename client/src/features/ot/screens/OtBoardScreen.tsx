@@ -27,6 +27,7 @@ export function OtBoardScreen() {
   const roomsQuery = useRoomsWithCases(useOtCasesOfDay(date));
   const openCasesQuery = useOpenOtCases();
   const waitingCount = openCasesQuery.data?.filter((otCase) => needsSlot(otCase, now)).length ?? 0;
+  const waitingMessage = t('ot.board.waiting', { count: waitingCount });
 
   function refreshBoard() {
     return Promise.all([roomsQuery.refetch(), openCasesQuery.refetch()]);
@@ -41,11 +42,15 @@ export function OtBoardScreen() {
           onSelect={(selectedDate) => setChosenDate(selectedDate === today ? null : selectedDate)}
         />
         {waitingCount > 0 && (
-          <Touchable hitSlop={spacing.xs} onPress={() => router.push('/ot-cases/waiting')}>
+          <Touchable
+            aria-label={waitingMessage}
+            hitSlop={spacing.xs}
+            onPress={() => router.push('/ot-cases/waiting')}
+          >
             <Notice
               tone="warning"
               icon={CalendarPlus}
-              message={t('ot.board.waiting', { count: waitingCount })}
+              message={waitingMessage}
               trailing={<Icon icon={ChevronRight} size={18} color="warning" />}
             />
           </Touchable>

@@ -74,6 +74,7 @@ export function PatientFields({ form, patientIdHint }: PatientFieldsProps) {
           form={form}
           name="mobile"
           label={t('patients.fields.mobile')}
+          prefix="+91"
           keyboardType="phone-pad"
           nextField="abha"
         />
@@ -82,8 +83,7 @@ export function PatientFields({ form, patientIdHint }: PatientFieldsProps) {
       <TextField
         form={form}
         name="abha"
-        label={t('patients.fields.abha')}
-        placeholder={t('patients.form.optional')}
+        label={t('patients.form.optional', { label: t('patients.fields.abha') })}
         keyboardType="number-pad"
         nextField="org_patient_id"
       />
@@ -99,15 +99,13 @@ export function PatientFields({ form, patientIdHint }: PatientFieldsProps) {
       <TextField
         form={form}
         name="allergies"
-        label={t('patients.fields.allergies')}
-        placeholder={t('patients.form.optional')}
+        label={t('patients.form.optional', { label: t('patients.fields.allergies') })}
         nextField="address"
       />
       <TextField
         form={form}
         name="address"
-        label={t('patients.fields.address')}
-        placeholder={t('patients.form.optional')}
+        label={t('patients.form.optional', { label: t('patients.fields.address') })}
         autoCapitalize="words"
       />
     </>

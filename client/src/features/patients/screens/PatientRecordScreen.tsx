@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import BedIcon from 'lucide-react-native/icons/bed';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Pencil from 'lucide-react-native/icons/pencil';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -91,7 +91,7 @@ function RecordFooter({ patient }: { patient: Schemas['Patient'] }) {
       ) : (
         <Button
           variant="accent"
-          icon={BedIcon}
+          icon={UserPlus}
           label={t('patients.record.admit')}
           onPress={() => router.push(getAdmitRoute(patient.id))}
         />

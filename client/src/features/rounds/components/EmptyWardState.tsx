@@ -1,4 +1,4 @@
-import BedSingle from 'lucide-react-native/icons/bed-single';
+import Bed from 'lucide-react-native/icons/bed';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui';
@@ -6,10 +6,6 @@ import { EmptyState } from '@/components/ui';
 export function EmptyWardState() {
   const { t } = useTranslation();
   return (
-    <EmptyState
-      icon={BedSingle}
-      title={t('rounds.emptyTitle')}
-      message={t('rounds.emptyMessage')}
-    />
+    <EmptyState icon={Bed} title={t('rounds.emptyTitle')} message={t('rounds.emptyMessage')} />
   );
 }

@@ -59,7 +59,7 @@ export function TransferActions({ transfer }: { transfer: Transfer }) {
         </Row>
       )}
       {(canApprove || !!transfer.approved_at) && (
-        <Row>
+        <Row align="stretch">
           <Button
             label={t('transfers.actions.reject')}
             onPress={() => router.push(`/transfers/${transfer.id}/reject`)}

@@ -65,7 +65,7 @@ function MovePatientForm({ visit }: { visit: Schemas['Visit'] }) {
         name="bed_id"
         filterWard={(ward) => ward.ward_type.kind !== 'general'}
       />
-      <TextField form={form} name="reason" label={t('common.reason')} />
+      <TextField form={form} name="reason" label={t('common.reason')} multiline />
     </Form>
   );
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { Form, SegmentedField, SelectField, TextField } from '@/components/form';
 import { Notice, useToast } from '@/components/ui';
-import { useActiveGeneralWards } from '@/features/beds/services/wards';
+import { useActiveGeneralWards, useWards } from '@/features/beds/services/wards';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
 import { VisitScreen } from '@/features/visits/components/VisitScreen';
 import type { Schemas } from '@/shared/api/types';
@@ -36,13 +36,17 @@ function RequestTransferForm({ visit }: { visit: Schemas['Visit'] }) {
   const showToast = useToast();
   const canApprove = usePermission('approve_transfers');
   const requestTransfer = useRequestTransfer();
-  const wards = useActiveGeneralWards();
+  const activeWards = useWards().data?.filter((ward) => ward.active);
+  const generalWards = useActiveGeneralWards();
   const form = useForm({
     resolver: zodResolver(requestSchema),
     defaultValues: { target_ward_id: '', urgency: 'routine', reason: '' },
   });
   const targetKind = useWatch({ control: form.control, name: 'target_kind' });
   const isHandOff = canApprove && targetKind === 'dialysis';
+  const isUnitMissing =
+    (targetKind === 'icu' || targetKind === 'ventilator') &&
+    activeWards?.every((ward) => ward.ward_type.kind !== targetKind);
 
   return (
     <Form
@@ -79,9 +83,10 @@ function RequestTransferForm({ visit }: { visit: Schemas['Visit'] }) {
           form={form}
           name="target_ward_id"
           label={t('transfers.request.ward')}
-          options={wards.map((ward) => ({ value: ward.id, label: ward.name }))}
+          options={generalWards.map((ward) => ({ value: ward.id, label: ward.name }))}
         />
       )}
+      {isUnitMissing && <Notice tone="warning" message={t(`beds.empty.titles.${targetKind}`)} />}
       {targetKind === 'ot' && <Notice message={t('transfers.request.otNotice')} />}
       {targetKind === 'dialysis' && <Notice message={t('transfers.dialysisNotice')} />}
       <SegmentedField

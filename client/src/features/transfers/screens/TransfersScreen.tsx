@@ -15,6 +15,7 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
 import { useActiveGeneralWards } from '@/features/beds/services/wards';
+import { usePendingTransferCount } from '@/features/dashboard/services/pendingTransfers';
 import { useServerNow } from '@/shared/serverClock';
 import { useFacility } from '@/shared/session/FacilityContext';
 
@@ -40,6 +41,14 @@ export function TransfersScreen() {
   const unit = units.find(({ value }) => value === unitValue);
   const transfersQuery = useTransfers({ ...filtersByTab[tabName], ...unit?.filters });
   const emptyStateName = unit ? 'filtered' : tabName;
+  const pendingCount = usePendingTransferCount();
+
+  function getTabLabel(name: TabName): string {
+    // `pendingCount` covers all units, so it would contradict a filtered list.
+    return name === 'incoming' && pendingCount > 0 && !unit
+      ? t('transfers.incomingCount', { count: pendingCount })
+      : t(`transfers.tabs.${name}`);
+  }
 
   return (
     <Screen
@@ -57,7 +66,7 @@ export function TransfersScreen() {
       <Column style={styles.tabs}>
         <SegmentedControl
           label={t('transfers.title')}
-          options={TAB_NAMES.map((name) => ({ value: name, label: t(`transfers.tabs.${name}`) }))}
+          options={TAB_NAMES.map((name) => ({ value: name, label: getTabLabel(name) }))}
           value={tabName}
           onChange={setTabName}
         />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui';
 import type { Schemas } from '@/shared/api/types';
 import { joinDetails } from '@/shared/formatting/text';
-import { formatRecentTime } from '@/shared/formatting/time';
+import { formatRecentTime, toCalendarDate } from '@/shared/formatting/time';
 
 export interface CareStatus {
   needs_doctor: boolean;
@@ -22,9 +22,13 @@ export function CareBadges({ visit, now }: { visit: CareStatus; now: Date }) {
     if (status === 'in_progress') {
       return t('chart.header.inOt');
     }
-    return scheduled_at
-      ? t('chart.header.otScheduled', { time: formatRecentTime(scheduled_at, now) })
-      : t('chart.header.otRequested');
+    if (!scheduled_at) {
+      return t('chart.header.otRequested');
+    }
+    const isToday = toCalendarDate(scheduled_at) === toCalendarDate(now);
+    return t(isToday ? 'chart.header.otScheduled' : 'chart.header.otScheduledOn', {
+      time: formatRecentTime(scheduled_at, now),
+    });
   }
 
   return (

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Badge, BedTag, Card, IconButton, Row, RowText } from '@/components/ui';
 import { sizes, spacing } from '@/constants/tokens';
+import { formatStayLength } from '@/features/visits/services/formatStayLength';
 import { formatAgeAndSex } from '@/shared/formatting/patient';
 import { joinDetails } from '@/shared/formatting/text';
 import { formatDateTime, formatRecentTime } from '@/shared/formatting/time';
@@ -26,7 +27,7 @@ export const VisitCard = memo(function VisitCard({ visit, now, hasWardName }: Vi
   const canAddVitals = usePermission('write_chart') && visit.status === 'active';
   const details = joinDetails(
     formatAgeAndSex(visit.patient),
-    t('common.dayOfStay', { day: visit.day_count }),
+    formatStayLength(visit),
     visit.primary_doctor_name,
   );
 
