@@ -5,7 +5,8 @@ import {
   createWard,
   registerPatient,
 } from '../../support/hospital';
-import { createSurgicalHospital, getDateFromToday, requestOtCase } from '../../support/ot';
+import { createSurgicalHospital, requestOtCase } from '../../support/ot';
+import { getDateFromToday } from '../../support/time';
 import { expect, test } from '../support/fixtures';
 import {
   fillFields,

@@ -156,7 +156,7 @@ test('actions', async ({ page, t, openApp, captureScreen }) => {
   await captureScreen('chart-actions');
 
   await detailsRow.click();
-  await expect(page.getByText(t('chart.details.mlc'))).toBeVisible();
+  await expect(page.getByText(t('admissions.complaint.mlc'))).toBeVisible();
   await captureScreen('chart-clinical-details');
 });
 

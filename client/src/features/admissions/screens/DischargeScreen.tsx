@@ -9,7 +9,6 @@ import { TotalPanel } from '@/features/charges/components/TotalPanel';
 import { useCharges } from '@/features/charges/services/charges';
 import { VisitScreen } from '@/features/visits/components/VisitScreen';
 import type { Schemas } from '@/shared/api/types';
-import { goBack } from '@/shared/navigation';
 
 import { DischargeForm } from '../components/DischargeForm';
 
@@ -67,7 +66,7 @@ function DischargeResult({ visit }: { visit: Schemas['Visit'] }) {
           label={t('admissions.discharge.openPapers')}
           onPress={() => router.replace(`/visits/${visit.id}/documents`)}
         />
-        <Button label={t('common.done')} onPress={goBack} />
+        <Button label={t('common.done')} onPress={() => router.dismissAll()} />
       </ScreenFooter>
     </>
   );

@@ -67,6 +67,7 @@ function Chart({ visit }: { visit: Schemas['Visit'] }) {
           horizontal
           alwaysBounceHorizontal={false}
           showsHorizontalScrollIndicator={false}
+          style={styles.fullWidth}
           contentContainerStyle={styles.tabs}
         >
           <SegmentedControl
@@ -87,5 +88,6 @@ function Chart({ visit }: { visit: Schemas['Visit'] }) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  tabs: { flexGrow: 1, flexDirection: 'column' },
+  fullWidth: { marginHorizontal: -spacing.lg },
+  tabs: { flexGrow: 1, flexDirection: 'column', paddingHorizontal: spacing.lg },
 });
