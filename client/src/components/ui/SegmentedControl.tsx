@@ -37,7 +37,13 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.touchTarget}
           >
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                isSelected && styles.selected,
+                isSelected && role === 'radio' && styles.checked,
+              ]}
+            >
               <AppText variant="caption" align="center" style={styles.text}>
                 {option.label}
               </AppText>
@@ -70,5 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.control - spacing.xs,
   },
   selected: { backgroundColor: colors.surface, boxShadow: cardShadow },
+  // In the dark theme the fill alone does not tell which of two options is chosen.
+  checked: { outlineWidth: 1, outlineStyle: 'solid', outlineColor: colors.primary },
   text: { fontWeight: '500' },
 }));
