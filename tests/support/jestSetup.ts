@@ -2,6 +2,7 @@ import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import '@/shared/i18n/setup';
 
+import { globalAgent } from 'node:http';
 import WebSocket from 'ws';
 
 // FlashList's own setup replaces the list with an export that the package does not have.
@@ -21,3 +22,6 @@ Object.assign(globalThis, { WebSocket });
 
 // React's development build captures a stack for each element, and Jest raises the limit to 100.
 Error.stackTraceLimit = 10;
+
+// Keep-alive sockets outlive a test file, and each file's copy of axios adds listeners to them.
+afterAll(() => globalAgent.destroy());
