@@ -7,13 +7,27 @@ from django.shortcuts import get_object_or_404
 from wardbook.clinical.models import ClinicalNote, Complaint, NoteRevision, Vitals
 from wardbook.visits.models import Visit, VisitStatus
 
+CHART_VISITS = Visit.objects.select_related("patient").only(
+    "facility",
+    "status",
+    "admitted_at",
+    "discharged_at",
+    "ward",
+    "primary_doctor",
+    "diagnosis",
+    "is_mlc",
+    "spo2_scale",
+    "is_news2_excluded",
+    "patient__birth_date",
+)
+
 
 def get_chart_visit(facility_id: UUID, visit_id: UUID, *, for_update: bool = False) -> Visit:
     """Return the visit with its patient, whose age decides how vitals are scored."""
-    visits = Visit.objects.select_related("patient")
-    if for_update:
-        # Unlike its bed or ward, a visit's patient never changes, so the join survives a lock wait.
-        visits = visits.select_for_update(no_key=True, of=["self"])
+    # Unlike its bed or ward, a visit's patient never changes, so the join survives a lock wait.
+    visits = (
+        CHART_VISITS.select_for_update(no_key=True, of=["self"]) if for_update else CHART_VISITS
+    )
     return get_object_or_404(visits, facility_id=facility_id, id=visit_id)
 
 

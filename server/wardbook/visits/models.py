@@ -87,10 +87,6 @@ class Visit(AuthoredModel):
         ]
 
     @property
-    def care_team(self) -> list[StaffProfile]:
-        return [self.primary_doctor, *self.nurses.all()]
-
-    @property
     def day_count(self) -> int:
         """The number of calendar dates of the stay: "Day N" on screen."""
         ended_at = self.discharged_at or self.cancelled_at or timezone.now()

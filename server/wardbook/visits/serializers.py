@@ -44,10 +44,10 @@ class VisitSummarySerializer(serializers.ModelSerializer):
 
 
 class CareTeamMemberSerializer(serializers.Serializer):
-    staff_id = serializers.UUIDField(source="id")
+    staff_id = serializers.UUIDField()
     name = serializers.CharField()
     role = serializers.ChoiceField(Role.choices)
-    mobile = serializers.CharField(source="user.mobile", allow_null=True)
+    mobile = serializers.CharField(allow_null=True)
     active = serializers.BooleanField()
 
 

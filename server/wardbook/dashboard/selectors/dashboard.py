@@ -24,6 +24,15 @@ from wardbook.wards.models import Bed, BedStatus, WardKind
 
 MAX_ABNORMAL_BED_LABEL_COUNT = 3
 UNITS = (*WardKind.values, "ot")
+BED_COUNTS = (
+    Bed.objects.filter(active=True, ward__active=True)
+    .values_list("ward__ward_type__kind", "status")
+    .annotate(Count("id"))
+)
+OT_ROOM_STATUSES = OtRoom.objects.filter(active=True).values_list("status", flat=True)
+PENDING_URGENCIES = TransferRequest.objects.filter(status=TransferStatus.PENDING).values_list(
+    "urgency", flat=True
+)
 
 
 @dataclass(frozen=True)
@@ -60,12 +69,9 @@ def get_dashboard(actor: StaffProfile) -> dict[str, Any]:
 
 def count_statuses_by_unit(facility_id: UUID) -> dict[str, Counter[str]]:
     counts_by_unit: dict[str, Counter[str]] = defaultdict(Counter)
-    beds = Bed.objects.filter(facility_id=facility_id, active=True, ward__active=True)
-    bed_groups = beds.values_list("ward__ward_type__kind", "status").annotate(Count("id"))
-    for kind, status, bed_count in bed_groups:
+    for kind, status, bed_count in BED_COUNTS.filter(facility_id=facility_id):
         counts_by_unit[kind][status] = bed_count
-    ot_rooms = OtRoom.objects.filter(facility_id=facility_id, active=True)
-    for status in ot_rooms.values_list("status", flat=True):
+    for status in OT_ROOM_STATUSES.filter(facility_id=facility_id):
         counts_by_unit["ot"][BedStatus.OCCUPIED if status == OtRoomStatus.IN_USE else status] += 1
     return counts_by_unit
 
@@ -97,18 +103,11 @@ def summarize_active_visits(actor: StaffProfile) -> dict[str, Any]:
 
 
 def count_patient_flow(facility_id: UUID) -> dict[str, int]:
-    is_admitted_today = build_admitted_today_condition()
-    is_discharged_today = build_discharged_today_condition()
-    visits = Visit.objects.filter(is_admitted_today | is_discharged_today, facility_id=facility_id)
-    transfers = TransferRequest.objects.filter(
-        facility_id=facility_id, status=TransferStatus.PENDING
-    )
-    count_by_urgency = Counter(transfers.values_list("urgency", flat=True))
+    visits = Visit.objects.filter(facility_id=facility_id)
+    count_by_urgency = Counter(PENDING_URGENCIES.filter(facility_id=facility_id))
     return {
-        **visits.aggregate(
-            admitted_today_count=Count("id", filter=is_admitted_today),
-            discharged_today_count=Count("id", filter=is_discharged_today),
-        ),
+        "admitted_today_count": visits.filter(build_admitted_today_condition()).count(),
+        "discharged_today_count": visits.filter(build_discharged_today_condition()).count(),
         "pending_transfer_count": count_by_urgency.total(),
         "urgent_transfer_count": count_by_urgency[TransferUrgency.URGENT],
     }

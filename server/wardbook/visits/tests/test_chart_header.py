@@ -104,7 +104,7 @@ def test_many_headers_take_four_queries(doctor, nurse, django_assert_num_queries
     post_vitals(nurse, visits[0], pulse=72)
 
     with django_assert_num_queries(4):
-        headers = list_chart_headers(nurse.facility).filter(id__in=[visit.id for visit in visits])
+        headers = list_chart_headers(nurse.facility, id__in=[visit.id for visit in visits])
         serializer = VisitSerializer(headers, many=True, context={"can_read_chart": True})
         assert len(serializer.data) == 3
 
