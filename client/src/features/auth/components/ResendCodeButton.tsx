@@ -3,7 +3,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, useToast } from '@/components/ui';
+import { AppText, Button, useToast } from '@/components/ui';
 import { getErrorMessage } from '@/shared/api/errors';
 import { getServerNow, useServerNow } from '@/shared/serverClock';
 
@@ -35,12 +35,12 @@ export function ResendCodeButton({ mobile, initialDelaySeconds }: ResendCodeButt
     );
   }
 
-  return (
-    <Button
-      label={seconds > 0 ? t('auth.code.resendIn', { seconds }) : t('auth.code.resend')}
-      isDisabled={seconds > 0}
-      isBusy={sendCode.isPending}
-      onPress={resendCode}
-    />
-  );
+  if (seconds > 0) {
+    return (
+      <AppText color="textSecondary" align="center">
+        {t('auth.code.resendIn', { seconds })}
+      </AppText>
+    );
+  }
+  return <Button label={t('auth.code.resend')} isBusy={sendCode.isPending} onPress={resendCode} />;
 }
