@@ -90,33 +90,6 @@ def test_first_rate_covers_dates_before_the_ward_type_existed(doctor):
     assert list_billed_amounts(doctor, visit) == [1500, 1500]
 
 
-@pytest.mark.parametrize(
-    ("changed_at", "expected_amount"),
-    [
-        pytest.param("2027-03-04 09:59", 1800, id="within 24 hours"),
-        pytest.param("2027-03-04 10:00", 1500, id="later"),
-    ],
-)
-def test_unused_first_rate_can_be_corrected_for_24_hours(
-    facility, admin, doctor, changed_at, expected_amount
-):
-    with freeze_time("2027-03-03 10:00"):
-        bed = BedFactory(facility=facility)
-    change_rate_at(changed_at, admin, bed, 1800)
-
-    visit = admit_at("2027-03-04 11:00", doctor, bed=bed, admitted_at=parse_ist("2027-03-02 10:00"))
-
-    assert visit.charge_lines.earliest("service_date").amount == expected_amount
-
-
-def test_rate_change_after_an_admission_keeps_the_first_rate(admin, doctor):
-    visit = admit_at("2027-03-03 10:00", doctor, admitted_at=parse_ist("2027-03-02 10:00"))
-    change_rate_at("2027-03-03 10:05", admin, visit.bed, 1800)
-    discharge_at("2027-03-03 11:00", visit)
-
-    assert list_billed_amounts(doctor, visit) == [1500, 1500]
-
-
 def test_rate_override_holds_only_in_its_ward_type(facility, admin):
     admin.is_clinician = True
     visit = admit_at("2027-03-02 10:00", admin, daily_rate_override=Decimal(1000))

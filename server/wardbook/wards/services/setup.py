@@ -3,12 +3,10 @@
 import textwrap
 from collections import Counter
 from collections.abc import Sequence
-from datetime import timedelta
 from decimal import Decimal
 
 from django.db import transaction
 from django.db.models import QuerySet
-from django.utils import timezone
 
 from wardbook.audit.services import record_audit_event
 from wardbook.core.errors import ApiError, ConflictError, InvalidFieldError, map_constraint_errors
@@ -19,7 +17,6 @@ from wardbook.wards.models import Bed, BedStatus, Ward, WardType
 from wardbook.wards.services.bed_status import lock_beds, publish_bed_change
 
 MAX_BEDS_PER_RANGE = 200
-FIRST_RATE_CORRECTION_WINDOW = timedelta(hours=24)
 # These resources show ward names, bed labels or vitals intervals.
 EDITED_RESOURCES = (
     Resource.WARDS,
@@ -62,13 +59,13 @@ def update_ward_type(actor: StaffProfile, ward_type: WardType, **values: object)
         update_row(ward_type, **changes)
 
     if "daily_rate" in changes:
-        save_current_rate(ward_type)
+        rate = ward_type.rates.create(daily_rate=ward_type.daily_rate)
         record_audit_event(
             actor,
             "ward_type.rate_changed",
             ward_type,
             name=ward_type.name,
-            daily_rate=ward_type.daily_rate,
+            daily_rate=rate.daily_rate,
         )
     if changes.keys() - {"daily_rate"}:
         record_audit_event(actor, "ward_type.updated", ward_type, name=ward_type.name)
@@ -148,17 +145,6 @@ def update_bed(actor: StaffProfile, bed: Bed, **values: object) -> Bed:
         record_audit_event(actor, "bed.deactivated", bed, bed_label=bed.label)
     publish_change(actor.facility_id, EDITED_RESOURCES)
     return bed
-
-
-def save_current_rate(ward_type: WardType) -> None:
-    """Add `daily_rate` to the history, or correct the first rate of a new and unused ward type.
-
-    The first rate also prices back-dated admissions, so a mistyped one must not stay the first.
-    """
-    is_new = timezone.now() - ward_type.created_at < FIRST_RATE_CORRECTION_WINDOW
-    if is_new and not ward_type.bed_assignments.filter(is_cancelled=False).exists():
-        ward_type.rates.all().delete()
-    ward_type.rates.create(daily_rate=ward_type.daily_rate)
 
 
 def lock_unoccupied_beds(beds: QuerySet[Bed]) -> None:

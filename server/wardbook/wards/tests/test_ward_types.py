@@ -1,7 +1,11 @@
+from decimal import Decimal
+
 import pytest
 
 from testing.api import create_client, get_error, get_field_error_codes
 from testing.factories import WardTypeFactory, create_visit
+from testing.times import parse_ist
+from wardbook.adt.services.discharges import discharge_patient
 
 WARD_TYPE_BODY = {"name": "ICU", "kind": "icu", "daily_rate": "5000"}
 
@@ -62,13 +66,29 @@ def test_rename_to_a_used_name_is_refused(facility, admin):
 @pytest.mark.parametrize(
     ("daily_rate", "expected_rates"), [("1800", ["1500.00", "1800.00"]), ("1500", ["1500.00"])]
 )
-def test_rate_history_holds_each_changed_rate(admin, doctor, daily_rate, expected_rates):
+def test_rate_history_holds_each_changed_rate(facility, admin, daily_rate, expected_rates):
     client = create_client(admin)
-    path = f"/ward-types/{create_visit(doctor).ward.ward_type_id}"
+    path = f"/ward-types/{WardTypeFactory(facility=facility, daily_rate=Decimal(1500)).id}"
 
     client.patch(path, {"daily_rate": daily_rate})
 
     assert [rate["daily_rate"] for rate in client.get(path).json()["rates"]] == expected_rates
+
+
+def test_raised_rate_reaches_a_current_patient_on_the_next_date(time_machine, admin, doctor):
+    time_machine.move_to(parse_ist("2027-03-02 10:00"))
+    visit = create_visit(doctor)
+    time_machine.move_to(parse_ist("2027-03-03 15:00"))
+
+    create_client(admin).patch(f"/ward-types/{visit.ward.ward_type_id}", {"daily_rate": "1800"})
+
+    time_machine.move_to(parse_ist("2027-03-04 10:00"))
+    discharge_patient(doctor, visit.id, discharge_type="routine")
+    assert [line.amount for line in visit.charge_lines.order_by("service_date")] == [
+        1500,
+        1500,
+        1800,
+    ]
 
 
 def test_kind_changes_while_no_bed_is_occupied(facility, admin):
