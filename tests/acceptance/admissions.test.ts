@@ -159,6 +159,19 @@ describe('Discharge', () => {
     return launchApp({ account, initialUrl: `/visits/${visit.id}/discharge` });
   }
 
+  test('typed notes stay when a colleague discharges first', async () => {
+    const visit = await admitPatient(hospital, beds[0]);
+    const initialUrl = `/visits/${visit.id}/discharge`;
+    await launchApp({ account: hospital.doctor, initialUrl, hasLiveUpdates: true });
+    await screen.findByLabelText('Total ₹1,500');
+    await typeText('Notes (optional)', 'Afebrile for two days');
+
+    await hospital.admin.api.post(`/visits/${visit.id}/discharge`, { discharge_type: 'routine' });
+
+    expect(await screen.findByText(/Someone has already changed this/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Notes (optional)')).toHaveDisplayValue('Afebrile for two days');
+  });
+
   test('back-dating updates the final charges', async () => {
     const yesterday = getDateFromToday(-1);
     const admission = { admitted_at: toInstant(yesterday) };

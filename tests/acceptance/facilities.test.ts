@@ -25,3 +25,12 @@ test('an invite appears while the user waits for it', async () => {
 
   expect(await screen.findByText('Sunrise Hospital')).toBeOnTheScreen();
 });
+
+test('a warning precedes the session timeout', async () => {
+  const { session } = (await createHospital()).doctor;
+  const signedInAt = new Date(Date.now() - (14 * 60 - 5) * 60_000).toISOString();
+
+  await launchApp({ account: { session: { ...session, signedInAt } } });
+
+  expect(await screen.findByText(/You will be signed out at/)).toBeOnTheScreen();
+});

@@ -54,3 +54,10 @@ test('unknown link', async ({ page, t, demo, openApp, captureScreen }) => {
   await expect(page.getByText(t('shell.notFound.title'))).toBeVisible();
   await captureScreen('not-found');
 });
+
+test('session about to time out', async ({ page, demo, openApp, captureScreen }) => {
+  const signedInAt = new Date(Date.now() - (14 * 60 - 5) * 60_000).toISOString();
+  await openApp('/', { ...demo.nurse, session: { ...demo.nurse.session, signedInAt } });
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen('session-expiry-warning');
+});

@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DateTimeField, Form, SegmentedField, TextField } from '@/components/form';
@@ -12,27 +12,21 @@ import type { Schemas } from '@/shared/api/types';
 import { useServerNow } from '@/shared/serverClock';
 
 import { useDischargePatient, useDischargePreview } from '../services/admissions';
+import { NO_AFTERCARE, type DischargeValues } from '../services/useDischargeForm';
 import { OpenRequestsNotice, PreviewErrorNotice } from './DischargeNotices';
 
 const DISCHARGE_TYPES = ['routine', 'against_advice', 'referred', 'death'] as const;
 
-type DischargeValues = Required<Omit<Schemas['DischargePatientRequest'], 'expected_total_amount'>>;
+interface DischargeFormProps {
+  form: UseFormReturn<DischargeValues>;
+  visit: Schemas['Visit'];
+}
 
-const NO_AFTERCARE = { discharge_advice: '', follow_up_date: null };
-
-export function DischargeForm({ visit }: { visit: Schemas['Visit'] }) {
+export function DischargeForm({ form, visit }: DischargeFormProps) {
   const { t } = useTranslation();
   const now = useServerNow();
   const queryClient = useQueryClient();
   const dischargePatient = useDischargePatient(visit.id);
-  const form = useForm<DischargeValues>({
-    defaultValues: {
-      discharge_type: 'routine',
-      discharged_at: null,
-      discharge_notes: '',
-      ...NO_AFTERCARE,
-    },
-  });
   const [dischargeType, dischargedAt] = useWatch({
     control: form.control,
     name: ['discharge_type', 'discharged_at'],
@@ -68,9 +62,10 @@ export function DischargeForm({ visit }: { visit: Schemas['Visit'] }) {
           expected_total_amount: charges?.total_amount,
         })
       }
-      onSuccess={(dischargedVisit) =>
-        queryClient.setQueryData(getVisitKey(visit.id), dischargedVisit)
-      }
+      onSuccess={(dischargedVisit) => {
+        form.reset();
+        queryClient.setQueryData(getVisitKey(visit.id), dischargedVisit);
+      }}
     >
       <PatientBanner visit={visit} />
       {!isTimeInvalid && previewErrorNotice}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Printer from 'lucide-react-native/icons/printer';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, ScreenBody, ScreenFooter } from '@/components/ui';
@@ -11,28 +12,38 @@ import { VisitScreen } from '@/features/visits/components/VisitScreen';
 import type { Schemas } from '@/shared/api/types';
 
 import { DischargeForm } from '../components/DischargeForm';
+import { useDischargeForm } from '../services/useDischargeForm';
 
 export function DischargeScreen() {
   const { t } = useTranslation();
   return (
     <VisitScreen title={t('admissions.discharge.title')}>
-      {(visit) => {
-        switch (visit.status) {
-          case 'active':
-            return <DischargeForm visit={visit} />;
-          case 'discharged':
-            return <DischargeResult visit={visit} />;
-          case 'cancelled':
-            return (
-              <EmptyState
-                icon={Ban}
-                title={t('patients.visitStatuses.cancelled')}
-                message={t('admissions.discharge.cancelledMessage')}
-              />
-            );
-        }
-      }}
+      {(visit) => <DischargeContent visit={visit} />}
     </VisitScreen>
+  );
+}
+
+function DischargeContent({ visit }: { visit: Schemas['Visit'] }) {
+  const { t } = useTranslation();
+  const form = useDischargeForm();
+  // If a colleague ends the visit first, the form stays open, so that its text can be copied.
+  const { isDirty } = useFormState({ control: form.control });
+  const storedTexts = ['', visit.discharge_notes, visit.discharge_advice];
+  const typedTexts = form.getValues(['discharge_notes', 'discharge_advice']);
+  const hasUnsavedText = isDirty && typedTexts.some((text) => !storedTexts.includes(text.trim()));
+
+  if (visit.status === 'active' || hasUnsavedText) {
+    return <DischargeForm form={form} visit={visit} />;
+  }
+  if (visit.status === 'discharged') {
+    return <DischargeResult visit={visit} />;
+  }
+  return (
+    <EmptyState
+      icon={Ban}
+      title={t('patients.visitStatuses.cancelled')}
+      message={t('admissions.discharge.cancelledMessage')}
+    />
   );
 }
 

@@ -2,6 +2,7 @@ import { Redirect, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button, QueryContent, ScreenFooter } from '@/components/ui';
+import { SessionExpiryNotice } from '@/features/auth/components/SessionExpiryNotice';
 import { useFacilityDetail } from '@/features/facilities/services/facilities';
 import { FacilityQueryProvider } from '@/features/offline/components/FacilityQueryProvider';
 import { OfflineBanner } from '@/features/offline/components/OfflineBanner';
@@ -40,6 +41,7 @@ function FacilityLoader({ facilityId }: { facilityId: string }) {
         {(facility) => (
           <FacilityContext value={facility}>
             <OfflineBanner />
+            <SessionExpiryNotice />
             <FacilityStack />
           </FacilityContext>
         )}
