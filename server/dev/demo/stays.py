@@ -22,9 +22,9 @@ CONDITIONS = [
     ("Urinary tract infection", "Burning urine with fever and chills"),
     ("Fracture of the femur", "Fall at home, unable to stand"),
 ]
-# Together these keep the hospital as full in its history as it is now.
+# Together these set the number of past stays, which takes most of the loading time.
 STAY_DAYS_RANGE = (3, 15)
-MEAN_VACANT_HOURS = 66
+MEAN_VACANT_HOURS = 180
 DISCHARGE_TYPE_WEIGHTS = {"routine": 88, "against_advice": 5, "referred": 5, "death": 2}
 BLOCK_REASON_BY_LABEL = {
     "A-06": "Rail repair",
