@@ -1,4 +1,3 @@
-import { addHours } from 'date-fns/addHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { spacing } from '@/constants/tokens';
 import { useServerNow } from '@/shared/serverClock';
 import { useFacility } from '@/shared/session/FacilityContext';
 import { useSession } from '@/shared/session/SessionProvider';
+import { getSessionExpiry } from '@/shared/session/useSessionTimeout';
 
 const WARNING_MINUTES = 10;
 
@@ -17,7 +17,7 @@ export function SessionExpiryNotice() {
   const now = useServerNow();
   const { session } = useSession();
   const { session_timeout_hours } = useFacility().settings;
-  const expiresAt = session && addHours(session.signedInAt, session_timeout_hours);
+  const expiresAt = session && getSessionExpiry(session, session_timeout_hours);
   if (!expiresAt || differenceInMinutes(expiresAt, now) >= WARNING_MINUTES) {
     return null;
   }

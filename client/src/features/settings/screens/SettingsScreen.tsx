@@ -1,4 +1,3 @@
-import { addHours } from 'date-fns/addHours';
 import { router } from 'expo-router';
 import Hospital from 'lucide-react-native/icons/hospital';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -13,6 +12,7 @@ import { useConfirmedSignOut } from '@/features/offline/services/useConfirmedSig
 import { formatDateTime } from '@/shared/formatting/time';
 import { useFacility } from '@/shared/session/FacilityContext';
 import { useSession } from '@/shared/session/SessionProvider';
+import { getSessionExpiry } from '@/shared/session/useSessionTimeout';
 
 import { LanguageCard } from '../components/LanguageCard';
 
@@ -47,7 +47,7 @@ export function SettingsScreen() {
           <AppText variant="caption" color="textSecondary" align="center">
             {t('settings.sessionEnds', {
               time: formatDateTime(
-                addHours(session.signedInAt, facility.settings.session_timeout_hours),
+                getSessionExpiry(session, facility.settings.session_timeout_hours),
               ),
             })}
           </AppText>
