@@ -105,7 +105,7 @@ class BedAssignment(BaseModel):
     visit = models.ForeignKey(Visit, models.PROTECT, related_name="bed_assignments")
     bed = models.ForeignKey(Bed, models.PROTECT, related_name="assignments")
     # The ward's type at the time, so that retyping a ward does not reprice past dates.
-    ward_type = models.ForeignKey(WardType, models.PROTECT, related_name="bed_assignments")
+    ward_type = models.ForeignKey(WardType, models.PROTECT, related_name="+")
     started_at = models.DateTimeField()
     ended_at = models.DateTimeField(null=True)
     # Set when the admission was made in error, which releases the interval for other stays.

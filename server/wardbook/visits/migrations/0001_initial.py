@@ -245,7 +245,7 @@ class Migration(migrations.Migration):
             name="ward_type",
             field=models.ForeignKey(
                 on_delete=django.db.models.deletion.PROTECT,
-                related_name="bed_assignments",
+                related_name="+",
                 to="wards.wardtype",
             ),
         ),
