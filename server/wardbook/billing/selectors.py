@@ -14,6 +14,5 @@ def calculate_total_amount(lines: Iterable[ChargeLine]) -> Decimal:
 def list_charge_lines(visit: Visit) -> list[ChargeLine]:
     """Return the lines in date order, except those that reconciliation voided."""
     lines = visit.charge_lines.filter(Q(voided_at=None) | Q(voided_by__isnull=False))
-    return list(
-        lines.select_related("author", "voided_by").order_by("service_date", "created_at", "source")
-    )
+    lines = lines.select_related("author", "voided_by")
+    return list(lines.order_by("service_date", "created_at", "source", "id"))

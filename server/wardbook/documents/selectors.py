@@ -18,8 +18,10 @@ def get_clinical_summary(visit: Visit) -> dict[str, Any]:
     temp_c = last_entries["temp_c"].temp_c if "temp_c" in last_entries else None
     return {
         "complaints": visit.complaints.order_by("created_at"),
-        "bed_assignments": visit.bed_assignments.select_related("bed__ward").order_by("started_at"),
-        "ot_cases": ot_cases.select_related("surgeon").order_by("started_at"),
+        "bed_assignments": visit.bed_assignments.select_related("bed__ward").order_by(
+            "started_at", "created_at"
+        ),
+        "ot_cases": ot_cases.select_related("surgeon").order_by("started_at", "created_at"),
         "notes": list_printed_notes(visit),
         "last_entries": last_entries,
         "temperature": temp_c and convert_temperature(temp_c, visit.facility.temperature_unit),

@@ -53,7 +53,9 @@ class UserFacilityViewSet(FacilityViewSet):
         return super().get_permissions()
 
     def list(self, request: Request) -> Response:
-        profiles = list_active_profiles(get_session(request).user).order_by("facility__name")
+        profiles = list_active_profiles(get_session(request).user).order_by(
+            "facility__name", "created_at"
+        )
         return self.get_paginated_response(self.get_serializer(profiles, many=True).data)
 
     @extend_schema(
@@ -91,7 +93,7 @@ class UserFacilityViewSet(FacilityViewSet):
 
 
 class StaffViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):
-    queryset = StaffProfile.objects.select_related("user").order_by("name")
+    queryset = StaffProfile.objects.select_related("user").order_by("name", "created_at")
     serializer_class = StaffSerializer
     pagination_class = SinglePagePagination
     required_permissions = {

@@ -130,7 +130,9 @@ def require_no_later_visit(visit: Visit) -> None:
 
 def restore_bed(visit: Visit, *, fallback_bed: Bed | None) -> None:
     locked_beds = lock_beds(visit.bed_id, fallback_bed.id if fallback_bed else visit.bed_id)
-    last_assignment = visit.bed_assignments.filter(bed_id=visit.bed_id).latest("started_at")
+    last_assignment = visit.bed_assignments.filter(bed_id=visit.bed_id).latest(
+        "started_at", "created_at"
+    )
     if is_bed_restorable(last_assignment):
         resume_assignment(last_assignment, locked_beds[visit.bed_id])
         return

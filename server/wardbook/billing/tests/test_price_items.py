@@ -23,6 +23,15 @@ def test_code_is_unique_ignoring_case(facility, admin):
     assert get_field_error_codes(response) == {"code": "code_in_use"}
 
 
+def test_items_with_the_same_name_are_ordered_by_code(facility, clerk):
+    for code in ["XR2", "XR3", "XR1"]:
+        PriceItemFactory(facility=facility, name="X-ray", code=code)
+
+    rows = create_client(clerk).get("/price-items").json()["results"]
+
+    assert [row["code"] for row in rows] == ["XR1", "XR2", "XR3"]
+
+
 def test_second_active_admission_item_is_refused(facility, admin):
     PriceItemFactory(facility=facility, category="admission")
 

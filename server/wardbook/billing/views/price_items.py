@@ -18,7 +18,7 @@ from wardbook.facilities.scoping import SETUP_PERMISSIONS, FacilityViewSet
 
 
 class PriceItemViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):
-    queryset = PriceItem.objects.order_by("name")
+    queryset = PriceItem.objects.order_by("name", "code")
     serializer_class = PriceItemSerializer
     pagination_class = SinglePagePagination
     required_permissions = SETUP_PERMISSIONS

@@ -26,7 +26,7 @@ NURSES = Visit.nurses.through.objects.values(
     role=F("staffprofile__role"),
     mobile=F("staffprofile__user__mobile"),
     active=F("staffprofile__active"),
-).order_by("name")
+).order_by("name", "staffprofile__created_at")
 PENDING_TRANSFERS = (
     TransferRequest.objects.filter(status=TransferStatus.PENDING)
     .values("visit_id", "id", "target_kind", "urgency", "approved_at")
@@ -35,7 +35,7 @@ PENDING_TRANSFERS = (
 OPEN_OT_CASES = (
     OtCase.objects.filter(IS_OPEN)
     .values("visit_id", "id", "procedure", "status", "scheduled_at")
-    .order_by("scheduled_at")
+    .order_by("scheduled_at", "created_at")
 )
 
 

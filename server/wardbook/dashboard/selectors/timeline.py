@@ -62,16 +62,18 @@ def list_timeline_events(
     if with_notes:
         events += list_note_events(visit)
     if with_vitals:
+        entries = visit.vitals.filter(entered_in_error_at=None).select_related("author")
         events += [
             TimelineEvent(TimelineKind.VITALS, entry.taken_at, entry.author.name, vitals=entry)
-            for entry in visit.vitals.filter(entered_in_error_at=None).select_related("author")
+            for entry in entries.order_by("created_at")
         ]
+    # The sort is stable, so of two entries with the same time, the one stored later comes first.
     return sorted(events, key=lambda event: event.occurred_at)[::-1]
 
 
 def list_stay_events(visit: Visit) -> Iterator[TimelineEvent]:
     """Read from the visit, because admission and discharge can be back-dated."""
-    bed = visit.bed_assignments.select_related("bed__ward").earliest("started_at").bed
+    bed = visit.bed_assignments.select_related("bed__ward").earliest("started_at", "created_at").bed
     yield TimelineEvent(
         TimelineKind.ADMITTED,
         visit.admitted_at,
@@ -132,7 +134,7 @@ def list_note_events(visit: Visit) -> Iterator[TimelineEvent]:
             complaint.author.name,
             clinical_text=complaint.text,
         )
-    for note in visit.notes.select_related("author"):
+    for note in visit.notes.select_related("author").order_by("created_at"):
         yield TimelineEvent(
             TimelineKind.NOTE, note.written_at, note.author.name, clinical_text=note.text
         )

@@ -1,3 +1,5 @@
+from django.utils import timezone
+
 from testing.api import create_client
 from testing.factories import create_visit
 from testing.stays import create_icu_bed
@@ -31,6 +33,19 @@ def test_admission_event_names_the_first_bed_after_a_move(facility, doctor):
     post_transfer(doctor, visit, bed_id=create_icu_bed(facility).id)
 
     assert list_events(doctor, visit)[-1]["subject"] == f"{visit.ward.name} · {visit.bed.label}"
+
+
+def test_notes_with_the_same_time_keep_their_order_after_an_edit(doctor):
+    visit, client = create_visit(doctor), create_client(doctor)
+    notes_url = f"/visits/{visit.id}/notes"
+    body = {"kind": "progress", "written_at": timezone.now()}
+    first_note = client.post(notes_url, {**body, "text": "First"}).json()
+    client.post(notes_url, {**body, "text": "Second"})
+
+    client.patch(f"{notes_url}/{first_note['id']}", {"text": "First, edited"})
+
+    texts = [event["clinical_text"] for event in list_events(doctor, visit)]
+    assert texts[:2] == ["Second", "First, edited"]
 
 
 def test_vitals_can_be_left_out(doctor):

@@ -76,6 +76,16 @@ def test_admin_edits_a_profile(admin, clerk):
     assert patch_staff(admin, clerk, body).json().items() >= body.items()
 
 
+def test_profiles_with_the_same_name_keep_their_order_after_an_edit(facility, admin):
+    profiles = StaffFactory.create_batch(2, facility=facility, name="Asha Patil")
+    client = create_client(admin)
+
+    client.patch(f"/staff/{profiles[0].id}", {"registration_no": "MH-7"})
+
+    rows = client.get("/staff").json()["results"]
+    assert [row["id"] for row in rows[:2]] == [str(profile.id) for profile in profiles]
+
+
 def test_role_change_applies_to_the_next_request(facility, admin, nurse):
     nurse_client = create_client(nurse)
 

@@ -124,7 +124,7 @@ def count_icu_returns(facility_id: UUID, date_range: DateRange) -> int:
     )
     assignments = (
         BedAssignment.objects.filter(visit__in=critical_care_stays)
-        .order_by("started_at")
+        .order_by("started_at", "created_at")
         .values_list("visit__patient_id", "visit_id", "ward_type__kind", "started_at", "ended_at")
     )
     return_count = 0

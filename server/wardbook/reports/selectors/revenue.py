@@ -24,7 +24,6 @@ REVENUE_QUERY = """
         WHERE facility_id = %s AND service_date BETWEEN %s AND %s AND voided_at IS NULL
     ) AS line
     GROUP BY GROUPING SETS (service_date, source, ward_id, primary_doctor_id)
-    ORDER BY SUM(total_amount) DESC
 """
 
 
@@ -65,10 +64,15 @@ def build_revenue_report(facility_id: UUID, date_range: DateRange) -> RevenueRep
         row_count=row_count,
         total_amount=sum(amount_by_date.values(), Decimal(0)),
         by_day=[{"date": day, "amount": amount_by_date[day]} for day in date_range.list_dates()],
-        by_source=by_source,
-        by_ward=by_ward,
-        by_doctor=by_doctor,
+        by_source=sort_by_amount(by_source, "source"),
+        by_ward=sort_by_amount(by_ward, "name"),
+        by_doctor=sort_by_amount(by_doctor, "name", "id"),
     )
+
+
+def sort_by_amount(groups: list[dict[str, Any]], *tie_keys: str) -> list[dict[str, Any]]:
+    """Return the largest amount first, and equal amounts in the order of `tie_keys`."""
+    return sorted(groups, key=lambda group: (-group["amount"], *(group[key] for key in tie_keys)))
 
 
 def list_revenue_rows(facility_id: UUID, date_range: DateRange) -> QuerySet:

@@ -70,6 +70,18 @@ def test_new_doctor_takes_no_past_revenue(facility, admin, doctor):
     assert get_amounts(report["by_doctor"], "name") == expected_amounts
 
 
+def test_groups_are_ordered_by_amount_and_then_by_name(facility, admin):
+    admission_times = dict.fromkeys(["Rao", "Das", "Nair", "Bedi", "Iyer"], "2027-03-02 10:00")
+    for name, time in (admission_times | {"Shah": "2027-03-01 10:00"}).items():
+        visit = admit_at(time, StaffFactory(facility=facility, role="doctor", name=name))
+        discharge_at("2027-03-02 18:00", visit)
+
+    report = get_report(admin, "revenue", "2027-03-01", "2027-03-02")
+
+    names = [group["name"] for group in report["by_doctor"]]
+    assert names == ["Shah", "Bedi", "Das", "Iyer", "Nair", "Rao"]
+
+
 def test_rows_include_dates_that_no_job_posted(admin, doctor):
     admit_at("2027-03-02 10:00", doctor)
 
