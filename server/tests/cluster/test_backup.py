@@ -18,11 +18,12 @@ def fetch_reports(client, end_date):
 
 
 def test_a_restored_backup_gives_the_same_reports(deployment, instances, admin):
-    today = timezone.localdate()
+    # The occupancy of a range that includes today changes as time passes.
+    end_date = timezone.localdate() - timedelta(days=1)
     port = find_free_port()
     # The client's session has to be in the backup.
     restored_client = ApiClient(f"http://{HOST}:{port}", admin)
-    expected_reports = fetch_reports(ApiClient(instances[0].api_url, admin), today)
+    expected_reports = fetch_reports(ApiClient(instances[0].api_url, admin), end_date)
     assert expected_reports["revenue/rows"]["results"]
 
     backup = run_postgres_program("pg_dump", "--format=custom", deployment.database_url)
@@ -31,4 +32,4 @@ def test_a_restored_backup_gives_the_same_reports(deployment, instances, admin):
     run_postgres_program("pg_restore", *options, input=backup)
 
     with run_gunicorn(port, deployment.environment | {"DATABASE_URL": restored_url}):
-        assert fetch_reports(restored_client, today) == expected_reports
+        assert fetch_reports(restored_client, end_date) == expected_reports

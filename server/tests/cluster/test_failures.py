@@ -1,5 +1,7 @@
 import psutil
 import pytest
+import time_machine
+from django.utils import timezone
 
 from testing.api import get_error
 from testing.invariants import assert_beds_match_active_visits, assert_one_bed_day_line_per_date
@@ -30,19 +32,26 @@ def assert_each_write_is_stored_once(writer):
 
 
 def assert_invariants_hold(facility_id):
-    # Midnight may have passed since the hospital was generated.
-    post_bed_day_charges()
     assert_beds_match_active_visits(facility_id)
-    assert_one_bed_day_line_per_date(facility_id)
+    # Midnight may have passed since the hospital was generated, and must not pass in this block.
+    with time_machine.travel(timezone.now(), tick=False):
+        post_bed_day_charges()
+        assert_one_bed_day_line_per_date(facility_id)
+
+
+def kill_workers(instances):
+    for instance in instances:
+        for worker in psutil.Process(instance.gunicorn.process.pid).children():
+            worker.kill()
 
 
 def test_killed_workers_lose_and_repeat_no_write(instances, writer, doctor):
     with writer.run_threads():
-        for instance in instances:
-            for worker in psutil.Process(instance.gunicorn.process.pid).children():
-                worker.kill()
+        # A kill can fall between requests, and then interrupts none.
+        while writer.retry_count == 0:
+            kill_workers(instances)
+            writer.wait_for_more_stays()
 
-    assert writer.retry_count > 0
     assert_each_write_is_stored_once(writer)
     assert_invariants_hold(doctor.facility_id)
 
