@@ -1,0 +1,13 @@
+from typing import Any
+
+import orjson
+from rest_framework.renderers import JSONRenderer
+
+
+class OrjsonRenderer(JSONRenderer):
+    """Encodes UUIDs and times natively, where DRF's renderer calls into Python for each one."""
+
+    def render(self, data: Any, *args: Any, **kwargs: Any) -> bytes:
+        if data is None:
+            return b""
+        return orjson.dumps(data, self.encoder_class().default, orjson.OPT_NON_STR_KEYS)
