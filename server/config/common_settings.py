@@ -81,7 +81,7 @@ REST_FRAMEWORK = {
     ],
     "DEFAULT_PERMISSION_CLASSES": ["wardbook.facilities.permissions.HasFacilityPermission"],
     "DEFAULT_PARSER_CLASSES": ["wardbook.core.parsers.DepthLimitedJsonParser"],
-    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["wardbook.core.renderers.OrjsonRenderer"],
     "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],
     "DEFAULT_PAGINATION_CLASS": "wardbook.core.pagination.OffsetPagination",
     "DEFAULT_SCHEMA_CLASS": "wardbook.core.openapi.WardbookSchema",
@@ -110,6 +110,8 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
     database = env.db_url_config(database_url)
     options = database.setdefault("OPTIONS", {})
     options.setdefault("connect_timeout", DATABASE_CONNECT_TIMEOUT_SECONDS)
+    # Most queries take longer to plan than to run, so psycopg prepares those that repeat.
+    options |= {"server_side_binding": True, "prepare_threshold": 1}
     pool_size = env.int("DATABASE_POOL_SIZE", default=10)
     if pool_size:
         options["pool"] = {
@@ -121,4 +123,5 @@ def build_database_settings(database_url: str) -> dict[str, Any]:
         }
     else:
         database["CONN_MAX_AGE"] = None
-    return {"default": {**database, "CONN_HEALTH_CHECKS": True}}
+    # With TIME_ZONE, times that bypass a serializer field have the same offset as all others.
+    return {"default": {**database, "CONN_HEALTH_CHECKS": True, "TIME_ZONE": TIME_ZONE}}

@@ -1,3 +1,4 @@
+from contextlib import nullcontext
 from uuid import UUID
 
 from django.shortcuts import get_object_or_404
@@ -7,6 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from wardbook.adt.services.patient_edits import edit_patient
+from wardbook.core.database import disable_prepared_statements
 from wardbook.dashboard.selectors.patient_records import (
     PATIENT_RECORDS,
     PATIENT_VISITS,
@@ -15,7 +17,7 @@ from wardbook.dashboard.selectors.patient_records import (
 from wardbook.facilities.roles import Permission
 from wardbook.facilities.scoping import FacilityViewSet
 from wardbook.patients.models import Patient
-from wardbook.patients.selectors import build_search_filter
+from wardbook.patients.selectors import SearchMode, build_search_filter
 from wardbook.patients.serializers import (
     PatientSerializer,
     PatientVisitSerializer,
@@ -60,8 +62,10 @@ class PatientViewSet(FacilityViewSet):
     @action(detail=False, methods=["post"], url_path="search")
     def search_patients(self, request: Request) -> Response:
         """List the matches, admitted patients first. POST keeps `query` out of access logs."""
-        search_filter = build_search_filter(**self.parse_body(SearchPatientsSerializer))
-        page = self.paginate_queryset(self.get_queryset().filter(search_filter)) or []
+        body = self.parse_body(SearchPatientsSerializer)
+        matches = self.get_queryset().filter(build_search_filter(**body))
+        with disable_prepared_statements() if body["mode"] == SearchMode.NAME else nullcontext():
+            page = self.paginate_queryset(matches) or []
         load_active_visits(page)
         return self.build_page_response(page)
 

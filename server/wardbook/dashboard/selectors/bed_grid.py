@@ -44,13 +44,13 @@ def list_bed_rows(actor: StaffProfile, beds: QuerySet) -> list[dict[str, Any]]:
     now = timezone.localtime()
     return [
         {
-            "id": str(record["id"]),
-            "ward_id": str(record["ward_id"]),
+            "id": record["id"],
+            "ward_id": record["ward_id"],
             "ward_name": record["ward__name"],
             "ward_kind": record["ward__ward_type__kind"],
             "label": record["label"],
             "status": record["status"],
-            "status_changed_at": record["status_changed_at"].astimezone(now.tzinfo),
+            "status_changed_at": record["status_changed_at"],
             "block_reason": record["block_reason"],
             "active": record["active"],
             "visit_id": record["visit__id"],

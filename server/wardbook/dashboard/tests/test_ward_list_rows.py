@@ -85,7 +85,7 @@ def test_row_holds_a_scheduled_ot_case_before_a_requested_or_cancelled_one(facil
         scheduled_end_at=parse_ist("2027-03-03 12:30"),
     )
 
-    expected_case = {"status": "scheduled", "scheduled_at": "2027-03-03T06:00:00+00:00"}
+    expected_case = {"status": "scheduled", "scheduled_at": "2027-03-03T11:30:00+05:30"}
     assert get_only_row(doctor)["open_ot_case"] == expected_case
 
 

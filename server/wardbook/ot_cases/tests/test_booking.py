@@ -50,8 +50,8 @@ def test_overlap_names_the_time_of_the_other_case(doctor, visit, ot_room):
     assert response.json()["params"] == {
         "ot_case_id": str(other_case.id),
         "ot_room_name": "Main OT",
-        "scheduled_at": "2027-03-02T17:30:00Z",
-        "scheduled_end_at": "2027-03-02T19:30:00Z",
+        "scheduled_at": "2027-03-02T23:00:00+05:30",
+        "scheduled_end_at": "2027-03-03T01:00:00+05:30",
     }
 
 
