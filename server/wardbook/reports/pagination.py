@@ -3,7 +3,10 @@ from uuid import UUID
 
 from django.db.models import Q, QuerySet, Subquery
 
+from wardbook.core.database import disable_prepared_statements
 
+
+@disable_prepared_statements()
 def list_rows_after(
     rows: QuerySet, *, facility_id: UUID, sort_field: str, after_id: UUID | None, limit: int
 ) -> list[dict[str, Any]]:

@@ -1,19 +1,21 @@
 from collections import Counter
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from django.db.models import Avg, Count, F, Q, QuerySet, Sum, Value
+from django.db.models import Avg, Count, Exists, F, OuterRef, Q, QuerySet, Subquery, Sum, Value
 from django.db.models.functions import Greatest, Least
 from django.utils import timezone
 
+from wardbook.core.database import disable_prepared_statements
 from wardbook.reports.date_range import DateRange
 from wardbook.visits.models import BedAssignment, DischargeType, Visit, VisitStatus
 from wardbook.wards.models import Bed, BedStatus, WardKind
 
 ICU_RETURN_WINDOW = timedelta(hours=48)
 CRITICAL_CARE_KINDS = (WardKind.ICU, WardKind.VENTILATOR)
+IS_CRITICAL_CARE = Q(ward_type__kind__in=CRITICAL_CARE_KINDS)
 STAY_DURATION = F("discharged_at") - F("admitted_at")
 
 
@@ -30,6 +32,7 @@ class EncounterReport:
     by_discharge_type: list[dict[str, Any]]
 
 
+@disable_prepared_statements()
 def build_encounter_report(facility_id: UUID, date_range: DateRange) -> EncounterReport:
     stays = list_stays(facility_id, date_range)
     admissions = stays.filter(admitted_at__gte=date_range.start)
@@ -39,7 +42,7 @@ def build_encounter_report(facility_id: UUID, date_range: DateRange) -> Encounte
     discharge_counts = count_by_field(discharges, "discharged_at__date")
     discharge_type_counts = count_by_field(discharges, "discharge_type")
     return EncounterReport(
-        row_count=stays.count(),
+        row_count=admission_counts.total() + earlier_admissions.count(),
         admission_count=admission_counts.total(),
         discharge_count=discharge_counts.total(),
         spanning_stay_count=earlier_admissions.exclude(discharged_at__lt=date_range.end).count(),
@@ -118,25 +121,24 @@ def calculate_average_occupancy(facility_id: UUID, date_range: DateRange) -> int
 
 def count_icu_returns(facility_id: UUID, date_range: DateRange) -> int:
     """Count the entries into critical care of a patient who had left it within the window."""
-    lookback_range = DateRange(date_range.first_date - ICU_RETURN_WINDOW, date_range.last_date)
-    critical_care_stays = list_stays(facility_id, lookback_range).filter(
-        bed_assignments__ward_type__kind__in=CRITICAL_CARE_KINDS
+    assignments = BedAssignment.objects.filter(is_cancelled=False)
+    earlier_assignments = assignments.filter(ended_at__lte=OuterRef("started_at")).exclude(
+        id=OuterRef("id")
     )
-    assignments = (
-        BedAssignment.objects.filter(visit__in=critical_care_stays)
-        .order_by("started_at", "created_at")
-        .values_list("visit__patient_id", "visit_id", "ward_type__kind", "started_at", "ended_at")
+    recent_exits = earlier_assignments.filter(
+        IS_CRITICAL_CARE,
+        visit__patient=OuterRef("visit__patient"),
+        ended_at__gte=OuterRef("started_at") - ICU_RETURN_WINDOW,
     )
-    return_count = 0
-    exit_time_by_patient_id: dict[UUID, datetime | None] = {}
-    previous_kind_by_visit_id: dict[UUID, str] = {}
-    for patient_id, visit_id, kind, started_at, ended_at in assignments:
-        if kind in CRITICAL_CARE_KINDS:
-            exited_at = exit_time_by_patient_id.get(patient_id)
-            is_entry = previous_kind_by_visit_id.get(visit_id) not in CRITICAL_CARE_KINDS
-            is_return = exited_at is not None and started_at - exited_at <= ICU_RETURN_WINDOW
-            if is_entry and is_return and date_range.start <= started_at < date_range.end:
-                return_count += 1
-            exit_time_by_patient_id[patient_id] = ended_at
-        previous_kind_by_visit_id[visit_id] = kind
-    return return_count
+    previous_assignments = earlier_assignments.filter(visit=OuterRef("visit")).order_by(
+        "-started_at", "-created_at"
+    )
+    previous_kinds = assignments.filter(
+        IS_CRITICAL_CARE,
+        Exists(recent_exits),
+        visit__in=list_stays(facility_id, date_range),
+        started_at__gte=date_range.start,
+        started_at__lt=date_range.end,
+    ).values_list(Subquery(previous_assignments.values("ward_type__kind")[:1]), flat=True)
+    # A move from one critical care bed to another is not an entry.
+    return sum(kind not in CRITICAL_CARE_KINDS for kind in previous_kinds)

@@ -9,12 +9,13 @@ from django.db import connection
 from django.db.models import F, QuerySet
 
 from wardbook.billing.models import ChargeLine
+from wardbook.core.database import disable_prepared_statements
 from wardbook.facilities.models import StaffProfile
 from wardbook.reports.date_range import DateRange
 from wardbook.wards.models import Ward
 
-# The ORM lacks GROUPING SETS. One scan sees one snapshot, so all four groupings have the same sum.
-# The grouping columns are never null, so in each row only the grouped one has a value.
+# The ORM lacks GROUPING SETS. One scan sees one snapshot, so both groupings have the same sum.
+# The grouping columns are never null, so in each row only the grouped pair has values.
 REVENUE_QUERY = """
     SELECT service_date, source, ward_id, primary_doctor_id, SUM(total_amount), COUNT(*)
     FROM (
@@ -23,7 +24,7 @@ REVENUE_QUERY = """
         FROM billing_chargeline
         WHERE facility_id = %s AND service_date BETWEEN %s AND %s AND voided_at IS NULL
     ) AS line
-    GROUP BY GROUPING SETS (service_date, source, ward_id, primary_doctor_id)
+    GROUP BY GROUPING SETS ((service_date, source), (ward_id, primary_doctor_id))
 """
 
 
@@ -37,37 +38,44 @@ class RevenueReport:
     by_doctor: list[dict[str, Any]]
 
 
+@disable_prepared_statements()
 def build_revenue_report(facility_id: UUID, date_range: DateRange) -> RevenueReport:
     """Sum the stored lines. Call `post_due_bed_day_charges` first."""
     with connection.cursor() as cursor:
         cursor.execute(REVENUE_QUERY, [facility_id, date_range.first_date, date_range.last_date])
         groups = cursor.fetchall()
-    ward_names = dict(Ward.objects.filter(facility_id=facility_id).values_list("id", "name"))
-    staff = StaffProfile.objects.filter(facility_id=facility_id)
-    staff_names = dict(staff.values_list("id", "name"))
 
     row_count = 0
     amount_by_date: dict[date, Decimal] = defaultdict(Decimal)
-    by_source, by_ward, by_doctor = [], [], []
+    amount_by_source: dict[str, Decimal] = defaultdict(Decimal)
+    amount_by_ward_id: dict[UUID, Decimal] = defaultdict(Decimal)
+    amount_by_doctor_id: dict[UUID, Decimal] = defaultdict(Decimal)
     for service_date, source, ward_id, doctor_id, amount, line_count in groups:
         if service_date:
-            amount_by_date[service_date] = amount
             row_count += line_count
-        elif source:
-            by_source.append({"source": source, "amount": amount})
-        elif ward_id:
-            by_ward.append({"id": ward_id, "name": ward_names[ward_id], "amount": amount})
+            amount_by_date[service_date] += amount
+            amount_by_source[source] += amount
         else:
-            by_doctor.append({"id": doctor_id, "name": staff_names[doctor_id], "amount": amount})
+            amount_by_ward_id[ward_id] += amount
+            amount_by_doctor_id[doctor_id] += amount
 
+    sources = [{"source": source, "amount": amount} for source, amount in amount_by_source.items()]
     return RevenueReport(
         row_count=row_count,
         total_amount=sum(amount_by_date.values(), Decimal(0)),
         by_day=[{"date": day, "amount": amount_by_date[day]} for day in date_range.list_dates()],
-        by_source=sort_by_amount(by_source, "source"),
-        by_ward=sort_by_amount(by_ward, "name"),
-        by_doctor=sort_by_amount(by_doctor, "name", "id"),
+        by_source=sort_by_amount(sources, "source"),
+        by_ward=list_named_amounts(Ward, amount_by_ward_id),
+        by_doctor=list_named_amounts(StaffProfile, amount_by_doctor_id),
     )
+
+
+def list_named_amounts(
+    model: type[Ward | StaffProfile], amount_by_id: dict[UUID, Decimal]
+) -> list[dict[str, Any]]:
+    rows = model.objects.filter(id__in=amount_by_id).values("id", "name")
+    groups = [{**row, "amount": amount_by_id[row["id"]]} for row in rows]
+    return sort_by_amount(groups, "name", "id")
 
 
 def sort_by_amount(groups: list[dict[str, Any]], *tie_keys: str) -> list[dict[str, Any]]:

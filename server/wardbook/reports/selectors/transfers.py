@@ -7,6 +7,7 @@ from django.db.models import Avg, Case, Count, F, Q, QuerySet, When
 from django.db.models.functions import Coalesce
 
 from wardbook.adt.models import TransferRequest, TransferStatus, TransferTarget, TransferUrgency
+from wardbook.core.database import disable_prepared_statements
 from wardbook.reports.date_range import DateRange
 from wardbook.reports.selectors.encounters import count_by_field
 from wardbook.visits.models import VisitStatus
@@ -30,6 +31,7 @@ class TransferReport:
     by_unit: list[Any]
 
 
+@disable_prepared_statements()
 def build_transfer_report(facility_id: UUID, date_range: DateRange) -> TransferReport:
     transfers = list_transfers(facility_id, date_range)
     status_counts = count_by_field(transfers, "status")
