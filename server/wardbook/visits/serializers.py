@@ -118,7 +118,7 @@ class VisitSerializer(VitalsStatusMixin, VisitSummarySerializer):
         )
 
     def to_representation(self, visit: Visit) -> dict[str, Any]:
-        # A visit that a service returns has not passed through `list_chart_headers`.
+        # A visit that a service returns lacks the annotations of `get_chart_header`.
         if not hasattr(visit, "pending_transfers"):
             visit = get_chart_header(visit.facility, visit.id)
         return super().to_representation(visit)

@@ -4,7 +4,13 @@ import pytest
 
 from testing.api import create_client, get_error, get_field_error_codes
 from testing.charts import get_header, patch_visit, post_vitals
-from testing.factories import BedFactory, PatientFactory, StaffFactory, create_visit
+from testing.factories import (
+    BedFactory,
+    PatientFactory,
+    StaffFactory,
+    WardFactory,
+    create_visit,
+)
 from testing.times import parse_ist
 from wardbook.adt.services.discharges import discharge_patient
 from wardbook.audit.models import AuditEvent
@@ -99,12 +105,14 @@ def test_reading_a_chart_is_audited_once_an_hour(
     assert AuditEvent.objects.filter(action="chart.read").count() == expected_event_count
 
 
-def test_many_headers_take_four_queries(doctor, nurse, django_assert_num_queries):
-    visits = [create_visit(doctor, nurses=[nurse]) for _ in range(3)]
+def test_many_headers_take_one_query(facility, doctor, nurse, django_assert_num_queries):
+    ward = WardFactory(facility=facility)
+    beds = BedFactory.create_batch(3, facility=facility, ward=ward)
+    visits = [create_visit(doctor, bed=bed, nurses=[nurse]) for bed in beds]
     post_vitals(nurse, visits[0], pulse=72)
 
-    with django_assert_num_queries(4):
-        headers = list_chart_headers(nurse.facility, id__in=[visit.id for visit in visits])
+    with django_assert_num_queries(1):
+        headers = list_chart_headers(facility, ward)
         serializer = VisitSerializer(headers, many=True, context={"can_read_chart": True})
         assert len(serializer.data) == 3
 
