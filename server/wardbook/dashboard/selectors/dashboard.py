@@ -1,11 +1,12 @@
 from collections import Counter, defaultdict
 from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
-from django.db.models import Count, Min
+from django.db.models import Count, Min, QuerySet, Value
 
 from wardbook.adt.models import TransferRequest, TransferStatus, TransferUrgency
 from wardbook.dashboard.selectors.ward_list import (
@@ -85,14 +86,24 @@ def summarize_occupancy(count_by_status: Counter[str]) -> Occupancy:
     )
 
 
-def summarize_active_visits(actor: StaffProfile) -> dict[str, Any]:
-    visits = select_vitals_due_at(actor.facility.vitals_interval_hours)
-    summary = visits.filter(IS_ACTIVE, facility_id=actor.facility_id).aggregate(
+@cache
+def select_active_visit_summary(facility_interval_hours: int) -> QuerySet:
+    """The cache holds the unevaluated queryset, which is slow to build. Filter it by facility."""
+    visits = select_vitals_due_at(facility_interval_hours).filter(IS_ACTIVE)
+    # Grouping by a constant gives exactly one row, as `aggregate` does, but runs no query yet.
+    group: QuerySet = visits.values(is_summary=Value(True))
+    return group.annotate(
         active_visit_count=Count("id"),
         discharge_advised_count=Count("discharge_advised_at"),
-        overdue_count=Count("id", filter=build_overdue_condition()),
         earliest_vitals_due_at=Min("vitals_due_at"),
         abnormal_bed_labels=ArrayAgg("bed__label", filter=IS_ABNORMAL, order_by=RISK_ORDER),
+    )
+
+
+def summarize_active_visits(actor: StaffProfile) -> dict[str, Any]:
+    summaries = select_active_visit_summary(actor.facility.vitals_interval_hours)
+    [summary] = summaries.filter(facility_id=actor.facility_id).annotate(
+        overdue_count=Count("id", filter=build_overdue_condition())
     )
     abnormal_bed_labels = summary["abnormal_bed_labels"] or []
     return {

@@ -4,16 +4,8 @@ from typing import Any
 from uuid import UUID
 
 from django.db import models
-from django.db.models import (
-    Case,
-    Count,
-    F,
-    Q,
-    QuerySet,
-    Value,
-    When,
-    Window,
-)
+from django.db.models import Count, ExpressionWrapper, F, Q, QuerySet, Value, Window
+from django.db.models.expressions import RawSQL
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
@@ -36,7 +28,8 @@ class Ordering(models.TextChoices):
     RISK = "risk"
 
 
-IS_ACTIVE = Q(status=VisitStatus.ACTIVE)
+# With a parameter in place of the literal, a prepared plan cannot use the index on active visits.
+IS_ACTIVE = Q(status=RawSQL("'active'", ()))
 IS_ABNORMAL = IS_ACTIVE & (
     Q(latest_vitals__flag=Flag.RED)
     | Q(latest_vitals__news2_risk__in=[News2Risk.MEDIUM, News2Risk.HIGH])
@@ -59,21 +52,21 @@ DISCHARGE_ORDER = ("-discharged_at", "id")
 
 @cache
 def select_vitals_due_at(facility_interval_hours: int) -> QuerySet:
-    """The SQL form of `clinical.selectors.get_vitals_due_at`, for filters and counts.
+    """The SQL form of `clinical.selectors.get_vitals_due_at`. It applies only to active visits.
 
     The cache holds the unevaluated queryset, which is slow to build. Filter it before reading it.
     """
     interval_hours = Coalesce("ward__ward_type__vitals_interval_hours", facility_interval_hours)
     counted_from = Coalesce("latest_vitals__taken_at", "admitted_at")
-    due_at = When(IS_ACTIVE, then=counted_from + interval_hours * timedelta(hours=1))
+    due_at = counted_from + interval_hours * timedelta(hours=1)
     return Visit.objects.values(
-        "id", vitals_due_at=Case(due_at, output_field=models.DateTimeField())
+        "id", vitals_due_at=ExpressionWrapper(due_at, models.DateTimeField())
     )
 
 
 def build_overdue_condition() -> Q:
     """The queryset must come from `select_vitals_due_at`."""
-    return Q(vitals_due_at__lt=timezone.now())
+    return IS_ACTIVE & Q(vitals_due_at__lt=timezone.now())
 
 
 def build_admitted_today_condition() -> Q:
@@ -86,10 +79,11 @@ def build_discharged_today_condition() -> Q:
     return Q(discharged_at__gte=day_start, status=VisitStatus.DISCHARGED)
 
 
-def build_care_team_condition(staff: StaffProfile) -> Q:
+def build_care_team_condition(staff: StaffProfile, visit_condition: Q) -> Q:
+    """`visit_condition` keeps a list of active visits from reading the past ones of `staff`."""
+    visit_ids = Visit.objects.filter(visit_condition).values("id")
     # With OR in place of the union, PostgreSQL scans the whole history for a person without visits.
-    treated_ids = Visit.objects.filter(primary_doctor=staff).values("id")
-    nursed_ids = Visit.nurses.through.objects.filter(staffprofile=staff).values("visit_id")
+    treated_ids, nursed_ids = visit_ids.filter(primary_doctor=staff), visit_ids.filter(nurses=staff)
     return Q(id__in=treated_ids.union(nursed_ids, all=True))
 
 
@@ -124,13 +118,13 @@ def build_filter_condition(
         condition &= build_admitted_today_condition()
     if discharged_today:
         condition &= build_discharged_today_condition()
+    if my_patients:
+        condition &= build_care_team_condition(actor, condition)
     if vitals_overdue:
-        condition &= IS_ACTIVE & build_overdue_condition()
+        condition &= build_overdue_condition()
     if abnormal:
         require_permission(actor, Permission.READ_CHART)
         condition &= IS_ABNORMAL
-    if my_patients:
-        condition &= build_care_team_condition(actor)
     return condition
 
 

@@ -13,6 +13,7 @@ from django.utils import timezone
 from wardbook.clinical.models import MEASUREMENT_FIELDS
 from wardbook.facilities.models import StaffProfile, is_treating_role
 from wardbook.facilities.roles import Permission, has_permission
+from wardbook.ot_cases.models import OPEN_STATUSES
 from wardbook.patients.age import calculate_age
 from wardbook.visits.dates import count_calendar_dates
 from wardbook.visits.models import Spo2Scale, VisitStatus
@@ -45,7 +46,7 @@ ROW_QUERY = """
         (
             SELECT json_build_object('status', status, 'scheduled_at', scheduled_at)
             FROM ot_cases_otcase
-            WHERE visit_id = visit.id AND status NOT IN ('completed', 'cancelled')
+            WHERE visit_id = visit.id AND status = ANY(%(open_ot_statuses)s)
             ORDER BY status = 'in_progress' DESC, scheduled_at LIMIT 1
         ) AS open_ot_case
     FROM visits_visit AS visit
@@ -68,15 +69,12 @@ VISIT_COLUMNS = (
     "discharge_type",
     "pending_transfer",
     "open_ot_case",
-)
-TIME_COLUMNS = (
     "admitted_at",
     "discharge_advised_at",
     "discharged_at",
     "last_vitals_at",
-    "vitals_due_at",
 )
-VITALS_COLUMNS = (*MEASUREMENT_FIELDS, "flags", "news2_score", "news2_risk")
+VITALS_COLUMNS = (*MEASUREMENT_FIELDS, "flags", "news2_score", "news2_risk", "news2_taken_at")
 
 
 def list_ward_rows(actor: StaffProfile, matches: list[dict[str, Any]]) -> list[dict[str, Any]]:
@@ -84,6 +82,7 @@ def list_ward_rows(actor: StaffProfile, matches: list[dict[str, Any]]) -> list[d
     parameters: dict[str, Any] = {
         "facility_id": actor.facility_id,
         "actor_id": actor.id,
+        "open_ot_statuses": OPEN_STATUSES,
         "visit_ids": [match["id"] for match in matches],
     }
     with connection.cursor() as cursor:
@@ -102,12 +101,12 @@ def list_ward_rows(actor: StaffProfile, matches: list[dict[str, Any]]) -> list[d
 def build_row(record: dict[str, Any], now: datetime, *, can_read_chart: bool) -> dict[str, Any]:
     age = calculate_age(record["birth_date"], now.date())
     ended_at = record["discharged_at"] or record["cancelled_at"] or now
+    is_active = record["status"] == VisitStatus.ACTIVE
     has_doctor = record["is_doctor_active"] and is_treating_role(
         record["doctor_role"], is_clinician=record["is_clinician"]
     )
     row = {
         **{name: record[name] for name in VISIT_COLUMNS},
-        **{name: record[name].astimezone(now.tzinfo) for name in TIME_COLUMNS if record[name]},
         "patient": {
             "name": record["patient_name"],
             "sex": record["sex"],
@@ -115,7 +114,8 @@ def build_row(record: dict[str, Any], now: datetime, *, can_read_chart: bool) ->
             "org_patient_id": record["org_patient_id"],
         },
         "day_count": count_calendar_dates(record["admitted_at"], ended_at),
-        "needs_doctor": record["status"] == VisitStatus.ACTIVE and not has_doctor,
+        "needs_doctor": is_active and not has_doctor,
+        "vitals_due_at": record["vitals_due_at"] if is_active else None,
     }
     if can_read_chart:
         row["latest_vitals"] = build_latest_vitals(record)
@@ -129,8 +129,6 @@ def build_latest_vitals(record: dict[str, Any]) -> dict[str, Any] | None:
     if record["last_vitals_at"] is None:
         return None
     vitals = {name: record[name] for name in VITALS_COLUMNS}
-    if record["news2_taken_at"]:
-        vitals["news2_taken_at"] = timezone.localtime(record["news2_taken_at"])
     vitals["older_value_times"] = record["older_value_times"] or None
     return omit_null_and_false(vitals)
 
