@@ -7732,6 +7732,27 @@ components:
           type: string
           readOnly: true
           nullable: true
+        author_id:
+          type: string
+          format: uuid
+          readOnly: true
+        author_name:
+          type: string
+        created_at:
+          type: string
+          format: date-time
+          readOnly: true
+        entered_in_error_at:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+        entered_in_error_by_name:
+          type: string
+          nullable: true
+        entered_in_error_reason:
+          type: string
+          readOnly: true
         flags:
           type: object
           additionalProperties:
@@ -7766,27 +7787,6 @@ components:
             - is_on_oxygen
             - consciousness_level
             type: string
-          readOnly: true
-        author_id:
-          type: string
-          format: uuid
-          readOnly: true
-        author_name:
-          type: string
-        created_at:
-          type: string
-          format: date-time
-          readOnly: true
-        entered_in_error_at:
-          type: string
-          format: date-time
-          readOnly: true
-          nullable: true
-        entered_in_error_by_name:
-          type: string
-          nullable: true
-        entered_in_error_reason:
-          type: string
           readOnly: true
       required:
       - author_id

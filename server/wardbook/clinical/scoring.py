@@ -3,11 +3,11 @@
 from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
 
-from dateutil.relativedelta import relativedelta
 from django.utils import timezone
 
 from wardbook.clinical.models import ConsciousnessLevel, Flag, News2Risk, Vitals
 from wardbook.clinical.rules import VITALS_RULES
+from wardbook.patients.age import calculate_age
 from wardbook.visits.models import Spo2Scale
 
 NEWS2_PARAMETERS = (
@@ -20,7 +20,6 @@ NEWS2_PARAMETERS = (
     "consciousness_level",
 )
 FLAG_BY_SCORE = {VITALS_RULES.red_score: Flag.RED, VITALS_RULES.amber_score: Flag.AMBER}
-MIN_SCORED_AGE = relativedelta(years=VITALS_RULES.min_scored_age_years)
 
 
 @dataclass(frozen=True)
@@ -72,7 +71,8 @@ def calculate_news2_risk(scores: dict[str, int]) -> News2Risk:
 
 def is_of_scored_age(entry: Vitals) -> bool:
     taken_date = timezone.localdate(entry.taken_at, timezone.get_default_timezone())
-    return entry.visit.patient.birth_date + MIN_SCORED_AGE <= taken_date
+    age = calculate_age(entry.visit.patient.birth_date, taken_date)
+    return age.completed_years >= VITALS_RULES.min_scored_age_years
 
 
 def calculate_parameter_scores(entry: Vitals) -> dict[str, int]:

@@ -16,6 +16,7 @@ class AgeUnit(models.TextChoices):
 class Age:
     value: int
     unit: AgeUnit
+    completed_years: int
 
 
 @lru_cache(maxsize=4096)
@@ -23,7 +24,7 @@ def calculate_age(birth_date: date, reference_date: date) -> Age:
     """Return years from the age of two, else months, else days. The value is never 0."""
     elapsed = relativedelta(reference_date, birth_date)
     if elapsed.years >= 2:
-        return Age(elapsed.years, AgeUnit.YEARS)
+        return Age(elapsed.years, AgeUnit.YEARS, elapsed.years)
     if month_count := elapsed.years * 12 + elapsed.months:
-        return Age(month_count, AgeUnit.MONTHS)
-    return Age(max(elapsed.days, 1), AgeUnit.DAYS)
+        return Age(month_count, AgeUnit.MONTHS, elapsed.years)
+    return Age(max(elapsed.days, 1), AgeUnit.DAYS, elapsed.years)

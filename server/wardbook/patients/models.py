@@ -1,6 +1,5 @@
 from datetime import date
 
-from dateutil.relativedelta import relativedelta
 from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.db.models import Q
@@ -64,7 +63,7 @@ class Patient(AuthoredModel):
 
     @property
     def age_years(self) -> int:
-        return relativedelta(timezone.localdate(), self.birth_date).years
+        return self.age.completed_years
 
 
 class PatientIdSequence(models.Model):

@@ -21,6 +21,18 @@ from wardbook.core.serializers import ClientIdSerializer
 from wardbook.facilities.scoping import ChartFieldsMixin
 from wardbook.visits.models import Spo2Scale, Visit
 
+STORED_VITALS_FIELDS = (
+    "id",
+    "visit_id",
+    "taken_at",
+    *MEASUREMENT_FIELDS,
+    "author_id",
+    "author_name",
+    "created_at",
+    "entered_in_error_at",
+    "entered_in_error_by_name",
+    "entered_in_error_reason",
+)
 VITALS_STATUS_FIELDS = (
     "last_vitals_at",
     "vitals_due_at",
@@ -45,42 +57,35 @@ class OlderValueTimesField(serializers.DictField):
 
 class VitalsSerializer(serializers.ModelSerializer):
     author_name = serializers.CharField()
-    flags = FlagsField(source="assessment.flags", read_only=True)
-    news2_score = serializers.IntegerField(
-        source="assessment.news2_score", allow_null=True, read_only=True
-    )
-    news2_risk = serializers.ChoiceField(
-        News2Risk.choices, source="assessment.news2_risk", allow_null=True, read_only=True
-    )
+    flags = FlagsField(read_only=True)
+    news2_score = serializers.IntegerField(allow_null=True, read_only=True)
+    news2_risk = serializers.ChoiceField(News2Risk.choices, allow_null=True, read_only=True)
     news2_missing = serializers.ListField(
-        child=serializers.ChoiceField(NEWS2_PARAMETERS),
-        source="assessment.news2_missing",
-        read_only=True,
+        child=serializers.ChoiceField(NEWS2_PARAMETERS), read_only=True
     )
     entered_in_error_by_name = serializers.CharField(allow_null=True)
 
     class Meta:
         model = Vitals
         fields = read_only_fields = (
-            "id",
-            "visit_id",
-            "taken_at",
-            *MEASUREMENT_FIELDS,
+            *STORED_VITALS_FIELDS,
             "flags",
             "news2_score",
             "news2_risk",
             "news2_missing",
-            "author_id",
-            "author_name",
-            "created_at",
-            "entered_in_error_at",
-            "entered_in_error_by_name",
-            "entered_in_error_reason",
         )
 
-    def to_representation(self, entry: Any) -> dict[str, Any]:
-        entry.assessment = assess_entry(entry)
-        return super().to_representation(entry)
+    def to_representation(self, entry: Vitals) -> dict[str, Any]:
+        """Bypass the fields, which would take a third of the time of a ward's charts."""
+        stored_values = {name: format_value(getattr(entry, name)) for name in STORED_VITALS_FIELDS}
+        return stored_values | vars(assess_entry(entry))
+
+
+def format_value(value: object) -> object:
+    """Convert `value` as its serializer field would."""
+    if isinstance(value, datetime):
+        return value.astimezone(timezone.get_default_timezone())
+    return str(value) if isinstance(value, Decimal) else value
 
 
 class LatestVitalsSerializer(serializers.ModelSerializer):

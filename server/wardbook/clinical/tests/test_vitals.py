@@ -121,6 +121,14 @@ def test_only_a_red_entry_alerts_the_care_team(nurse, visit, spo2, expected_aler
     assert publish_alert.call_count == expected_alert_count
 
 
+def test_new_entry_has_the_same_representation_as_in_the_list(nurse, visit):
+    response = post_vitals(nurse, visit, temp_c=37, taken_at="2027-03-02T06:00:00Z")
+
+    entry = response.json()
+    assert (entry["temp_c"], entry["taken_at"]) == ("37.00", "2027-03-02T11:30:00+05:30")
+    assert create_client(nurse).get(f"/visits/{visit.id}/vitals").json()["results"] == [entry]
+
+
 def test_recording_the_newest_entry_reads_no_history(nurse, visit, django_assert_max_num_queries):
     post_vitals(nurse, visit, pulse=72)
     client = create_client(nurse)
