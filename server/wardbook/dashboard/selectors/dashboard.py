@@ -91,13 +91,13 @@ def select_active_visit_summary(facility_interval_hours: int) -> QuerySet:
     """The cache holds the unevaluated queryset, which is slow to build. Filter it by facility."""
     visits = select_vitals_due_at(facility_interval_hours).filter(IS_ACTIVE)
     # Grouping by a constant gives exactly one row, as `aggregate` does, but runs no query yet.
-    group: QuerySet = visits.values(is_summary=Value(True))
-    return group.annotate(
+    summaries: QuerySet = visits.values(is_summary=Value(True)).annotate(
         active_visit_count=Count("id"),
         discharge_advised_count=Count("discharge_advised_at"),
         earliest_vitals_due_at=Min("vitals_due_at"),
         abnormal_bed_labels=ArrayAgg("bed__label", filter=IS_ABNORMAL, order_by=RISK_ORDER),
     )
+    return summaries
 
 
 def summarize_active_visits(actor: StaffProfile) -> dict[str, Any]:
