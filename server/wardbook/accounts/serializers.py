@@ -6,7 +6,7 @@ from rest_framework import serializers
 from wardbook.accounts.models import Role, User
 from wardbook.core.fields import MobileField, NameField
 from wardbook.core.limits import MAX_IDENTIFIER_LENGTH
-from wardbook.core.text import normalize_digits
+from wardbook.core.text import normalize_digits, remove_invisible_characters
 
 
 class SendOtpSerializer(serializers.Serializer):
@@ -22,7 +22,7 @@ class VerifyOtpSerializer(serializers.Serializer):
     code = serializers.CharField()
 
     def validate_code(self, value: str) -> str:
-        code = re.sub(r"[\s-]", "", normalize_digits(value))
+        code = re.sub(r"[\s-]", "", normalize_digits(remove_invisible_characters(value)))
         if not re.fullmatch(r"\d{6}", code):
             raise serializers.ValidationError("Expected 6 digits.", "invalid_code")
         return code

@@ -6,23 +6,37 @@ from decimal import Decimal
 from typing import Any
 
 from rest_framework import serializers
+from rest_framework.fields import empty
 
 from wardbook.core.limits import MAX_AMOUNT, MAX_NAME_LENGTH
-from wardbook.core.text import normalize_digits, normalize_mobile, normalize_whitespace
+from wardbook.core.text import (
+    normalize_digits,
+    normalize_mobile,
+    normalize_whitespace,
+    remove_invisible_characters,
+)
 
 SUPPORTED_YEARS = range(2000, 2100)
 CURRENCY_MARKER_PATTERN = re.compile(r"^(₹|rs\.?|inr)\s*|\s*/-$", re.IGNORECASE)
 GROUPED_AMOUNT_PATTERN = re.compile(r"\d{1,3}(,\d{2,3})*,\d{3}(\.\d*)?")
 
 
-class MobileField(serializers.CharField):
+class TextField(serializers.CharField):
+    """Typed or pasted text, which is blank if it has no visible character."""
+
+    def run_validation(self, data: Any = empty) -> Any:
+        is_blank = isinstance(data, str) and not remove_invisible_characters(data).strip()
+        return super().run_validation("" if is_blank else data)
+
+
+class MobileField(TextField):
     default_error_messages = {"invalid_mobile": "Expected a 10-digit Indian mobile number."}
 
     def to_internal_value(self, data: Any) -> str:
         return normalize_mobile(super().to_internal_value(data)) or self.fail("invalid_mobile")
 
 
-class NameField(serializers.CharField):
+class NameField(TextField):
     """One line of text with normalized whitespace."""
 
     def __init__(self, *, max_length: int = MAX_NAME_LENGTH, **kwargs: Any) -> None:

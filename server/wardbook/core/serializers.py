@@ -3,6 +3,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from wardbook.core.fields import TextField
 from wardbook.core.limits import MAX_REASON_LENGTH
 
 
@@ -16,7 +17,7 @@ class ClientIdSerializer(serializers.Serializer):
 
 
 class ReasonSerializer(serializers.Serializer):
-    reason = serializers.CharField(max_length=MAX_REASON_LENGTH)
+    reason = TextField(max_length=MAX_REASON_LENGTH)
 
 
 def validate_input(

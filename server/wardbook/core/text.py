@@ -1,10 +1,19 @@
 """Normalizes text as people type or paste it."""
 
+import re
 import unicodedata
 
 import phonenumbers
 
 INDIA_COUNTRY_CODE = 91
+# These select a letter's form in Urdu and the Indic scripts.
+JOINERS = "\N{ZERO WIDTH NON-JOINER}\N{ZERO WIDTH JOINER}"
+INVISIBLE_CHARACTER_PATTERN = re.compile(
+    r"[\x01-\x08\x0e-\x1b\x7f]"  # control characters other than NUL and whitespace
+    r"|[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]"  # direction marks
+    r"|[\u00ad\u200b\u2060-\u2064\u3164\ufeff]"  # soft hyphen, zero-width spaces and fillers
+    rf"|(?<![\u0600-\u0dff])[{JOINERS}]"  # a joiner outside those scripts
+)
 
 
 def normalize_digits(text: str) -> str:
@@ -12,9 +21,13 @@ def normalize_digits(text: str) -> str:
     return "".join(str(unicodedata.decimal(character, character)) for character in text)
 
 
+def remove_invisible_characters(text: str) -> str:
+    return INVISIBLE_CHARACTER_PATTERN.sub("", text)
+
+
 def normalize_whitespace(text: str) -> str:
-    """Return `text` in Unicode NFC on one line, with single spaces between words."""
-    return " ".join(unicodedata.normalize("NFC", text).split())
+    """Return the visible part of `text` in Unicode NFC, on one line and with single spaces."""
+    return " ".join(unicodedata.normalize("NFC", remove_invisible_characters(text)).split())
 
 
 def normalize_mobile(text: str) -> str | None:

@@ -7,10 +7,10 @@ from django.utils import timezone
 from rest_framework import serializers
 
 from wardbook.core.errors import InvalidFieldError
-from wardbook.core.fields import MobileField, NameField
+from wardbook.core.fields import MobileField, NameField, TextField
 from wardbook.core.limits import MAX_IDENTIFIER_LENGTH, MAX_REASON_LENGTH
 from wardbook.core.serializers import ClientIdSerializer
-from wardbook.core.text import normalize_digits
+from wardbook.core.text import normalize_digits, remove_invisible_characters
 from wardbook.facilities.scoping import ChartFieldsMixin
 from wardbook.patients.age import AgeUnit
 from wardbook.patients.models import Patient, Sex
@@ -20,13 +20,15 @@ from wardbook.visits.models import Visit
 MAX_AGE_YEARS = 125
 ABHA_PATTERN = re.compile(r"[0-9]{14}")
 ABHA_SEPARATOR_PATTERN = re.compile(r"[\s.\N{HYPHEN}-\N{EM DASH}-]")
+DASH_PATTERN = re.compile(r"[\N{HYPHEN}-\N{EM DASH}]")
 
 
-class AbhaField(serializers.CharField):
+class AbhaField(TextField):
     default_error_messages = {"invalid_abha": "Expected a 14-digit ABHA number."}
 
     def to_internal_value(self, data: Any) -> str:
-        digits = ABHA_SEPARATOR_PATTERN.sub("", normalize_digits(super().to_internal_value(data)))
+        text = remove_invisible_characters(super().to_internal_value(data))
+        digits = ABHA_SEPARATOR_PATTERN.sub("", normalize_digits(text))
         return digits if ABHA_PATTERN.fullmatch(digits) else self.fail("invalid_abha")
 
 
@@ -35,7 +37,7 @@ class OrgPatientIdField(NameField):
         super().__init__(max_length=MAX_IDENTIFIER_LENGTH, **kwargs)
 
     def to_internal_value(self, data: Any) -> str:
-        return normalize_digits(super().to_internal_value(data))
+        return DASH_PATTERN.sub("-", normalize_digits(super().to_internal_value(data)))
 
 
 class AgeSerializer(serializers.Serializer):
@@ -115,10 +117,8 @@ class UpdatePatientSerializer(serializers.Serializer):
     )
     abha = AbhaField(allow_blank=True, allow_null=True, required=False)
     org_patient_id = OrgPatientIdField()
-    address = serializers.CharField(max_length=MAX_REASON_LENGTH, allow_blank=True, required=False)
-    allergies = serializers.CharField(
-        max_length=MAX_REASON_LENGTH, allow_blank=True, required=False
-    )
+    address = TextField(max_length=MAX_REASON_LENGTH, allow_blank=True, required=False)
+    allergies = TextField(max_length=MAX_REASON_LENGTH, allow_blank=True, required=False)
     allow_duplicate = serializers.BooleanField(
         required=False, help_text="Overrides the 409 `possible_duplicate`."
     )

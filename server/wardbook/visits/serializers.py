@@ -5,6 +5,7 @@ from rest_framework import serializers
 from wardbook.accounts.models import Role
 from wardbook.adt.models import TransferRequest
 from wardbook.clinical.serializers.vitals import VITALS_STATUS_FIELDS, VitalsStatusMixin
+from wardbook.core.fields import TextField
 from wardbook.core.limits import MAX_REASON_LENGTH
 from wardbook.dashboard.selectors.chart_headers import get_chart_header
 from wardbook.ot_cases.models import OtCase
@@ -125,7 +126,7 @@ class VisitSerializer(VitalsStatusMixin, VisitSummarySerializer):
 
 
 class UpdateClinicalDetailsSerializer(serializers.Serializer):
-    diagnosis = serializers.CharField(max_length=MAX_REASON_LENGTH, allow_blank=True)
+    diagnosis = TextField(max_length=MAX_REASON_LENGTH, allow_blank=True)
     is_mlc = serializers.BooleanField()
     spo2_scale = serializers.ChoiceField(Spo2Scale.choices)
     is_news2_excluded = serializers.BooleanField()

@@ -79,6 +79,10 @@ def test_a_code_keeps_its_leading_zeros(monkeypatch):
     assert verify_code("000 042").status_code == 200
 
 
+def test_a_code_pasted_with_direction_marks_is_accepted():
+    assert verify_code(f"\u202a{receive_code()}\u202c").status_code == 200
+
+
 def test_an_incomplete_code_is_a_field_error():
     assert get_field_error_codes(verify_code("123")) == {"code": "invalid_code"}
 

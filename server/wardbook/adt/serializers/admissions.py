@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from wardbook.adt.serializers.care_teams import CareTeamSerializer
-from wardbook.core.fields import MoneyField
+from wardbook.core.fields import MoneyField, TextField
 from wardbook.core.limits import MAX_NOTE_LENGTH
 from wardbook.core.serializers import ClientIdSerializer
 from wardbook.facilities.scoping import FacilityRelatedField
@@ -12,9 +12,7 @@ from wardbook.wards.models import Bed
 class AdmitPatientSerializer(ClientIdSerializer, CareTeamSerializer):
     patient_id = FacilityRelatedField(source="patient", queryset=Patient.objects.all())
     bed_id = FacilityRelatedField(source="bed", queryset=Bed.objects.all())
-    admitting_complaint = serializers.CharField(
-        max_length=MAX_NOTE_LENGTH, allow_blank=True, required=False
-    )
+    admitting_complaint = TextField(max_length=MAX_NOTE_LENGTH, allow_blank=True, required=False)
     admitted_at = serializers.DateTimeField(allow_null=True, required=False)
     is_mlc = serializers.BooleanField(required=False)
     daily_rate_override = MoneyField(allow_null=True, required=False)

@@ -177,10 +177,11 @@ def test_only_an_urgent_request_raises_an_alert(doctor, urgency, expected_alert_
     assert publish_alert.call_count == expected_alert_count
 
 
-def test_rejection_needs_a_reason(doctor, clerk):
+@pytest.mark.parametrize("reason", ["  ", "\N{ZERO WIDTH SPACE}"])
+def test_rejection_needs_a_reason(doctor, clerk, reason):
     url = create_transfer_url(doctor, create_visit(doctor))
 
-    response = create_client(clerk).post(f"{url}/reject", {"reason": "  "})
+    response = create_client(clerk).post(f"{url}/reject", {"reason": reason})
 
     assert get_field_error_codes(response) == {"reason": "blank"}
 

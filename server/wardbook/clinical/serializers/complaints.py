@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from wardbook.clinical.models import Complaint
+from wardbook.core.fields import TextField
 from wardbook.core.limits import MAX_NOTE_LENGTH
 from wardbook.core.serializers import ClientIdSerializer
 
@@ -22,5 +23,5 @@ class ComplaintSerializer(serializers.ModelSerializer):
 
 
 class AddComplaintSerializer(ClientIdSerializer):
-    text = serializers.CharField(max_length=MAX_NOTE_LENGTH)
+    text = TextField(max_length=MAX_NOTE_LENGTH)
     onset = serializers.DateField(allow_null=True, required=False)

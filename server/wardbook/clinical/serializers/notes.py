@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from wardbook.clinical.models import ClinicalNote, NoteKind, NoteRevision
+from wardbook.core.fields import TextField
 from wardbook.core.limits import MAX_NOTE_LENGTH
 from wardbook.core.serializers import ClientIdSerializer
 
@@ -42,7 +43,7 @@ class ClinicalNoteSerializer(serializers.ModelSerializer):
 
 
 class EditNoteSerializer(serializers.Serializer):
-    text = serializers.CharField(max_length=MAX_NOTE_LENGTH)
+    text = TextField(max_length=MAX_NOTE_LENGTH)
 
 
 class AddNoteSerializer(ClientIdSerializer, EditNoteSerializer):

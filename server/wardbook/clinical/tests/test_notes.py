@@ -82,6 +82,7 @@ def test_note_synced_after_a_discharge_is_stored(doctor, nurse, visit):
     ("overrides", "expected_codes"),
     [
         ({"text": " \n "}, {"text": "blank"}),
+        ({"text": "\u200e\n"}, {"text": "blank"}),
         ({"text": "x" * 10_001}, {"text": "max_length"}),
         ({"kind": "unknown"}, {"kind": "invalid_choice"}),
         ({"written_at": parse_ist("2027-03-02 12:06")}, {"written_at": "time_in_future"}),

@@ -15,6 +15,7 @@ from wardbook.core.text import normalize_mobile
         "919876543210",
         "९८७६५४३२१०",
         "\u202a98765\u00a043210\u202c",
+        "+91 \u200e98765 \u200e43210",
     ],
 )
 def test_mobile_formats_are_equivalent(text):
@@ -26,7 +27,9 @@ def test_invalid_mobile_is_rejected(text):
     assert normalize_mobile(text) is None
 
 
-@pytest.mark.parametrize("text", ["125000", "1,25,000", "₹ 125,000.00", "Rs. 1,25,000/-", "१२५०००"])
+@pytest.mark.parametrize(
+    "text", ["125000", "1,25,000", "₹ 125,000.00", "Rs. 1,25,000/-", "१२५०००", "\u200e₹1,25,000"]
+)
 def test_amount_formats_are_equivalent(text):
     assert MoneyField().run_validation(text) == Decimal("125000.00")
 

@@ -33,11 +33,16 @@ def test_registration_is_audited(clerk):
         ("mobile", "९८७६५४३२१०", "9876543210"),
         ("abha", "91-1234-5678-9012", "91123456789012"),
         ("abha", " 91 1234 5678 9012 ", "91123456789012"),
+        ("abha", "\u202a91-1234-5678-9012\u202c", "91123456789012"),
         ("abha", "", None),
         ("org_patient_id", "  ip/27-4 ", "ip/27-4"),
+        ("org_patient_id", "\ufeffIP\N{NON-BREAKING HYPHEN}7\u200d", "IP-7"),
         ("name", "  Sunita \n Patil ", "Sunita Patil"),
+        ("name", "\u2068Sunita \u200b Patil\u2069", "Sunita Patil"),
+        ("name", "बोर्\N{ZERO WIDTH JOINER}हाडे", "बोर्\N{ZERO WIDTH JOINER}हाडे"),
         ("age_years", " ५२ ", 52),
         ("allergies", "Penicillin", "Penicillin"),
+        ("allergies", "\u200e", ""),
         ("address", "12 MG Road, Pune", "12 MG Road, Pune"),
     ],
 )
@@ -51,6 +56,7 @@ def test_typed_value_is_stored_normalized(clerk, field_name, typed_value, expect
     ("field_name", "value", "expected_code"),
     [
         ("name", "   ", "blank"),
+        ("name", "\u200b \u200d\u3164", "blank"),
         ("name", "a" * 201, "max_length"),
         ("name", "a\0b", "null_characters_not_allowed"),
         ("sex", "x", "invalid_choice"),
@@ -124,6 +130,14 @@ def test_same_mobile_and_name_warns_with_the_match(clerk, name):
 
     assert get_error(response) == (409, "possible_duplicate")
     assert response.json()["params"] == {"patient_id": first_patient["id"]}
+
+
+def test_name_that_differs_only_by_a_joiner_is_a_duplicate(clerk):
+    post_patient(clerk, name="लक्ष्मी")
+
+    response = post_patient(clerk, name="लक्ष्\N{ZERO WIDTH JOINER}मी")
+
+    assert get_error(response) == (409, "possible_duplicate")
 
 
 def test_duplicate_warning_can_be_overridden(clerk):
