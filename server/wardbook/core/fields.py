@@ -1,7 +1,7 @@
 """Serializer fields that hold the input rules shared by several apps."""
 
 import re
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 from typing import Any
 
@@ -17,6 +17,7 @@ from wardbook.core.text import (
 )
 
 SUPPORTED_YEARS = range(2000, 2100)
+DATE_ONLY_PATTERN = re.compile(r"[\d-]+")
 CURRENCY_MARKER_PATTERN = re.compile(r"^(₹|rs\.?|inr)\s*|\s*/-$", re.IGNORECASE)
 GROUPED_AMOUNT_PATTERN = re.compile(r"\d{1,3}(,\d{2,3})*,\d{3}(\.\d*)?")
 
@@ -66,6 +67,15 @@ class TotalAmountField(serializers.DecimalField):
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_digits=20, decimal_places=2, **kwargs)
+
+
+class TimestampField(serializers.DateTimeField):
+    """A time in a request. Rejects a date alone, which the base class would read as midnight."""
+
+    def to_internal_value(self, value: Any) -> datetime:
+        if DATE_ONLY_PATTERN.fullmatch(str(value)):
+            self.fail("invalid", format="YYYY-MM-DDThh:mm:ss+HH:MM")
+        return super().to_internal_value(value)
 
 
 class FilterDateField(serializers.DateField):

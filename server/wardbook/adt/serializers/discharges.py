@@ -1,12 +1,12 @@
 from rest_framework import serializers
 
-from wardbook.core.fields import TextField, TotalAmountField
+from wardbook.core.fields import TextField, TimestampField, TotalAmountField
 from wardbook.core.limits import MAX_NOTE_LENGTH
 from wardbook.visits.models import DischargeType
 
 
 class DischargeTimeSerializer(serializers.Serializer):
-    discharged_at = serializers.DateTimeField(allow_null=True, required=False)
+    discharged_at = TimestampField(allow_null=True, required=False)
 
 
 class DischargePatientSerializer(DischargeTimeSerializer):

@@ -191,6 +191,23 @@ def test_discharge_time_must_lie_within_the_stay(
     assert get_field_error_codes(response) == {"discharged_at": expected_code}
 
 
+@pytest.mark.parametrize("discharged_at", ["2027-03-02T00:30", "2027-03-01T19:00:00Z"])
+def test_discharge_time_is_indian_unless_it_has_an_offset(doctor, discharged_at):
+    visit = create_visit(doctor, admitted_at=parse_ist("2027-03-01 10:00"))
+
+    response = post_discharge(doctor, visit, discharged_at=discharged_at)
+
+    assert response.json()["discharged_at"] == "2027-03-02T00:30:00+05:30"
+
+
+def test_discharge_date_without_a_time_is_refused(doctor):
+    visit = create_visit(doctor, admitted_at=parse_ist("2027-03-01 10:00"))
+
+    response = post_discharge(doctor, visit, discharged_at="2027-03-02")
+
+    assert get_field_error_codes(response) == {"discharged_at": "invalid"}
+
+
 def test_discharge_cannot_precede_the_last_transfer(doctor, time_machine):
     time_machine.move_to(parse_ist("2027-03-04 10:00"))
     visit = create_visit(doctor, admitted_at=parse_ist("2027-03-02 10:00"))

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from wardbook.clinical.models import ClinicalNote, NoteKind, NoteRevision
-from wardbook.core.fields import TextField
+from wardbook.core.fields import TextField, TimestampField
 from wardbook.core.limits import MAX_NOTE_LENGTH
 from wardbook.core.serializers import ClientIdSerializer
 
@@ -48,5 +48,5 @@ class EditNoteSerializer(serializers.Serializer):
 
 class AddNoteSerializer(ClientIdSerializer, EditNoteSerializer):
     kind = serializers.ChoiceField(NoteKind.choices, required=False)
-    written_at = serializers.DateTimeField(allow_null=True, required=False)
+    written_at = TimestampField(allow_null=True, required=False)
     corrects_note_id = serializers.UUIDField(allow_null=True, required=False)

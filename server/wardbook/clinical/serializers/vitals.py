@@ -17,6 +17,7 @@ from wardbook.clinical.models import (
 from wardbook.clinical.rules import VITALS_RULES
 from wardbook.clinical.scoring import NEWS2_PARAMETERS, assess_entry
 from wardbook.core.errors import InvalidFieldError
+from wardbook.core.fields import TimestampField
 from wardbook.core.serializers import ClientIdSerializer
 from wardbook.facilities.scoping import ChartFieldsMixin
 from wardbook.visits.models import Spo2Scale, Visit
@@ -160,7 +161,7 @@ class CelsiusField(serializers.DecimalField):
 
 
 class RecordVitalsSerializer(ClientIdSerializer):
-    taken_at = serializers.DateTimeField(allow_null=True, required=False)
+    taken_at = TimestampField(allow_null=True, required=False)
     pulse = serializers.IntegerField(**build_measurement_options("pulse"))
     sys_bp = serializers.IntegerField(**build_measurement_options("sys_bp"))
     dia_bp = serializers.IntegerField(**build_measurement_options("dia_bp"))
