@@ -10,7 +10,10 @@ from django.utils import timezone
 from wardbook.adt.services.discharges import cancel_open_requests, require_no_ot_case_in_progress
 from wardbook.audit.services import record_audit_event
 from wardbook.billing.services.bed_days import reconcile_bed_day_charges
-from wardbook.billing.services.charges import restore_reduced_discounts
+from wardbook.billing.services.charges import (
+    restore_manual_service_dates,
+    restore_reduced_discounts,
+)
 from wardbook.core.errors import ConflictError, require_status
 from wardbook.core.events import VISIT_RESOURCES, Resource, publish_change
 from wardbook.core.models import update_row
@@ -86,6 +89,7 @@ def reopen_discharge(
     )
     reconcile_bed_day_charges(visit)
     restore_reduced_discounts(visit)
+    restore_manual_service_dates(visit)
     publish_change(actor.facility_id, VISIT_RESOURCES, visit_id=visit.id)
     return visit
 

@@ -12,6 +12,7 @@ from wardbook.audit.services import record_audit_event
 from wardbook.billing.models import ChargeLine
 from wardbook.billing.selectors import calculate_total_amount, list_charge_lines
 from wardbook.billing.services.bed_days import reconcile_bed_day_charges
+from wardbook.billing.services.charges import clamp_manual_service_dates
 from wardbook.core.errors import ConflictError, InvalidFieldError
 from wardbook.core.events import Resource, publish_change
 from wardbook.core.models import update_row
@@ -59,6 +60,7 @@ def discharge_patient(
     )
     cancel_open_requests(actor, visit)
     reconcile_bed_day_charges(visit)
+    clamp_manual_service_dates(visit, ended_at)
     if expected_total_amount is not None:
         require_total_amount(visit, expected_total_amount)
 
@@ -87,6 +89,7 @@ def preview_discharge_charges(
     ended_at = resolve_discharge_time(visit, discharged_at)
     visit.bed_assignments.filter(ended_at=None).update(ended_at=ended_at)
     reconcile_bed_day_charges(visit)
+    clamp_manual_service_dates(visit, ended_at)
     lines = list_charge_lines(visit)
     transaction.set_rollback(True)
     return lines

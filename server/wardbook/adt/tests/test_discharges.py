@@ -17,6 +17,7 @@ from testing.stays import get_charges, post_discharge
 from testing.times import parse_ist
 from testing.transfers import post_transfer
 from wardbook.audit.models import AuditEvent
+from wardbook.billing.services.manual_charges import add_charge
 
 
 def get_preview(staff, visit, **query):
@@ -159,6 +160,15 @@ def test_preview_total_equals_the_stored_total(
     post_discharge(doctor, visit, discharge_type="death", **time_field)
 
     assert preview["total_amount"] == get_total_amount(doctor, visit) == expected_total_amount
+
+
+def test_preview_dates_no_line_after_the_discharge(admin, doctor):
+    visit = create_visit(doctor, admitted_at=parse_ist("2027-03-01 10:00"))
+    add_charge(admin, visit.id, description="ECG", amount=300)
+
+    preview = get_preview(doctor, visit, discharged_at=parse_ist("2027-03-01 23:40")).json()
+
+    assert [line["service_date"] for line in preview["results"]] == ["2027-03-01"] * 2
 
 
 def test_preview_stores_nothing(doctor, time_machine):

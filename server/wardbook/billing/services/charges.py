@@ -1,7 +1,8 @@
 import uuid
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
 
+from django.db.models.functions import TruncDate
 from django.utils import timezone
 
 from wardbook.billing.models import ChargeLine, ChargeSource, PriceItem
@@ -42,6 +43,19 @@ def create_charge_line(
         ward_id=visit.ward_id,
         primary_doctor_id=visit.primary_doctor_id,
     )
+
+
+def clamp_manual_service_dates(visit: Visit, discharged_at: datetime) -> None:
+    """Give the date of `discharged_at` to the locked `visit`'s manual lines of later dates."""
+    discharge_date = timezone.localdate(discharged_at)
+    lines = visit.charge_lines.filter(source=ChargeSource.MANUAL, service_date__gt=discharge_date)
+    lines.update(service_date=discharge_date)
+
+
+def restore_manual_service_dates(visit: Visit) -> None:
+    """Give each manual line of the locked, reopened `visit` the date on which it was entered."""
+    lines = visit.charge_lines.filter(source=ChargeSource.MANUAL)
+    lines.update(service_date=TruncDate("created_at"))
 
 
 def reduce_excess_discounts(visit: Visit) -> None:

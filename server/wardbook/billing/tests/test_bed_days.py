@@ -36,6 +36,7 @@ def change_rate_at(time, admin, bed, daily_rate):
         pytest.param("2027-03-02 10:00", "2027-03-02 16:00", [1500], id="same date"),
         pytest.param("2027-03-02 23:50", "2027-03-03 00:10", [1500, 1500], id="across midnight"),
         pytest.param("2027-03-03 05:00", "2027-03-03 06:00", [1500], id="across midnight UTC"),
+        pytest.param("2027-03-02 10:00", "2027-03-03 00:00", [1500], id="up to midnight"),
     ],
 )
 def test_each_calendar_date_is_charged_once(doctor, admitted_at, discharged_at, expected_amounts):

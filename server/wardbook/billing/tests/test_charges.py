@@ -207,6 +207,29 @@ def test_late_charge_takes_the_date_of_discharge(admin, doctor):
     assert response.json()["service_date"] == "2027-03-02"
 
 
+def test_back_dated_discharge_gives_its_date_to_later_charges_and_discounts(admin, doctor):
+    visit = admit_at("2027-03-02 10:00", doctor)
+    with freeze_time("2027-03-02 11:00"):
+        post_charge(admin, visit, description="ECG", amount="300")
+    post_charge(admin, visit, description="Adrenaline", amount="900")
+    post_discount(admin, visit, "100")
+
+    discharge_at("2027-03-04 12:30", visit, discharged_at=parse_ist("2027-03-03 23:40"))
+
+    lines = visit.charge_lines.filter(source="manual")
+    assert {line.amount: line.service_date.day for line in lines} == {300: 2, 900: 3, -100: 3}
+
+
+def test_reopening_returns_a_charge_to_the_date_of_its_entry(admin, doctor):
+    visit = admit_at("2027-03-02 10:00", doctor)
+    post_charge(admin, visit, description="ECG", amount="300")
+    discharge_at("2027-03-04 12:00", visit, discharged_at=parse_ist("2027-03-02 18:00"))
+
+    reopen_discharge(admin, visit.id, reason="Wrong patient")
+
+    assert visit.charge_lines.get(source="manual").service_date.day == 4
+
+
 def test_cancelled_visit_takes_no_charge(admin, visit):
     cancel_admission(admin, visit.id, reason="Wrong patient")
 
