@@ -128,7 +128,11 @@ def lock_discharged_visit(facility_id: UUID, visit_id: UUID) -> Visit:
 
 def require_no_later_visit(visit: Visit) -> None:
     other_visits = visit.patient.visits.exclude(id=visit.id).exclude(status=VisitStatus.CANCELLED)
-    if other_visits.filter(admitted_at__gte=visit.admitted_at).exists():
+    # An earlier visit of zero length can have the same `admitted_at`.
+    later_visits = other_visits.filter(
+        admitted_at__gte=visit.admitted_at, created_at__gte=visit.created_at
+    )
+    if later_visits.exists():
         raise ConflictError("patient_has_later_visit", f"Visit {visit.id} is not the latest.")
 
 
@@ -154,7 +158,9 @@ def restore_bed(visit: Visit, *, fallback_bed: Bed | None) -> None:
 def is_bed_restorable(assignment: BedAssignment) -> bool:
     bed = assignment.bed
     other_assignments = bed.assignments.exclude(id=assignment.id).filter(is_cancelled=False)
-    was_held = other_assignments.filter(started_at__gte=assignment.started_at).exists()
+    was_held = other_assignments.filter(
+        started_at__gte=assignment.started_at, created_at__gte=assignment.created_at
+    ).exists()
     # An occupied bed cannot be blocked, so any block after the row was created follows its end.
     was_blocked = bed.last_blocked_at is not None and bed.last_blocked_at >= assignment.created_at
     return bed.active and bed.ward.active and not was_held and not was_blocked

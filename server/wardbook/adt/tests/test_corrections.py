@@ -6,11 +6,18 @@ from django.utils import timezone
 
 from testing.api import create_client, get_error
 from testing.concurrency import run_concurrently
-from testing.factories import BedFactory, PatientFactory, WardTypeFactory, create_visit
+from testing.factories import (
+    BedFactory,
+    PatientFactory,
+    StaffFactory,
+    WardTypeFactory,
+    create_visit,
+)
 from testing.invariants import assert_beds_match_active_visits
 from testing.stays import admit_at, create_discharged_visit, discharge_at, freeze_time
 from testing.times import parse_ist
 from testing.transfers import post_transfer
+from wardbook.adt.services.care_teams import change_care_team
 from wardbook.adt.services.discharges import discharge_patient
 from wardbook.audit.models import AuditEvent
 from wardbook.ot_cases.tests.support import create_started_case
@@ -184,6 +191,30 @@ def test_reopening_against_an_admission_to_its_bed_has_one_winner(facility, admi
 
     assert [get_error(response) for response in responses].count((409, "bed_unavailable")) == 1
     assert_beds_match_active_visits(facility.id)
+
+
+def test_reopening_keeps_past_bed_days_with_their_doctor(facility, admin, doctor):
+    visit = create_visit(doctor, admitted_at=parse_ist("2027-02-27 10:00"))
+    change_care_team(admin, visit.id, primary_doctor=StaffFactory(facility=facility, role="doctor"))
+    discharge_patient(
+        doctor, visit.id, discharge_type="routine", discharged_at=parse_ist("2027-02-27 18:00")
+    )
+
+    post_correction(admin, visit, "reopen")
+
+    lines = visit.charge_lines.filter(voided_at=None)
+    assert [line.primary_doctor for line in lines] == [doctor] * 4
+
+
+def test_earlier_visit_with_the_same_admission_time_does_not_prevent_reopening(admin, doctor):
+    admitted_at = parse_ist("2027-03-02 08:00")
+    earlier_visit = create_visit(doctor, admitted_at=admitted_at)
+    discharge_patient(doctor, earlier_visit.id, discharge_type="routine", discharged_at=admitted_at)
+    bed = mark_bed_free(admin, earlier_visit.bed)
+    visit = create_visit(doctor, patient=earlier_visit.patient, bed=bed, admitted_at=admitted_at)
+    discharge_patient(doctor, visit.id, discharge_type="routine")
+
+    assert get_error(post_correction(admin, visit, "reopen")) == (200, None)
 
 
 def test_reopening_is_refused_after_a_later_visit(admin, doctor):

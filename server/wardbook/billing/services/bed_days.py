@@ -27,7 +27,8 @@ class BedDayCharge:
 
 def post_first_bed_day_charges(visit: Visit, assignment: BedAssignment) -> None:
     """Bill a new `visit`, which has no bed-day lines and no assignment other than `assignment`."""
-    add_missing_lines(visit, calculate_bed_day_charges(visit, [assignment]), settled_dates=set())
+    expected_charges = calculate_bed_day_charges(visit, [assignment])
+    add_missing_lines(visit, expected_charges, settled_dates=set(), doctor_id_by_date={})
 
 
 def reconcile_bed_day_charges(visit: Visit) -> None:
@@ -39,8 +40,10 @@ def reconcile_bed_day_charges(visit: Visit) -> None:
     )
     expected_charges = calculate_bed_day_charges(visit, list(assignments))
     settled_dates = set()
+    doctor_id_by_date = {}
     has_voided_line = False
     for line in visit.charge_lines.filter(source=ChargeSource.BED_DAY):
+        doctor_id_by_date[line.service_date] = line.primary_doctor_id
         expected_charge = expected_charges.get(line.service_date)
         if line.voided_by_id:
             settled_dates.add(line.service_date)
@@ -52,16 +55,28 @@ def reconcile_bed_day_charges(visit: Visit) -> None:
             update_row(line, voided_at=timezone.now())
             has_voided_line = True
 
-    add_missing_lines(visit, expected_charges, settled_dates=settled_dates)
+    add_missing_lines(
+        visit, expected_charges, settled_dates=settled_dates, doctor_id_by_date=doctor_id_by_date
+    )
     if has_voided_line:
         reduce_excess_discounts(visit)
 
 
 def add_missing_lines(
-    visit: Visit, expected_charges: dict[date, BedDayCharge], *, settled_dates: set[date]
+    visit: Visit,
+    expected_charges: dict[date, BedDayCharge],
+    *,
+    settled_dates: set[date],
+    doctor_id_by_date: dict[date, UUID],
 ) -> None:
+    """A date that was posted before keeps its doctor from `doctor_id_by_date`."""
     ChargeLine.objects.bulk_create(
-        build_bed_day_line(visit, service_date, charge)
+        build_bed_day_line(
+            visit,
+            service_date,
+            charge,
+            doctor_id_by_date.get(service_date, visit.primary_doctor_id),
+        )
         for service_date, charge in expected_charges.items()
         if service_date not in settled_dates
     )
@@ -111,7 +126,9 @@ def get_daily_rate(
     return (started_rates[-1] if started_rates else type_rates[0]).daily_rate
 
 
-def build_bed_day_line(visit: Visit, service_date: date, charge: BedDayCharge) -> ChargeLine:
+def build_bed_day_line(
+    visit: Visit, service_date: date, charge: BedDayCharge, doctor_id: UUID
+) -> ChargeLine:
     bed = charge.assignment.bed
     return ChargeLine(
         facility_id=visit.facility_id,
@@ -122,5 +139,5 @@ def build_bed_day_line(visit: Visit, service_date: date, charge: BedDayCharge) -
         amount=charge.amount,
         service_date=service_date,
         ward_id=bed.ward_id,
-        primary_doctor_id=visit.primary_doctor_id,
+        primary_doctor_id=doctor_id,
     )
