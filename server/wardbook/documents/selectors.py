@@ -1,14 +1,37 @@
+from datetime import datetime
 from decimal import Decimal
 from typing import Any
 
+from django.utils import timezone
+
+from wardbook.audit.models import AuditEvent
 from wardbook.clinical.models import ClinicalNote, NoteKind, Vitals
 from wardbook.facilities.models import TemperatureUnit
 from wardbook.ot_cases.models import OtCaseStatus
+from wardbook.patients.age import Age, calculate_age
+from wardbook.patients.models import Patient
 from wardbook.visits.models import Visit
 
 # Progress and transfer notes are the ward's working record and stay in the chart.
 PRINTED_NOTE_KINDS = (NoteKind.PROCEDURE, NoteKind.DISCHARGE)
 PRINTED_MEASUREMENTS = ("pulse", "sys_bp", "temp_c", "spo2", "resp_rate")
+
+
+def calculate_printed_age(visit: Visit) -> Age:
+    """Return the age at discharge, so that a later reprint is the same."""
+    patient = visit.patient
+    reference_time = visit.discharged_at or timezone.now()
+    if patient.is_birth_date_estimated:
+        # On any date before its entry, a typed age would come out a year lower.
+        reference_time = max(reference_time, get_age_entry_time(patient))
+    return calculate_age(patient.birth_date, timezone.localdate(reference_time))
+
+
+def get_age_entry_time(patient: Patient) -> datetime:
+    age_edits = AuditEvent.objects.filter(
+        patient=patient, action="patient.updated", details__previous_values__has_key="birth_date"
+    )
+    return max((edit.created_at for edit in age_edits), default=patient.created_at)
 
 
 def get_clinical_summary(visit: Visit) -> dict[str, Any]:

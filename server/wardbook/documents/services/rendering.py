@@ -14,7 +14,7 @@ from wardbook.billing.models import ChargeLine, ChargeSource
 from wardbook.billing.selectors import calculate_total_amount, list_charge_lines
 from wardbook.billing.services.bed_days import post_due_bed_day_charges
 from wardbook.core.errors import require_status
-from wardbook.documents.selectors import get_clinical_summary
+from wardbook.documents.selectors import calculate_printed_age, get_clinical_summary
 from wardbook.documents.services.logo import read_logo_data_uri
 from wardbook.facilities.models import StaffProfile
 from wardbook.visits.models import Visit, VisitStatus
@@ -88,6 +88,7 @@ def render_document(
             "logo_data_uri": read_logo_data_uri(visit.facility),
             "visit": visit,
             "patient": visit.patient,
+            "age": calculate_printed_age(visit),
             "printed_by": actor,
             "printed_at": timezone.now(),
             **context,

@@ -1,10 +1,9 @@
 from datetime import datetime
 
 from django import template
-from django.utils import dateformat, timezone
+from django.utils import dateformat
 
-from wardbook.patients.age import calculate_age
-from wardbook.visits.models import Visit
+from wardbook.patients.age import Age
 
 register = template.Library()
 
@@ -21,9 +20,7 @@ def format_abha(abha: str) -> str:
 
 
 @register.filter
-def format_age_and_sex(visit: Visit) -> str:
-    """Return `64 years, male`, with the age at discharge, so that a later reprint is the same."""
-    reference_date = timezone.localdate(visit.discharged_at or timezone.now())
-    age = calculate_age(visit.patient.birth_date, reference_date)
+def format_age(age: Age) -> str:
+    """Return `64 years` or `1 day`."""
     unit = age.unit.removesuffix("s") if age.value == 1 else age.unit
-    return f"{age.value} {unit}, {visit.patient.sex}"
+    return f"{age.value} {unit}"

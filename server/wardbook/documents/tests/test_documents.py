@@ -11,6 +11,7 @@ from wardbook.adt.services.corrections import cancel_admission
 from wardbook.audit.models import AuditEvent
 from wardbook.billing.services.manual_charges import add_charge, void_charge
 from wardbook.core.models import update_row
+from wardbook.patients.services import register_patient, update_patient
 
 DOCUMENT_NAMES = ["discharge-summary", "statement", "wristband"]
 SCRIPT = "<script>alert(1)</script>"
@@ -113,6 +114,30 @@ def test_summary_of_a_death_is_titled_so(doctor):
     visit = create_three_day_stay(doctor, discharge_type="death")
 
     assert "<h1>Death summary</h1>" in get_html(doctor, visit, "discharge-summary")
+
+
+def test_reprint_has_the_age_at_discharge(doctor):
+    patient = register_patient(doctor, name="Asha Rao", sex="female", age_years=40)
+    visit = discharge_at("2027-03-04 10:00", create_visit(doctor, patient=patient))
+
+    with freeze_time("2029-06-01 10:00"):
+        assert "40 years, female" in get_html(doctor, visit, "discharge-summary")
+
+
+def test_age_typed_after_a_back_dated_stay_is_printed_as_typed(doctor):
+    patient = register_patient(doctor, name="Asha Rao", sex="female", age_years=40)
+    visit = create_visit(doctor, patient=patient, admitted_at=parse_ist("2027-03-01 22:00"))
+    discharge_at("2027-03-02 11:00", visit, discharged_at=parse_ist("2027-03-01 23:40"))
+
+    assert "40 years, female" in get_html(doctor, visit, "discharge-summary")
+
+
+def test_age_corrected_after_the_discharge_is_printed_as_typed(doctor):
+    visit = create_three_day_stay(doctor)
+
+    with freeze_time("2027-03-06 10:00"):
+        update_patient(doctor, visit.patient_id, age_years=64)
+        assert "64 years, female" in get_html(doctor, visit, "discharge-summary")
 
 
 def test_staff_role_gets_no_discharge_summary(clerk, doctor):

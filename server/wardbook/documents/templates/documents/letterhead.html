@@ -21,7 +21,7 @@
   <p class="patient-name">{{ patient.name }}</p>
   <dl class="details">
     <div><dt>Patient ID</dt><dd>{{ patient.org_patient_id }}</dd></div>
-    <div><dt>Age and sex</dt><dd>{{ visit|format_age_and_sex }}</dd></div>
+    <div><dt>Age and sex</dt><dd>{{ age|format_age }}, {{ patient.sex }}</dd></div>
     <div><dt>Doctor</dt><dd>{{ visit.primary_doctor.name }}</dd></div>
     <div><dt>Admitted</dt><dd>{{ visit.admitted_at|format_timestamp }}</dd></div>
     <div><dt>{% if visit.discharge_type == "death" %}Died{% else %}Discharged{% endif %}</dt><dd>{% if visit.discharged_at %}{{ visit.discharged_at|format_timestamp }}{% else %}Still admitted{% endif %}</dd></div>

@@ -16,7 +16,7 @@
   <img src="{{ qr_data_uri }}" alt="Patient QR code">
   <div>
     <p class="name{% if patient.name|length > 24 %} long-name{% endif %}">{{ patient.name }}</p>
-    <p><strong>ID {{ patient.org_patient_id }}</strong> · {{ visit|format_age_and_sex }}{% if patient.dob %} · Born {{ patient.dob|date:"j M Y" }}{% endif %}</p>
+    <p><strong>ID {{ patient.org_patient_id }}</strong> · {{ age|format_age }}, {{ patient.sex }}{% if patient.dob %} · Born {{ patient.dob|date:"j M Y" }}{% endif %}</p>
     {# A truncated list could be read as complete. #}
     {% if patient.allergies|length > 34 %}<p><strong>ALLERGIES: see chart</strong></p>
     {% elif patient.allergies %}<p><strong>ALLERGY: {{ patient.allergies }}</strong></p>
