@@ -311,6 +311,12 @@ paths:
       security:
       - jwtAuth: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Bed'
+          description: ''
         '201':
           content:
             application/json:
@@ -519,6 +525,12 @@ paths:
       security:
       - jwtAuth: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBedList'
+          description: ''
         '201':
           content:
             application/json:
@@ -1326,6 +1338,12 @@ paths:
       security:
       - jwtAuth: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OtRoom'
+          description: ''
         '201':
           content:
             application/json:
@@ -1729,6 +1747,12 @@ paths:
       security:
       - jwtAuth: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PriceItem'
+          description: ''
         '201':
           content:
             application/json:
@@ -2128,6 +2152,12 @@ paths:
       security:
       - jwtAuth: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Staff'
+          description: ''
         '201':
           content:
             application/json:
@@ -3691,11 +3721,17 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/SaveWardTypeRequest'
+              $ref: '#/components/schemas/CreateWardTypeRequest'
         required: true
       security:
       - jwtAuth: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WardType'
+          description: ''
         '201':
           content:
             application/json:
@@ -3825,6 +3861,12 @@ paths:
       security:
       - jwtAuth: []
       responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Ward'
+          description: ''
         '201':
           content:
             application/json:
@@ -4541,7 +4583,12 @@ components:
       - reason
     CreateBedRangeRequest:
       type: object
+      description: '`id` becomes the id of the first bed. A retry under it returns
+        the whole range.'
       properties:
+        id:
+          type: string
+          format: uuid
         ward_id:
           type: string
           format: uuid
@@ -4556,7 +4603,12 @@ components:
       - ward_id
     CreateBedRequest:
       type: object
+      description: Base of a create request that the client can retry under the same
+        `id`.
       properties:
+        id:
+          type: string
+          format: uuid
         ward_id:
           type: string
           format: uuid
@@ -4603,7 +4655,12 @@ components:
       - type
     CreateOtRoomRequest:
       type: object
+      description: Base of a create request that the client can retry under the same
+        `id`.
       properties:
+        id:
+          type: string
+          format: uuid
         name:
           type: string
           minLength: 1
@@ -4617,7 +4674,12 @@ components:
       - name
     CreatePriceItemRequest:
       type: object
+      description: Base of a create request that the client can retry under the same
+        `id`.
       properties:
+        id:
+          type: string
+          format: uuid
         code:
           type: string
           minLength: 1
@@ -4684,7 +4746,12 @@ components:
       - visit_id
     CreateWardRequest:
       type: object
+      description: Base of a create request that the client can retry under the same
+        `id`.
       properties:
+        id:
+          type: string
+          format: uuid
         name:
           type: string
           minLength: 1
@@ -4695,6 +4762,37 @@ components:
       required:
       - name
       - ward_type_id
+    CreateWardTypeRequest:
+      type: object
+      description: Base of a create request that the client can retry under the same
+        `id`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        kind:
+          enum:
+          - general
+          - icu
+          - ventilator
+          type: string
+        daily_rate:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
+        vitals_interval_hours:
+          type: integer
+          maximum: 24
+          minimum: 1
+          nullable: true
+      required:
+      - daily_rate
+      - kind
+      - name
     Dashboard:
       type: object
       properties:
@@ -5078,7 +5176,12 @@ components:
       - status
     InviteStaffRequest:
       type: object
+      description: Base of a create request that the client can retry under the same
+        `id`.
       properties:
+        id:
+          type: string
+          format: uuid
         name:
           type: string
           minLength: 1
@@ -6551,32 +6654,6 @@ components:
           description: Present if the score is older than last_vitals_at.
       required:
       - flags
-    SaveWardTypeRequest:
-      type: object
-      properties:
-        name:
-          type: string
-          minLength: 1
-          maxLength: 200
-        kind:
-          enum:
-          - general
-          - icu
-          - ventilator
-          type: string
-        daily_rate:
-          type: string
-          format: decimal
-          pattern: ^-?\d{0,18}(?:\.\d{0,2})?$
-        vitals_interval_hours:
-          type: integer
-          maximum: 24
-          minimum: 1
-          nullable: true
-      required:
-      - daily_rate
-      - kind
-      - name
     ScheduleOtCaseRequest:
       type: object
       properties:

@@ -69,7 +69,7 @@ class StaffProfile(FacilityModel):
 
 
 class AuthoredModel(FacilityModel):
-    """A row whose `id` the client can generate. See `FacilityViewSet.create_idempotently`."""
+    """A row whose creation only its author can retry. See `FacilityViewSet.create_idempotently`."""
 
     author = models.ForeignKey(StaffProfile, models.PROTECT, related_name="+", db_index=False)
 

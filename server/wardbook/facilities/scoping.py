@@ -15,10 +15,10 @@ from rest_framework.viewsets import GenericViewSet
 
 from wardbook.core.errors import ConflictError
 from wardbook.core.serializers import ClientIdSerializer, validate_input
-from wardbook.facilities.models import AuthoredModel, StaffProfile
+from wardbook.facilities.models import AuthoredModel, FacilityModel, StaffProfile
 from wardbook.facilities.roles import Permission, has_permission
 
-Row = TypeVar("Row", bound=AuthoredModel)
+Row = TypeVar("Row", bound=FacilityModel)
 
 # Every role reads the rows of Facility setup, and only an admin writes them.
 SETUP_PERMISSIONS = {
@@ -38,6 +38,13 @@ def get_shared_serializer(
     The instance holds no row and no request. Call only its `to_representation`.
     """
     return serializer_class(context={"can_read_chart": can_read_chart})
+
+
+def can_retry_creation(actor: StaffProfile, row: FacilityModel) -> bool:
+    """A set-up row or a staff profile has no author, so only its facility has to match."""
+    if isinstance(row, AuthoredModel):
+        return row.author_id == actor.id
+    return row.facility_id == actor.facility_id
 
 
 class FacilityViewSet(GenericViewSet):
@@ -101,7 +108,7 @@ class FacilityViewSet(GenericViewSet):
             stored_row = model._default_manager.filter(id=row_id).first()
             if stored_row is None:
                 raise
-        if stored_row.author_id != self.actor.id:
+        if not can_retry_creation(self.actor, stored_row):
             raise ConflictError("id_conflict", f"The id {row_id} is already in use.")
         return stored_row, status.HTTP_200_OK
 

@@ -40,7 +40,7 @@ class StaffDetailsSerializer(serializers.Serializer):
     is_clinician = serializers.BooleanField(required=False)
 
 
-class InviteStaffSerializer(StaffDetailsSerializer):
+class InviteStaffSerializer(ClientIdSerializer, StaffDetailsSerializer):
     mobile = MobileField()
 
 

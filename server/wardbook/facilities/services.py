@@ -65,6 +65,7 @@ def invite_staff(
     mobile: str,
     name: str,
     role: str,
+    id: uuid.UUID | None = None,
     registration_no: str = "",
     is_clinician: bool = False,
 ) -> StaffProfile:
@@ -73,6 +74,7 @@ def invite_staff(
         facility=actor.facility,
         user=user,
         defaults={
+            "id": id or uuid.uuid4(),
             "name": name,
             "role": role,
             "registration_no": registration_no,

@@ -103,10 +103,14 @@ class StaffViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):
         "partial_update": Permission.MANAGE_STAFF,
     }
 
-    @extend_schema(request=InviteStaffSerializer)
+    @extend_schema(
+        request=InviteStaffSerializer, responses={200: StaffSerializer, 201: StaffSerializer}
+    )
     def create(self, request: Request) -> Response:
-        staff = invite_staff(self.actor, **self.parse_body(InviteStaffSerializer))
-        return self.build_response(staff, status.HTTP_201_CREATED)
+        staff, status_code = self.create_idempotently(
+            StaffProfile, lambda: invite_staff(self.actor, **self.parse_body(InviteStaffSerializer))
+        )
+        return self.build_response(staff, status_code)
 
     @extend_schema(request=UpdateStaffSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:

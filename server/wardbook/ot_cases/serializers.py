@@ -33,12 +33,16 @@ class OtRoomSerializer(serializers.ModelSerializer):
         )
 
 
-class CreateOtRoomSerializer(serializers.Serializer):
+class SaveOtRoomSerializer(serializers.Serializer):
     name = NameField()
     hourly_rate = MoneyField()
 
 
-class UpdateOtRoomSerializer(CreateOtRoomSerializer):
+class CreateOtRoomSerializer(ClientIdSerializer, SaveOtRoomSerializer):
+    pass
+
+
+class UpdateOtRoomSerializer(SaveOtRoomSerializer):
     active = serializers.BooleanField()
 
 

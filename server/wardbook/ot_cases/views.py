@@ -2,7 +2,6 @@ from uuid import UUID
 
 from django.db.models import Prefetch
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.decorators import action
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
@@ -51,10 +50,14 @@ class OtRoomViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):
         "unblock_room": Permission.CHANGE_BED_STATUS,
     }
 
-    @extend_schema(request=CreateOtRoomSerializer)
+    @extend_schema(
+        request=CreateOtRoomSerializer, responses={200: OtRoomSerializer, 201: OtRoomSerializer}
+    )
     def create(self, request: Request) -> Response:
-        ot_room = create_ot_room(self.actor, **self.parse_body(CreateOtRoomSerializer))
-        return self.build_response(ot_room, status.HTTP_201_CREATED)
+        ot_room, status_code = self.create_idempotently(
+            OtRoom, lambda: create_ot_room(self.actor, **self.parse_body(CreateOtRoomSerializer))
+        )
+        return self.build_response(ot_room, status_code)
 
     @extend_schema(request=UpdateOtRoomSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:

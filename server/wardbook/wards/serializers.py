@@ -2,6 +2,7 @@ from rest_framework import serializers
 
 from wardbook.core.fields import MoneyField, NameField
 from wardbook.core.limits import MAX_IDENTIFIER_LENGTH
+from wardbook.core.serializers import ClientIdSerializer
 from wardbook.facilities.scoping import FacilityRelatedField
 from wardbook.patients.models import Sex
 from wardbook.patients.serializers import AgeSerializer
@@ -46,6 +47,10 @@ class SaveWardTypeSerializer(serializers.Serializer):
     )
 
 
+class CreateWardTypeSerializer(ClientIdSerializer, SaveWardTypeSerializer):
+    pass
+
+
 class WardSerializer(serializers.ModelSerializer):
     ward_type = WardTypeSerializer()
     bed_count = serializers.IntegerField(help_text="The number of active beds.")
@@ -63,12 +68,16 @@ class WardSerializer(serializers.ModelSerializer):
         )
 
 
-class CreateWardSerializer(serializers.Serializer):
+class SaveWardSerializer(serializers.Serializer):
     name = NameField()
     ward_type_id = FacilityRelatedField(source="ward_type", queryset=WardType.objects.all())
 
 
-class UpdateWardSerializer(CreateWardSerializer):
+class CreateWardSerializer(ClientIdSerializer, SaveWardSerializer):
+    pass
+
+
+class UpdateWardSerializer(SaveWardSerializer):
     active = serializers.BooleanField()
 
 
@@ -96,12 +105,14 @@ class BedSerializer(serializers.Serializer):
     occupant = BedOccupantSerializer(allow_null=True)
 
 
-class CreateBedSerializer(serializers.Serializer):
+class CreateBedSerializer(ClientIdSerializer):
     ward_id = FacilityRelatedField(source="ward", queryset=Ward.objects.all())
     label = NameField(max_length=MAX_IDENTIFIER_LENGTH)  # type: ignore[assignment]
 
 
-class CreateBedRangeSerializer(serializers.Serializer):
+class CreateBedRangeSerializer(ClientIdSerializer):
+    """`id` becomes the id of the first bed. A retry under it returns the whole range."""
+
     ward_id = FacilityRelatedField(source="ward", queryset=Ward.objects.all())
     labels = serializers.ListField(
         child=NameField(max_length=MAX_IDENTIFIER_LENGTH), allow_empty=False

@@ -20,6 +20,7 @@ from wardbook.wards.serializers import (
     CreateBedRangeSerializer,
     CreateBedSerializer,
     CreateWardSerializer,
+    CreateWardTypeSerializer,
     SaveWardTypeSerializer,
     UpdateBedSerializer,
     UpdateWardSerializer,
@@ -29,10 +30,12 @@ from wardbook.wards.serializers import (
 )
 from wardbook.wards.services.bed_status import block_bed, mark_bed_free, unblock_bed
 from wardbook.wards.services.setup import (
+    MAX_BEDS_PER_RANGE,
     create_bed_range,
     create_beds,
     create_ward,
     create_ward_type,
+    derive_bed_ids,
     update_bed,
     update_ward,
     update_ward_type,
@@ -45,10 +48,16 @@ class WardTypeViewSet(ListModelMixin, FacilityViewSet):
     pagination_class = SinglePagePagination
     required_permissions = SETUP_PERMISSIONS
 
-    @extend_schema(request=SaveWardTypeSerializer)
+    @extend_schema(
+        request=CreateWardTypeSerializer,
+        responses={200: WardTypeSerializer, 201: WardTypeSerializer},
+    )
     def create(self, request: Request) -> Response:
-        ward_type = create_ward_type(self.actor, **self.parse_body(SaveWardTypeSerializer))
-        return self.build_response(ward_type, status.HTTP_201_CREATED)
+        ward_type, status_code = self.create_idempotently(
+            WardType,
+            lambda: create_ward_type(self.actor, **self.parse_body(CreateWardTypeSerializer)),
+        )
+        return self.build_response(ward_type, status_code)
 
     @extend_schema(responses=WardTypeDetailSerializer)
     def retrieve(self, request: Request, pk: UUID) -> Response:
@@ -72,10 +81,14 @@ class WardViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):
     pagination_class = SinglePagePagination
     required_permissions = SETUP_PERMISSIONS
 
-    @extend_schema(request=CreateWardSerializer)
+    @extend_schema(
+        request=CreateWardSerializer, responses={200: WardSerializer, 201: WardSerializer}
+    )
     def create(self, request: Request) -> Response:
-        ward = create_ward(self.actor, **self.parse_body(CreateWardSerializer))
-        return self.build_response(self.get_queryset().get(id=ward.id), status.HTTP_201_CREATED)
+        ward, status_code = self.create_idempotently(
+            Ward, lambda: create_ward(self.actor, **self.parse_body(CreateWardSerializer))
+        )
+        return self.build_response(self.get_queryset().get(id=ward.id), status_code)
 
     @extend_schema(request=UpdateWardSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:
@@ -103,21 +116,29 @@ class BedViewSet(FacilityViewSet):
     def retrieve(self, request: Request, pk: UUID) -> Response:
         return self.build_bed_response(self.get_object())
 
-    @extend_schema(request=CreateBedSerializer)
+    @extend_schema(request=CreateBedSerializer, responses={200: BedSerializer, 201: BedSerializer})
     def create(self, request: Request) -> Response:
-        body = self.parse_body(CreateBedSerializer)
-        [bed] = create_beds(self.actor, ward=body["ward"], labels=[body["label"]])
-        return self.build_bed_response(bed, status.HTTP_201_CREATED)
+        def create_bed() -> Bed:
+            body = self.parse_body(CreateBedSerializer)
+            [bed] = create_beds(self.actor, labels=[body.pop("label")], **body)
+            return bed
+
+        return self.build_bed_response(*self.create_idempotently(Bed, create_bed))
 
     @extend_schema(
-        request=CreateBedRangeSerializer, responses={201: BedSerializer(many=True)}, filters=False
+        request=CreateBedRangeSerializer,
+        responses={200: BedSerializer(many=True), 201: BedSerializer(many=True)},
+        filters=False,
     )
     @action(detail=False, methods=["post"], url_path="range")
     def create_bed_range(self, request: Request) -> Response:
-        new_beds = create_bed_range(self.actor, **self.parse_body(CreateBedRangeSerializer))
-        beds = self.get_queryset().filter(id__in=[bed.id for bed in new_beds])
+        first_bed, status_code = self.create_idempotently(
+            Bed,
+            lambda: create_bed_range(self.actor, **self.parse_body(CreateBedRangeSerializer))[0],
+        )
+        beds = self.get_queryset().filter(id__in=derive_bed_ids(first_bed.id, MAX_BEDS_PER_RANGE))
         response = self.get_paginated_response(list_bed_rows(self.actor, beds))
-        response.status_code = status.HTTP_201_CREATED
+        response.status_code = status_code
         return response
 
     @extend_schema(request=UpdateBedSerializer)

@@ -1,3 +1,4 @@
+import uuid
 from decimal import Decimal
 
 from django.db import transaction
@@ -11,11 +12,22 @@ from wardbook.facilities.models import StaffProfile
 
 @transaction.atomic
 def create_price_item(
-    actor: StaffProfile, *, code: str, name: str, amount: Decimal, category: str
+    actor: StaffProfile,
+    *,
+    code: str,
+    name: str,
+    amount: Decimal,
+    category: str,
+    id: uuid.UUID | None = None,
 ) -> PriceItem:
     with map_constraint_errors(build_price_item_errors()):
         price_item = PriceItem.objects.create(
-            facility=actor.facility, code=code, name=name, amount=amount, category=category
+            id=id or uuid.uuid4(),
+            facility=actor.facility,
+            code=code,
+            name=name,
+            amount=amount,
+            category=category,
         )
     record_audit_event(actor, "price_item.created", price_item, name=name, amount=amount)
     return price_item

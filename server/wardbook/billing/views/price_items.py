@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.mixins import ListModelMixin, RetrieveModelMixin
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -23,10 +22,16 @@ class PriceItemViewSet(ListModelMixin, RetrieveModelMixin, FacilityViewSet):
     pagination_class = SinglePagePagination
     required_permissions = SETUP_PERMISSIONS
 
-    @extend_schema(request=CreatePriceItemSerializer)
+    @extend_schema(
+        request=CreatePriceItemSerializer,
+        responses={200: PriceItemSerializer, 201: PriceItemSerializer},
+    )
     def create(self, request: Request) -> Response:
-        price_item = create_price_item(self.actor, **self.parse_body(CreatePriceItemSerializer))
-        return self.build_response(price_item, status.HTTP_201_CREATED)
+        price_item, status_code = self.create_idempotently(
+            PriceItem,
+            lambda: create_price_item(self.actor, **self.parse_body(CreatePriceItemSerializer)),
+        )
+        return self.build_response(price_item, status_code)
 
     @extend_schema(request=UpdatePriceItemSerializer)
     def partial_update(self, request: Request, pk: UUID) -> Response:

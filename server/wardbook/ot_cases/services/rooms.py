@@ -1,3 +1,4 @@
+import uuid
 from decimal import Decimal
 from typing import Any
 
@@ -18,9 +19,13 @@ from wardbook.ot_cases.models import HOLDS_SLOT, OtRoom, OtRoomStatus
 
 
 @transaction.atomic
-def create_ot_room(actor: StaffProfile, *, name: str, hourly_rate: Decimal) -> OtRoom:
+def create_ot_room(
+    actor: StaffProfile, *, name: str, hourly_rate: Decimal, id: uuid.UUID | None = None
+) -> OtRoom:
     with map_constraint_errors(build_name_errors()):
-        ot_room = OtRoom.objects.create(facility=actor.facility, name=name, hourly_rate=hourly_rate)
+        ot_room = OtRoom.objects.create(
+            id=id or uuid.uuid4(), facility=actor.facility, name=name, hourly_rate=hourly_rate
+        )
     report_room_change(actor, "ot_room.created", ot_room, hourly_rate=hourly_rate)
     return ot_room
 

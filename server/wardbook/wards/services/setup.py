@@ -1,6 +1,7 @@
 """Creates and edits ward types, wards and beds. Rows are locked in that order."""
 
 import textwrap
+import uuid
 from collections import Counter
 from collections.abc import Sequence
 from decimal import Decimal
@@ -34,10 +35,12 @@ def create_ward_type(
     name: str,
     kind: str,
     daily_rate: Decimal,
+    id: uuid.UUID | None = None,
     vitals_interval_hours: int | None = None,
 ) -> WardType:
     with map_constraint_errors(build_duplicate_errors()):
         ward_type = WardType.objects.create(
+            id=id or uuid.uuid4(),
             facility=actor.facility,
             name=name,
             kind=kind,
@@ -74,9 +77,13 @@ def update_ward_type(actor: StaffProfile, ward_type: WardType, **values: object)
 
 
 @transaction.atomic
-def create_ward(actor: StaffProfile, *, name: str, ward_type: WardType) -> Ward:
+def create_ward(
+    actor: StaffProfile, *, name: str, ward_type: WardType, id: uuid.UUID | None = None
+) -> Ward:
     with map_constraint_errors(build_duplicate_errors()):
-        ward = Ward.objects.create(facility=actor.facility, name=name, ward_type=ward_type)
+        ward = Ward.objects.create(
+            id=id or uuid.uuid4(), facility=actor.facility, name=name, ward_type=ward_type
+        )
     record_audit_event(actor, "ward.created", ward, name=name)
     publish_change(actor.facility_id, [Resource.WARDS])
     return ward
@@ -102,12 +109,17 @@ def update_ward(actor: StaffProfile, ward: Ward, **values: object) -> Ward:
 
 
 @transaction.atomic
-def create_beds(actor: StaffProfile, *, ward: Ward, labels: Sequence[str]) -> list[Bed]:
+def create_beds(
+    actor: StaffProfile, *, ward: Ward, labels: Sequence[str], id: uuid.UUID | None = None
+) -> list[Bed]:
+    """`id` becomes the id of the first bed."""
+    bed_ids = derive_bed_ids(id or uuid.uuid4(), len(labels))
     # The lock keeps a new bed from escaping a concurrent `lock_unoccupied_beds` of its ward.
     ward = lock_row(ward)
     with map_constraint_errors(build_duplicate_errors()):
         beds = Bed.objects.bulk_create(
-            Bed(facility=actor.facility, ward=ward, label=label) for label in labels
+            Bed(id=bed_id, facility=actor.facility, ward=ward, label=label)
+            for bed_id, label in zip(bed_ids, labels, strict=True)
         )
     record_audit_event(actor, "ward.beds_added", ward, name=ward.name, count=len(beds))
     publish_bed_change(actor)
@@ -115,7 +127,9 @@ def create_beds(actor: StaffProfile, *, ward: Ward, labels: Sequence[str]) -> li
 
 
 @transaction.atomic
-def create_bed_range(actor: StaffProfile, *, ward: Ward, labels: Sequence[str]) -> list[Bed]:
+def create_bed_range(
+    actor: StaffProfile, *, ward: Ward, labels: Sequence[str], id: uuid.UUID | None = None
+) -> list[Bed]:
     """Create a bed for each of `labels`, or none."""
     if len(labels) > MAX_BEDS_PER_RANGE:
         raise InvalidFieldError(
@@ -125,7 +139,12 @@ def create_bed_range(actor: StaffProfile, *, ward: Ward, labels: Sequence[str]) 
             max_count=MAX_BEDS_PER_RANGE,
         )
     require_unused_labels(lock_row(ward), labels)
-    return create_beds(actor, ward=ward, labels=labels)
+    return create_beds(actor, ward=ward, labels=labels, id=id)
+
+
+def derive_bed_ids(first_id: uuid.UUID, bed_count: int) -> list[uuid.UUID]:
+    """The ids of a range follow from `first_id`, so that a retry finds all of its beds."""
+    return [first_id, *(uuid.uuid5(first_id, str(index)) for index in range(1, bed_count))]
 
 
 @transaction.atomic
