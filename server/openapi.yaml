@@ -6990,6 +6990,11 @@ components:
         target_ward_name:
           type: string
           nullable: true
+        target_bed_id:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
         target_bed_label:
           type: string
           nullable: true
@@ -7057,6 +7062,7 @@ components:
       - requested_by_id
       - requested_by_name
       - status
+      - target_bed_id
       - target_bed_label
       - target_kind
       - target_ward_id

@@ -5,13 +5,14 @@ from wardbook.accounts.services.otp import verify_code
 from wardbook.accounts.services.sessions import revoke_all_sessions, start_session
 from wardbook.audit.services import record_account_event
 from wardbook.core.errors import ConflictError
-from wardbook.core.models import update_row
+from wardbook.core.models import get_changed_values, update_row
 
 
 @transaction.atomic
 def update_professional_profile(user: User, **changes: str) -> None:
-    update_row(user, **changes)
-    record_account_event(user, "user.updated", user)
+    if get_changed_values(user, changes):
+        update_row(user, **changes)
+        record_account_event(user, "user.updated", user)
 
 
 def link_mobile(user: User, *, mobile: str, code: str) -> str:

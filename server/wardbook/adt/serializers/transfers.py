@@ -30,6 +30,7 @@ class TransferSerializer(serializers.ModelSerializer):
             "target_kind",
             "target_ward_id",
             "target_ward_name",
+            "target_bed_id",
             "target_bed_label",
             "reason",
             "urgency",

@@ -23,6 +23,9 @@ def change_care_team(
     """Replace the primary doctor, and the nurses unless `nurses` is None."""
     visit = lock_active_visit(actor.facility_id, visit_id)
     validate_care_team(primary_doctor, nurses or ())
+    has_same_nurses = nurses is None or set(nurses) == set(visit.nurses.all())
+    if primary_doctor.id == visit.primary_doctor_id and has_same_nurses:
+        return visit
 
     # A line stores the visit's doctor when it is posted, so the due dates are posted first.
     reconcile_bed_day_charges(visit)

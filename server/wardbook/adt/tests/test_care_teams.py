@@ -34,8 +34,8 @@ def test_omitted_nurse_ids_keep_the_nurses(doctor, nurse):
     assert get_member_names(post_care_team(doctor, visit)) == [doctor.name, nurse.name]
 
 
-def test_change_is_audited(clerk, doctor):
-    post_care_team(clerk, create_visit(doctor))
+def test_change_is_audited(clerk, doctor, nurse):
+    post_care_team(clerk, create_visit(doctor), nurse_ids=[nurse.id])
 
     assert AuditEvent.objects.get(action="visit.care_team_changed").actor == clerk
 

@@ -27,6 +27,8 @@ def set_logo(actor: StaffProfile, content: bytes) -> Facility:
 
 @transaction.atomic
 def remove_logo(actor: StaffProfile) -> Facility:
+    if not actor.facility.logo:
+        return actor.facility
     facility = replace_logo_file(actor.facility, None)
     record_audit_event(actor, "facility.logo_removed", facility)
     return facility

@@ -7,7 +7,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from wardbook.core.errors import ConflictError, InvalidFieldError
-from wardbook.core.models import lock_row, update_row
+from wardbook.core.models import get_changed_values, lock_row, update_row
 from wardbook.facilities.models import StaffProfile
 from wardbook.ot_cases.models import (
     DEFAULT_DURATION_MINUTES,
@@ -74,8 +74,9 @@ def update_ot_case(actor: StaffProfile, ot_case: OtCase, **changes: Any) -> OtCa
     if "surgeon" in changes:
         validate_surgeon(changes["surgeon"])
     ot_case = lock_case_in_status(ot_case, *OPEN_STATUSES)
-    update_row(ot_case, **changes)
-    report_case_change(actor, "ot_case.updated", ot_case, surgeon_name=ot_case.surgeon.name)
+    if get_changed_values(ot_case, changes):
+        update_row(ot_case, **changes)
+        report_case_change(actor, "ot_case.updated", ot_case, surgeon_name=ot_case.surgeon.name)
     return ot_case
 
 
@@ -90,7 +91,9 @@ def schedule_ot_case(
 ) -> OtCase:
     """Give a case its first slot or a new one. `duration_minutes` defaults to the case's own."""
     ot_case = lock_case_in_status(ot_case, *UNSTARTED_STATUSES)
-    assign_slot(actor, ot_case, ot_room, scheduled_at, duration_minutes or ot_case.duration_minutes)
+    slot = (ot_room, scheduled_at, duration_minutes or ot_case.duration_minutes)
+    if slot != (ot_case.ot_room, ot_case.scheduled_at, ot_case.duration_minutes):
+        assign_slot(actor, ot_case, *slot)
     return ot_case
 
 

@@ -13,7 +13,7 @@ from wardbook.core.errors import (
     require_status,
 )
 from wardbook.core.events import Resource, publish_change
-from wardbook.core.models import lock_row, update_row
+from wardbook.core.models import get_changed_values, lock_row, update_row
 from wardbook.facilities.models import StaffProfile
 from wardbook.ot_cases.models import HOLDS_SLOT, OtRoom, OtRoomStatus
 
@@ -34,6 +34,8 @@ def create_ot_room(
 def update_ot_room(actor: StaffProfile, ot_room: OtRoom, **changes: Any) -> OtRoom:
     """Change `name`, `hourly_rate` or `active`."""
     ot_room = lock_row(ot_room)
+    if not get_changed_values(ot_room, changes):
+        return ot_room
     was_active = ot_room.active
     with map_constraint_errors(build_name_errors()):
         update_row(ot_room, **changes)
