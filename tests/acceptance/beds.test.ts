@@ -56,6 +56,18 @@ test('unblocking frees a bed', async () => {
   expect(await screen.findByText('1 free')).toBeOnTheScreen();
 });
 
+test('unblocking a bed that was never cleaned does not call it free', async () => {
+  const { hospital, doctor, bed } = await createHospitalWithBed();
+  const visit = await admitPatient(hospital, bed);
+  await doctor.api.post(`/visits/${visit.id}/discharge`, { discharge_type: 'routine' });
+  await doctor.api.post(`/beds/${bed.id}/block`, { reason: 'Rail repair' });
+  await launchApp({ account: doctor, initialUrl: `/beds/${bed.id}` });
+
+  await pressButton('Unblock A-01');
+
+  expect(await screen.findByText('A-01 is unblocked and still needs cleaning')).toBeOnTheScreen();
+});
+
 test('"Bed ready" frees a bed after a discharge', async () => {
   const { hospital, doctor, bed } = await createHospitalWithBed();
   const visit = await admitPatient(hospital, bed);

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { screen, waitFor } from '@testing-library/react-native';
-import axios from 'axios';
 
 import { addMember, createHospital, fetchLatestCode, generateMobile } from '../support/hospital';
+import { submitLoginForm } from '../support/sso';
 import { pressButton, typeText } from './support/actions';
 import { launchApp } from './support/app';
 import { startFakeNetwork } from './support/FakeNetwork';
@@ -11,13 +11,6 @@ import { advanceClock, suspendApp } from './support/phone';
 import { verifyMobile } from './support/signIn';
 
 const TIMEOUT_MESSAGE = /You were signed out because your session timed out/;
-
-/** Submits the provider's login form as a browser would, and returns the resulting deep link. */
-async function submitLoginForm(authorizationUrl: string, formBody: string): Promise<string> {
-  const browser = axios.create({ maxRedirects: 0, validateStatus: (status) => status === 302 });
-  const callbackUrl = (await browser.post(authorizationUrl, formBody)).headers.location;
-  return (await browser.get(callbackUrl)).headers.location;
-}
 
 test('sending to the same number within 30 seconds reaches the code screen again', async () => {
   const mobile = generateMobile();

@@ -12,11 +12,13 @@ import { useRef, useState } from 'react';
 import { useDevice } from '@/shared/device/DeviceContext';
 import { useSession } from '@/shared/session/SessionProvider';
 
-import { ApiError } from './errors';
+import { ApiError, hasErrorCode } from './errors';
 import type { Page } from './types';
 
 /** The largest `limit` that the server accepts. */
 export const MAX_PAGE_SIZE = 500;
+
+const UNKNOWN_OUTCOME_CODES = ['server_unreachable', 'timeout', 'server_error'];
 
 interface GetRequest {
   queryKey: QueryKey;
@@ -82,35 +84,115 @@ export function useMergedPages<Body extends Page<unknown>, Data>(
   });
 }
 
-export function useApiMutation<Variables = void, Body = unknown>(
-  sendRequest: (api: AxiosInstance, variables: Variables) => Promise<AxiosResponse<Body>>,
+/**
+ * A write. It rejects with `write_unconfirmed` when the server may have stored it, and later calls
+ * of `sendWrite` receive the bodies of those attempts.
+ */
+export function useApiWrite<Body, Result>(
+  sendWrite: (api: AxiosInstance, body: Body, unconfirmedBodies: Body[]) => Promise<Result>,
 ) {
   const { api } = useSession();
+  const unconfirmedBodies = useRef<Body[]>([]);
+
   return useMutation({
-    mutationFn: async (variables: Variables) => (await sendRequest(api, variables)).data,
+    mutationFn: (body: Body) =>
+      sendWrite(api, body, unconfirmedBodies.current).catch((error: unknown) => {
+        if (UNKNOWN_OUTCOME_CODES.some((code) => hasErrorCode(error, code))) {
+          unconfirmedBodies.current.push(body);
+          throw new ApiError('write_unconfirmed');
+        }
+        throw error;
+      }),
   });
 }
 
-/** Creates one row at `url`, under an `id` that stays the same across retries. */
-export function useApiCreation<Body extends object, Row>(url: string) {
-  const [id] = useState(useDevice().generateUuid);
-  const unansweredBodies = useRef<string[]>([]);
+/** A write that has the same result when it is repeated, such as an edit. */
+export function useApiMutation<Variables = void, Body = unknown>(
+  sendRequest: (api: AxiosInstance, variables: Variables) => Promise<AxiosResponse<Body>>,
+) {
+  return useApiWrite(async (api, variables: Variables) => (await sendRequest(api, variables)).data);
+}
 
-  const mutation = useApiMutation(async (api, body: Body) => {
-    const bodyJson = JSON.stringify(body);
-    const response = await api.post<Row>(url, { ...body, id }).catch((error: ApiError) => {
-      if (error.isTransient) {
-        unansweredBodies.current.push(bodyJson);
-      }
-      throw error;
-    });
-    // With 200 the server returns the row that an earlier request stored, and ignores this body.
-    if (response.status === 200 && unansweredBodies.current.some((json) => json !== bodyJson)) {
-      throw new ApiError('earlier_attempt_saved', response.status);
+/**
+ * Patches only the fields that differ from `initialBody` of the first render, which keeps what a
+ * colleague saved meanwhile, or from an unconfirmed attempt, which may have been stored.
+ */
+export function useApiEdit<Body extends object, Row>(url: string, initialBody: Body) {
+  const [baseBody] = useState(initialBody);
+
+  return useApiWrite<Body, Row>(async (api, body, unconfirmedBodies) => {
+    const changes = Object.entries(body).filter(([fieldName, value]) =>
+      [baseBody, ...unconfirmedBodies].some((other) => other[fieldName as keyof Body] !== value),
+    );
+    return (await api.patch<Row>(url, Object.fromEntries(changes))).data;
+  });
+}
+
+/**
+ * Creates one row at `url`, under an `id` that stays the same across retries. `isRevoked` detects
+ * a stored row that a colleague cancelled before the retry.
+ */
+export function useApiCreation<Body extends object, Row>(
+  url: string,
+  { isRevoked }: { isRevoked?: (row: Row) => boolean } = {},
+) {
+  const [id] = useState(useDevice().generateUuid);
+
+  const mutation = useApiWrite<Body, Row>(async (api, body, unconfirmedBodies) => {
+    const { data: row, status } = await api.post<Row>(url, { ...body, id });
+    if (isRevoked?.(row)) {
+      throw new ApiError('invalid_state', status);
     }
-    return response;
+    // With 200 the server returns the row that an earlier request stored, and ignores this body.
+    if (status === 200 && listOtherBodies(unconfirmedBodies, body).length > 0) {
+      throw new ApiError('earlier_attempt_saved', status);
+    }
+    return row;
   });
   return { ...mutation, id };
+}
+
+interface StateChange<Body, Row> {
+  rowUrl: string;
+  action: string;
+  /** Whether `row` holds everything that the action with `body` would have stored. */
+  isApplied: (row: Row, body: Body) => boolean;
+  /** For a row that cannot be read at `rowUrl`. */
+  fetchRow?: (api: AxiosInstance) => Promise<Row | undefined>;
+}
+
+/**
+ * Posts to `rowUrl/action`. The server answers `invalid_state` both to a retry of a stored request
+ * and after a colleague's conflicting change, so the current row decides whether that is an error.
+ */
+export function useApiStateChange<Body, Row>({
+  rowUrl,
+  action,
+  isApplied,
+  fetchRow = async (api) => (await api.get<Row>(rowUrl)).data,
+}: StateChange<Body, Row>) {
+  return useApiWrite<Body, Row>(async (api, body, unconfirmedBodies) => {
+    try {
+      return (await api.post<Row>(`${rowUrl}/${action}`, body)).data;
+    } catch (error) {
+      if (!hasErrorCode(error, 'invalid_state')) {
+        throw error;
+      }
+      const row = await fetchRow(api);
+      const otherBodies = listOtherBodies(unconfirmedBodies, body);
+      if (row && otherBodies.some((otherBody) => isApplied(row, otherBody))) {
+        throw new ApiError('earlier_attempt_saved', error.status);
+      }
+      if (row && isApplied(row, body)) {
+        return row;
+      }
+      throw error;
+    }
+  });
+}
+
+function listOtherBodies<Body>(bodies: Body[], body: Body): Body[] {
+  return bodies.filter((otherBody) => JSON.stringify(otherBody) !== JSON.stringify(body));
 }
 
 function getPageRows<Row>(page: Page<Row>): Row[] {

@@ -19,7 +19,7 @@ import {
   findStepOfField,
   type AdmissionValues,
 } from '../services/admissionForm';
-import { useAdmitPatient } from '../services/admissions';
+import type { useAdmitPatient } from '../services/admissions';
 import { useAdmissionSteps } from '../services/useAdmissionSteps';
 import { BedField } from './BedField';
 import { CareTeamFields } from './CareTeamFields';
@@ -30,13 +30,13 @@ import { StepIndicator } from './StepIndicator';
 interface AdmitFormProps {
   patientId: string;
   initialBedId: string | undefined;
+  admitPatient: ReturnType<typeof useAdmitPatient>;
 }
 
 /** One form across the four steps, so that going back to a step keeps every value. */
-export function AdmitForm({ patientId, initialBedId = '' }: AdmitFormProps) {
+export function AdmitForm({ patientId, initialBedId = '', admitPatient }: AdmitFormProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const admitPatient = useAdmitPatient();
   const { step, previousStep, nextStep, setStep } = useAdmissionSteps();
   const form = useForm({
     resolver: zodResolver(admissionSchema),

@@ -81,7 +81,7 @@ interface CleaningBedProps {
 
 function CleaningBed({ bed, onReady }: CleaningBedProps) {
   const { t } = useTranslation();
-  const markBedFree = useMarkBedFree();
+  const markBedFree = useMarkBedFree(bed.id);
   return (
     <>
       <ListRow
@@ -93,7 +93,7 @@ function CleaningBed({ bed, onReady }: CleaningBedProps) {
           <Button
             label={t('admissions.bedPicker.bedReady')}
             isBusy={markBedFree.isPending || markBedFree.isSuccess}
-            onPress={() => markBedFree.mutate(bed.id, { onSuccess: onReady })}
+            onPress={() => markBedFree.mutate(undefined, { onSuccess: onReady })}
           />
         }
       />

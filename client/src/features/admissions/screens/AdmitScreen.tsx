@@ -1,14 +1,16 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import BedIcon from 'lucide-react-native/icons/bed';
 import UserX from 'lucide-react-native/icons/user-x';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, QueryContent, Screen } from '@/components/ui';
+import { Button, EmptyState, QueryContent, Screen, useToast } from '@/components/ui';
 import { usePatient } from '@/features/patients/services/patients';
 import type { Schemas } from '@/shared/api/types';
 import { formatPatientIdentity } from '@/shared/formatting/patient';
 
 import { AdmitForm } from '../components/AdmitForm';
+import { useAdmitPatient } from '../services/admissions';
 
 export function AdmitScreen() {
   const { t } = useTranslation();
@@ -23,24 +25,49 @@ export function AdmitScreen() {
       subtitle={patient && formatPatientIdentity(patient)}
     >
       <QueryContent query={patientQuery}>
-        {({ active_visit, is_deceased }) => {
-          if (active_visit) {
-            return <AlreadyAdmitted visit={active_visit} />;
-          }
-          if (is_deceased) {
-            return (
-              <EmptyState
-                icon={UserX}
-                title={t('admissions.admit.deceasedTitle')}
-                message={t('errorCodes.patient_deceased')}
-              />
-            );
-          }
-          return <AdmitForm key={patientId} patientId={patientId} initialBedId={bedId} />;
-        }}
+        {(loadedPatient) => <AdmitContent key={patientId} patient={loadedPatient} bedId={bedId} />}
       </QueryContent>
     </Screen>
   );
+}
+
+function AdmitContent({ patient, bedId }: { patient: Schemas['Patient']; bedId?: string }) {
+  const { t } = useTranslation();
+  const admitPatient = useAdmitPatient();
+  const visit = patient.active_visit;
+
+  if (visit?.id === admitPatient.id) {
+    return <ChartRedirect patientName={patient.name} visit={visit} />;
+  }
+  if (visit) {
+    return <AlreadyAdmitted visit={visit} />;
+  }
+  if (patient.is_deceased) {
+    return (
+      <EmptyState
+        icon={UserX}
+        title={t('admissions.admit.deceasedTitle')}
+        message={t('errorCodes.patient_deceased')}
+      />
+    );
+  }
+  return <AdmitForm patientId={patient.id} initialBedId={bedId} admitPatient={admitPatient} />;
+}
+
+/** Finishes this sheet's admission when the refreshed patient shows it before a response does. */
+function ChartRedirect({
+  patientName,
+  visit,
+}: {
+  patientName: string;
+  visit: Schemas['PatientVisit'];
+}) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const message = t('admissions.admit.done', { name: patientName, bed: visit.bed_label });
+
+  useEffect(() => showToast(message), [message, showToast]);
+  return <Redirect href={`/visits/${visit.id}`} />;
 }
 
 function AlreadyAdmitted({ visit }: { visit: Schemas['PatientVisit'] }) {

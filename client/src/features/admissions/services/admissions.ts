@@ -1,11 +1,15 @@
+import { isEqual } from 'date-fns/isEqual';
+
 import { getVisitKey } from '@/features/visits/services/visit';
-import { useApiCreation, useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import { useApiCreation, useApiMutation, useApiQuery, useApiStateChange } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 type Visit = Schemas['Visit'];
 
 export function useAdmitPatient() {
-  return useApiCreation<Schemas['AdmitPatientRequest'], Visit>('/visits');
+  return useApiCreation<Schemas['AdmitPatientRequest'], Visit>('/visits', {
+    isRevoked: (visit) => visit.status !== 'active',
+  });
 }
 
 export function useChangeCareTeam(visitId: string) {
@@ -26,7 +30,15 @@ export function useDischargePreview(visitId: string, dischargedAt: string | null
 }
 
 export function useDischargePatient(visitId: string) {
-  return useApiMutation((api, body: Schemas['DischargePatientRequest']) =>
-    api.post<Visit>(`/visits/${visitId}/discharge`, body),
-  );
+  return useApiStateChange<Schemas['DischargePatientRequest'], Visit>({
+    rowUrl: `/visits/${visitId}`,
+    action: 'discharge',
+    isApplied: (visit, body) =>
+      visit.status === 'discharged' &&
+      visit.discharge_type === body.discharge_type &&
+      visit.discharge_notes === body.discharge_notes?.trim() &&
+      visit.discharge_advice === body.discharge_advice?.trim() &&
+      visit.follow_up_date === body.follow_up_date &&
+      (!body.discharged_at || isEqual(body.discharged_at, visit.discharged_at ?? '')),
+  });
 }

@@ -7,7 +7,6 @@ import { z } from 'zod';
 
 import { TextField } from '@/components/form';
 import { Button, Column, Notice } from '@/components/ui';
-import { hasErrorCode } from '@/shared/api/errors';
 import { requiredText } from '@/shared/forms/schemas';
 import { useFormSubmit } from '@/shared/forms/useFormSubmit';
 
@@ -24,21 +23,8 @@ export function MobileForm({ codePathname }: { codePathname: string }) {
   // A field error holds translated text, and the language switch is on the same screen.
   useEffect(() => form.clearErrors(), [form, i18n.language]);
 
-  /** Resolves with the seconds until a resend is allowed. */
-  async function requestCode(mobile: string): Promise<number> {
-    try {
-      return (await sendCode.mutateAsync({ mobile })).resend_after_seconds;
-    } catch (error) {
-      // The code that was just sent to this number is still valid.
-      if (hasErrorCode(error, 'otp_resend_too_soon')) {
-        return Number(error.params.retry_after_seconds);
-      }
-      throw error;
-    }
-  }
-
   const submission = useFormSubmit(form, async ({ mobile }) => {
-    const resendAfterSeconds = await requestCode(mobile);
+    const resendAfterSeconds = await sendCode.mutateAsync(mobile);
     router.push({ pathname: codePathname, params: { mobile, resendAfterSeconds } });
   });
 

@@ -23,16 +23,13 @@ export function ResendCodeButton({ mobile, initialDelaySeconds }: ResendCodeButt
   const seconds = differenceInSeconds(resendAt, now, { roundingMethod: 'ceil' });
 
   function resendCode() {
-    sendCode.mutate(
-      { mobile },
-      {
-        onSuccess: ({ resend_after_seconds }) => {
-          setResendAt(addSeconds(getServerNow(), resend_after_seconds));
-          showToast(t('auth.code.resent'));
-        },
-        onError: (error) => showToast(getErrorMessage(error), 'error'),
+    sendCode.mutate(mobile, {
+      onSuccess: (resendAfterSeconds) => {
+        setResendAt(addSeconds(getServerNow(), resendAfterSeconds));
+        showToast(t('auth.code.resent'));
       },
-    );
+      onError: (error) => showToast(getErrorMessage(error), 'error'),
+    });
   }
 
   if (seconds > 0) {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen, useToast } from '@/components/ui';
 import type { Schemas } from '@/shared/api/types';
-import { useSession } from '@/shared/session/SessionProvider';
 
 import { CodeForm } from '../components/CodeForm';
 import { useLinkMobile } from '../services/sso';
@@ -13,12 +12,10 @@ export function LinkMobileCodeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
-  const { signIn } = useSession();
   const linkMobile = useLinkMobile();
 
   async function submitCode(body: Schemas['VerifyOtpRequest']) {
-    const { token } = await linkMobile.mutateAsync(body);
-    await signIn(token);
+    await linkMobile(body);
     showToast(t('auth.linkMobile.done'));
     navigation.dispatch(CommonActions.reset({ routes: [{ name: 'facilities/index' }] }));
   }

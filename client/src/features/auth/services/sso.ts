@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { ApiError } from '@/shared/api/errors';
-import { useApiMutation } from '@/shared/api/hooks';
+import { ApiError, hasErrorCode } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
 import { useDevice } from '@/shared/device/DeviceContext';
 import { useSession } from '@/shared/session/SessionProvider';
+
+import { useSignInWithCode } from './otp';
 
 export function useSingleSignOn() {
   const { authBrowser, generateUuid } = useDevice();
@@ -29,9 +30,23 @@ export function useSingleSignOn() {
 }
 
 export function useLinkMobile() {
-  return useApiMutation((api, body: Schemas['VerifyOtpRequest']) =>
-    api.post<Schemas['Token']>('/auth/sso/link-mobile', body),
-  );
+  const { api } = useSession();
+  const signInWithCode = useSignInWithCode('/auth/sso/link-mobile');
+
+  async function hasLinkedMobile(): Promise<boolean> {
+    return (await api.get<Schemas['User']>('/me')).data.mobile !== null;
+  }
+
+  return async function linkMobile(body: Schemas['VerifyOtpRequest']): Promise<void> {
+    try {
+      await signInWithCode(body);
+    } catch (error) {
+      const isLinked = hasErrorCode(error, 'otp_possibly_used') && (await hasLinkedMobile());
+      if (!isLinked) {
+        throw error;
+      }
+    }
+  };
 }
 
 function convertToBase64Url(base64: string): string {

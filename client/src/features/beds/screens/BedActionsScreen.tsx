@@ -14,7 +14,7 @@ import {
   ScreenFooter,
   useToast,
 } from '@/components/ui';
-import { getErrorMessage } from '@/shared/api/errors';
+import { ApiError, getErrorMessage } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
 import { formatRecentTime } from '@/shared/formatting/time';
 import { goBack } from '@/shared/navigation';
@@ -59,25 +59,29 @@ export function BedActionsScreen() {
 function BedActions({ bed }: { bed: Schemas['Bed'] }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const markBedFree = useMarkBedFree();
-  const unblockBed = useUnblockBed();
+  const markBedFree = useMarkBedFree(bed.id);
+  const unblockBed = useUnblockBed(bed.id);
   const error = markBedFree.error ?? unblockBed.error;
+  const statusAtRequest = markBedFree.isError ? 'cleaning' : 'blocked';
+  // Once the sheet shows another status, there is nothing left to retry.
+  const isErrorOutdated =
+    error instanceof ApiError && error.isTransient && bed.status !== statusAtRequest;
 
-  function reportBedFree() {
-    showToast(t('beds.actions.done', { label: bed.label }));
+  function reportNewStatus({ label, status }: Schemas['Bed']) {
+    showToast(t(status === 'free' ? 'beds.actions.done' : 'beds.actions.needsCleaning', { label }));
     goBack();
   }
 
   const mainActionByStatus = {
     free: () => router.replace(`/find-patient?bedId=${bed.id}`),
     occupied: () => router.replace(`/visits/${bed.visit_id}`),
-    cleaning: () => markBedFree.mutate(bed.id, { onSuccess: reportBedFree }),
-    blocked: () => unblockBed.mutate(bed.id, { onSuccess: reportBedFree }),
+    cleaning: () => markBedFree.mutate(undefined, { onSuccess: reportNewStatus }),
+    blocked: () => unblockBed.mutate(undefined, { onSuccess: reportNewStatus }),
   };
 
   return (
     <ScreenFooter>
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      {error && !isErrorOutdated && <Notice tone="danger" message={getErrorMessage(error)} />}
       <Row>
         {(bed.status === 'free' || bed.status === 'cleaning') && (
           <Button

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import type { operations } from '@/shared/api/generated';
-import { useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import { useApiList, useApiQuery, useApiStateChange } from '@/shared/api/hooks';
 import type { Page, Schemas } from '@/shared/api/types';
 
 type Bed = Schemas['Bed'];
@@ -33,16 +33,27 @@ export function useBed(bedId: string) {
   });
 }
 
-export function useMarkBedFree() {
-  return useApiMutation((api, bedId: string) => api.post<Bed>(`/beds/${bedId}/mark-free`));
+export function useMarkBedFree(bedId: string) {
+  return useApiStateChange<void, Bed>({
+    rowUrl: `/beds/${bedId}`,
+    action: 'mark-free',
+    isApplied: (bed) => bed.status === 'free',
+  });
 }
 
-export function useUnblockBed() {
-  return useApiMutation((api, bedId: string) => api.post<Bed>(`/beds/${bedId}/unblock`));
+/** A bed that was blocked before its cleaning returns to `cleaning`. */
+export function useUnblockBed(bedId: string) {
+  return useApiStateChange<void, Bed>({
+    rowUrl: `/beds/${bedId}`,
+    action: 'unblock',
+    isApplied: (bed) => bed.status === 'free' || bed.status === 'cleaning',
+  });
 }
 
 export function useBlockBed(bedId: string) {
-  return useApiMutation((api, body: Schemas['ReasonRequest']) =>
-    api.post<Bed>(`/beds/${bedId}/block`, body),
-  );
+  return useApiStateChange<Schemas['ReasonRequest'], Bed>({
+    rowUrl: `/beds/${bedId}`,
+    action: 'block',
+    isApplied: (bed, { reason }) => bed.block_reason === reason,
+  });
 }

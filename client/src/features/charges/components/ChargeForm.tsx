@@ -14,7 +14,7 @@ import { useConfirmDiscardChanges } from '@/shared/forms/useUnsavedChangesGuard'
 import { goBack } from '@/shared/navigation';
 import { useBackButton } from '@/shared/useBackButton';
 
-import { useAddCharge } from '../services/charges';
+import type { ChargeLine } from '../services/charges';
 import { QuantityField } from './QuantityField';
 
 const chargeSchema = z.object({
@@ -27,13 +27,13 @@ interface ChargeFormProps {
   visit: Schemas['Visit'];
   /** Without it, the form asks for a description and an amount. */
   priceItem?: Schemas['PriceItem'];
+  onSubmit: (body: Schemas['AddChargeRequest']) => Promise<ChargeLine>;
   onBack: () => void;
 }
 
-export function ChargeForm({ visit, priceItem, onBack }: ChargeFormProps) {
+export function ChargeForm({ visit, priceItem, onSubmit, onBack }: ChargeFormProps) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const addCharge = useAddCharge(visit.id);
   const confirmDiscardChanges = useConfirmDiscardChanges();
   const form = useForm({
     resolver: zodResolver(chargeSchema),
@@ -61,7 +61,7 @@ export function ChargeForm({ visit, priceItem, onBack }: ChargeFormProps) {
       form={form}
       submitLabel={submitLabel}
       secondaryAction={<Button label={t('charges.add.backToList')} onPress={returnToList} />}
-      onSubmit={(values) => addCharge.mutateAsync({ ...values, price_item_id: priceItem?.id })}
+      onSubmit={(values) => onSubmit({ ...values, price_item_id: priceItem?.id })}
       onSuccess={(line) => {
         const amount = formatCurrency(line.total_amount);
         showToast(t('charges.add.done', { amount, name: visit.patient.name }));

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,9 +7,13 @@ import type { Schemas } from '@/shared/api/types';
 
 import { ChargeForm } from '../components/ChargeForm';
 import { PriceItemPicker } from '../components/PriceItemPicker';
+import { useAddCharge } from '../services/charges';
 
 export function AddChargeScreen() {
   const { t } = useTranslation();
+  const { visitId } = useLocalSearchParams<{ visitId: string }>();
+  // The id outlives the form, so choosing the item again after a lost response bills it once.
+  const addCharge = useAddCharge(visitId);
   // A selection without `priceItem` is a typed charge.
   const [selection, setSelection] = useState<{ priceItem?: Schemas['PriceItem'] }>();
   return (
@@ -18,6 +23,7 @@ export function AddChargeScreen() {
           <ChargeForm
             visit={visit}
             priceItem={selection.priceItem}
+            onSubmit={addCharge.mutateAsync}
             onBack={() => setSelection(undefined)}
           />
         ) : (

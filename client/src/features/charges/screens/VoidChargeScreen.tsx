@@ -43,7 +43,7 @@ export function VoidChargeScreen() {
 function VoidChargeForm({ visit, line }: { visit: Schemas['Visit']; line: ChargeLine }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const voidCharge = useVoidCharge(line.id);
+  const voidCharge = useVoidCharge(line);
   return (
     <ReasonForm
       submitLabel={t('charges.void.title')}

@@ -1,5 +1,5 @@
 import { getVisitKey } from '@/features/visits/services/visit';
-import { useApiCreation, useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import { useApiCreation, useApiQuery, useApiStateChange } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 export type ChargeLine = Schemas['ChargeLine'];
@@ -12,15 +12,29 @@ export function useCharges(visitId: string) {
 }
 
 export function useAddCharge(visitId: string) {
-  return useApiCreation<Schemas['AddChargeRequest'], ChargeLine>(`/visits/${visitId}/charges`);
+  return useApiCreation<Schemas['AddChargeRequest'], ChargeLine>(`/visits/${visitId}/charges`, {
+    isRevoked: isVoided,
+  });
 }
 
 export function useAddDiscount(visitId: string) {
-  return useApiCreation<Schemas['AddDiscountRequest'], ChargeLine>(`/visits/${visitId}/discounts`);
+  return useApiCreation<Schemas['AddDiscountRequest'], ChargeLine>(`/visits/${visitId}/discounts`, {
+    isRevoked: isVoided,
+  });
 }
 
-export function useVoidCharge(lineId: string) {
-  return useApiMutation((api, body: Schemas['ReasonRequest']) =>
-    api.post<ChargeLine>(`/charges/${lineId}/void`, body),
-  );
+export function useVoidCharge({ id, visit_id }: ChargeLine) {
+  return useApiStateChange<Schemas['ReasonRequest'], ChargeLine>({
+    rowUrl: `/charges/${id}`,
+    action: 'void',
+    isApplied: (line, { reason }) => line.void_reason === reason,
+    fetchRow: async (api) => {
+      const { data } = await api.get<Schemas['VisitCharges']>(`/visits/${visit_id}/charges`);
+      return data.results.find((line) => line.id === id);
+    },
+  });
+}
+
+function isVoided(line: ChargeLine): boolean {
+  return line.voided_at !== null;
 }

@@ -31,7 +31,7 @@ function ClinicalDetailsForm({ visit }: { visit: Schemas['Visit'] }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const canSupervise = usePermission('supervise_chart');
-  const updateDetails = useUpdateClinicalDetails(visit.id);
+  const updateDetails = useUpdateClinicalDetails(visit);
   const form = useForm<ClinicalDetailsValues>({
     defaultValues: {
       diagnosis: visit.diagnosis,
@@ -40,23 +40,16 @@ function ClinicalDetailsForm({ visit }: { visit: Schemas['Visit'] }) {
       is_news2_excluded: visit.is_news2_excluded,
     },
   });
-  const { dirtyFields } = form.formState;
 
-  // Sending an unchanged field would undo a colleague's edit made while this form was open.
-  function saveChangedValues(values: ClinicalDetailsValues) {
-    return updateDetails.mutateAsync({
-      ...(dirtyFields.diagnosis && { diagnosis: values.diagnosis }),
-      ...(dirtyFields.is_mlc && { is_mlc: values.is_mlc }),
-      ...(dirtyFields.is_spo2_scale_2 && { spo2_scale: values.is_spo2_scale_2 ? 2 : 1 }),
-      ...(dirtyFields.is_news2_excluded && { is_news2_excluded: values.is_news2_excluded }),
-    });
+  function saveDetails({ is_spo2_scale_2, ...values }: ClinicalDetailsValues) {
+    return updateDetails.mutateAsync({ ...values, spo2_scale: is_spo2_scale_2 ? 2 : 1 });
   }
 
   return (
     <Form
       form={form}
       submitLabel={t('chart.details.submit')}
-      onSubmit={saveChangedValues}
+      onSubmit={saveDetails}
       onSuccess={() => {
         showToast(t('chart.details.done', { name: visit.patient.name }));
         goBack();

@@ -1,8 +1,9 @@
-import { useApiMutation } from '@/shared/api/hooks';
+import { useApiEdit } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
-export function useUpdateClinicalDetails(visitId: string) {
-  return useApiMutation((api, body: Schemas['PatchedUpdateClinicalDetailsRequest']) =>
-    api.patch<Schemas['Visit']>(`/visits/${visitId}`, body),
+export function useUpdateClinicalDetails(visit: Schemas['Visit']) {
+  return useApiEdit<Schemas['PatchedUpdateClinicalDetailsRequest'], Schemas['Visit']>(
+    `/visits/${visit.id}`,
+    visit,
   );
 }

@@ -7,7 +7,7 @@ import { VisitScreen } from '@/features/visits/components/VisitScreen';
 import type { Schemas } from '@/shared/api/types';
 import { goBack } from '@/shared/navigation';
 
-import { useVisitStatusAction } from '../services/visitStatus';
+import { useCancelAdmission } from '../services/visitStatus';
 
 export function CancelAdmissionScreen() {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function CancelAdmissionScreen() {
 function CancelAdmissionForm({ visit }: { visit: Schemas['Visit'] }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const cancelAdmission = useVisitStatusAction(visit.id, 'cancel');
+  const cancelAdmission = useCancelAdmission(visit.id);
   const { name } = visit.patient;
   return (
     <ReasonForm

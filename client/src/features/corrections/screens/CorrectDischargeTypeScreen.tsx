@@ -11,7 +11,7 @@ import type { Schemas } from '@/shared/api/types';
 import { requiredText } from '@/shared/forms/schemas';
 import { goBack } from '@/shared/navigation';
 
-import { useVisitStatusAction } from '../services/visitStatus';
+import { useCorrectDischargeType } from '../services/visitStatus';
 
 const correctionSchema = z.object({
   discharge_type: z.enum(['routine', 'against_advice', 'referred', 'death']),
@@ -30,7 +30,7 @@ export function CorrectDischargeTypeScreen() {
 function DischargeTypeForm({ visit }: { visit: Schemas['Visit'] }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const correctType = useVisitStatusAction(visit.id, 'correct-discharge-type');
+  const correctType = useCorrectDischargeType(visit.id);
   const form = useForm({ resolver: zodResolver(correctionSchema), defaultValues: { reason: '' } });
   const currentType = visit.discharge_type;
   const otherTypes = correctionSchema.shape.discharge_type.options.filter(

@@ -14,7 +14,7 @@ import type { Schemas } from '@/shared/api/types';
 import { requiredText } from '@/shared/forms/schemas';
 import { goBack } from '@/shared/navigation';
 
-import { useVisitStatusAction } from '../services/visitStatus';
+import { useReopenDischarge } from '../services/visitStatus';
 
 const reopenSchema = z.object({ reason: requiredText, bed_id: z.string() });
 
@@ -30,7 +30,7 @@ export function ReopenDischargeScreen() {
 function ReopenDischargeForm({ visit }: { visit: Schemas['Visit'] }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const reopenDischarge = useVisitStatusAction(visit.id, 'reopen');
+  const reopenDischarge = useReopenDischarge(visit.id);
   const [isNewBedNeeded, setIsNewBedNeeded] = useState(false);
   const form = useForm({
     resolver: zodResolver(reopenSchema),

@@ -44,7 +44,7 @@ function LogoFooter({ hasLogo }: { hasLogo: boolean }) {
   const showToast = useToast();
   const uploadLogo = useUploadLogo();
   const removeLogo = useRemoveLogo();
-  const error = uploadLogo.error ?? removeLogo.error;
+  const error = uploadLogo.error ?? (hasLogo ? removeLogo.error : null);
 
   function chooseLogo() {
     removeLogo.reset();

@@ -6,8 +6,12 @@ import {
   useApiList,
   useApiMutation,
   useApiQuery,
+  useApiStateChange,
 } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
+
+import type { CompletionValues } from './completionForm';
+import { isCompletionStored } from './isCompletionStored';
 
 export type OtCase = Schemas['OtCase'];
 
@@ -16,8 +20,8 @@ type WithText<Request, Key extends keyof Request> = Omit<Request, Key> & Record<
 
 type BookingRequest = WithText<Schemas['BookOtCaseRequest'], 'duration_minutes'>;
 
-type CompletionRequest = Omit<Schemas['CompleteOtCaseRequest'], 'charge_items'> & {
-  charge_items: WithText<Schemas['OtChargeItemRequest'], 'quantity'>[];
+export type CompletionRequest = Omit<Schemas['CompleteOtCaseRequest'], 'charge_items'> & {
+  charge_items: CompletionValues['charge_items'];
 };
 
 function useOtCases(filters: object) {
@@ -62,7 +66,9 @@ export function useRoomCharge(
 }
 
 export function useBookOtCase() {
-  return useApiCreation<BookingRequest, OtCase>('/ot-cases');
+  return useApiCreation<BookingRequest, OtCase>('/ot-cases', {
+    isRevoked: (otCase) => otCase.status === 'cancelled',
+  });
 }
 
 export function useUpdateOtCase(otCaseId: string) {
@@ -79,17 +85,25 @@ export function useScheduleOtCase(otCaseId: string) {
 }
 
 export function useStartOtCase(otCaseId: string) {
-  return useApiMutation((api) => api.post<OtCase>(`/ot-cases/${otCaseId}/start`));
+  return useApiStateChange<void, OtCase>({
+    rowUrl: `/ot-cases/${otCaseId}`,
+    action: 'start',
+    isApplied: (otCase) => otCase.status === 'in_progress',
+  });
 }
 
 export function useCompleteOtCase(otCaseId: string) {
-  return useApiMutation((api, body: CompletionRequest) =>
-    api.post<OtCase>(`/ot-cases/${otCaseId}/complete`, body),
-  );
+  return useApiStateChange<CompletionRequest, OtCase>({
+    rowUrl: `/ot-cases/${otCaseId}`,
+    action: 'complete',
+    isApplied: isCompletionStored,
+  });
 }
 
 export function useCancelOtCase(otCaseId: string) {
-  return useApiMutation((api, body: Schemas['ReasonRequest']) =>
-    api.post<OtCase>(`/ot-cases/${otCaseId}/cancel`, body),
-  );
+  return useApiStateChange<Schemas['ReasonRequest'], OtCase>({
+    rowUrl: `/ot-cases/${otCaseId}`,
+    action: 'cancel',
+    isApplied: (otCase, { reason }) => otCase.cancel_reason === reason,
+  });
 }

@@ -1,4 +1,10 @@
-import { useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import {
+  useApiCreation,
+  useApiList,
+  useApiMutation,
+  useApiQuery,
+  useApiStateChange,
+} from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 export type OtRoom = Schemas['OtRoom'];
@@ -18,9 +24,7 @@ export function useOtRoom(otRoomId: string) {
 }
 
 export function useCreateOtRoom() {
-  return useApiMutation((api, body: Schemas['CreateOtRoomRequest']) =>
-    api.post<OtRoom>('/ot-rooms', body),
-  );
+  return useApiCreation<Schemas['CreateOtRoomRequest'], OtRoom>('/ot-rooms');
 }
 
 export function useUpdateOtRoom(otRoomId: string) {
@@ -30,11 +34,17 @@ export function useUpdateOtRoom(otRoomId: string) {
 }
 
 export function useBlockOtRoom(otRoomId: string) {
-  return useApiMutation((api, body: Schemas['ReasonRequest']) =>
-    api.post<OtRoom>(`/ot-rooms/${otRoomId}/block`, body),
-  );
+  return useApiStateChange<Schemas['ReasonRequest'], OtRoom>({
+    rowUrl: `/ot-rooms/${otRoomId}`,
+    action: 'block',
+    isApplied: (room, { reason }) => room.block_reason === reason,
+  });
 }
 
 export function useUnblockOtRoom(otRoomId: string) {
-  return useApiMutation((api) => api.post<OtRoom>(`/ot-rooms/${otRoomId}/unblock`));
+  return useApiStateChange<void, OtRoom>({
+    rowUrl: `/ot-rooms/${otRoomId}`,
+    action: 'unblock',
+    isApplied: (room) => room.status === 'free',
+  });
 }

@@ -51,11 +51,14 @@ export function PatientForm({
   const { getRecordRoute } = usePatientRoutes();
   const form = useForm({ resolver: zodResolver(patientSchema), defaultValues });
   const [duplicateDialog, setDuplicateDialog] = useState<DuplicateDialogProps>();
+  const [allowedDuplicate, setAllowedDuplicate] = useState<PatientBody>();
 
   async function submitValues(values: PatientValues): Promise<SubmitResult> {
     const body = buildPatientBody(values);
+    const isAllowedDuplicate =
+      body.name === allowedDuplicate?.name && body.mobile === allowedDuplicate.mobile;
     try {
-      return { savedPatient: await onSave(body) };
+      return { savedPatient: await onSave({ ...body, allow_duplicate: isAllowedDuplicate }) };
     } catch (error) {
       if (hasErrorCode(error, 'possible_duplicate')) {
         return resolveDuplicate(body, error);
@@ -81,6 +84,7 @@ export function PatientForm({
       case 'openMatch':
         return { matchId };
       case 'saveAnyway':
+        setAllowedDuplicate(body);
         return { savedPatient: await onSave({ ...body, allow_duplicate: true }) };
       case 'cancel':
         throw warning;

@@ -1,5 +1,4 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryContent, Screen, useToast } from '@/components/ui';
@@ -9,7 +8,7 @@ import { joinDetails } from '@/shared/formatting/text';
 import { goBack } from '@/shared/navigation';
 
 import { PatientForm } from '../components/PatientForm';
-import { buildStoredValues, pickChangedFields } from '../services/patientForm';
+import { buildPatientBody, buildStoredValues } from '../services/patientForm';
 import { usePatient, useUpdatePatient } from '../services/patients';
 
 export function EditPatientScreen() {
@@ -35,13 +34,13 @@ function describePatient(patient: Schemas['Patient']): string {
 function EditPatientForm({ patient }: { patient: Schemas['Patient'] }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const updatePatient = useUpdatePatient(patient.id);
-  const [initialValues] = useState(() => buildStoredValues(patient));
+  const storedValues = buildStoredValues(patient);
+  const updatePatient = useUpdatePatient(patient.id, buildPatientBody(storedValues));
   return (
     <PatientForm
-      defaultValues={initialValues}
+      defaultValues={storedValues}
       submitLabel={t('patients.edit.submit')}
-      onSave={(body) => updatePatient.mutateAsync(pickChangedFields(body, initialValues))}
+      onSave={updatePatient.mutateAsync}
       onSaved={({ name }) => {
         showToast(t('patients.edit.done', { name }));
         goBack();

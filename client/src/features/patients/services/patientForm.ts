@@ -83,11 +83,3 @@ export function buildPatientBody({ age_mode, has_no_mobile, ...values }: Patient
     mobile: has_no_mobile ? null : values.mobile,
   };
 }
-
-/** Sending only the changed fields keeps what a colleague saved while the form was open. */
-export function pickChangedFields(body: PatientBody, initialValues: PatientValues) {
-  const initialBody: Record<string, unknown> = buildPatientBody(initialValues);
-  return Object.fromEntries(
-    Object.entries(body).filter(([fieldName, value]) => value !== initialBody[fieldName]),
-  );
-}

@@ -1,12 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
-import {
-  useApiCreation,
-  useApiMutation,
-  useApiPages,
-  useApiQuery,
-  usePages,
-} from '@/shared/api/hooks';
+import { useApiCreation, useApiEdit, useApiPages, useApiQuery, usePages } from '@/shared/api/hooks';
 import type { Page, Schemas } from '@/shared/api/types';
 import { useSession } from '@/shared/session/SessionProvider';
 
@@ -39,8 +33,6 @@ export function useRegisterPatient() {
   return useApiCreation<PatientBody, Patient>('/patients');
 }
 
-export function useUpdatePatient(patientId: string) {
-  return useApiMutation((api, body: Partial<PatientBody>) =>
-    api.patch<Patient>(`/patients/${patientId}`, body),
-  );
+export function useUpdatePatient(patientId: string, initialBody: PatientBody) {
+  return useApiEdit<PatientBody, Patient>(`/patients/${patientId}`, initialBody);
 }

@@ -13,7 +13,7 @@ interface ActivationSectionProps {
   description: string;
   mutation: Pick<
     UseMutationResult<unknown, Error, { active?: boolean }>,
-    'mutate' | 'isPending' | 'error'
+    'mutate' | 'isPending' | 'error' | 'variables'
   >;
 }
 
@@ -27,6 +27,8 @@ export function ActivationSection({
   const { t } = useTranslation();
   const { dialogs } = useDevice();
   const showToast = useToast();
+  // After a lost response `isActive` can show the change, and a second tap must not undo it.
+  const isReactivation = mutation.variables?.active ?? !isActive;
 
   function setActive(active: boolean) {
     mutation.mutate(
@@ -62,10 +64,10 @@ export function ActivationSection({
         </AppText>
       )}
       <Button
-        variant={isActive ? 'danger' : 'secondary'}
-        label={t(`setup.activation.${isActive ? 'deactivate' : 'reactivate'}`)}
+        variant={isReactivation ? 'secondary' : 'danger'}
+        label={t(`setup.activation.${isReactivation ? 'reactivate' : 'deactivate'}`)}
         isBusy={mutation.isPending}
-        onPress={isActive ? confirmDeactivation : () => setActive(true)}
+        onPress={isReactivation ? () => setActive(true) : confirmDeactivation}
       />
     </Column>
   );

@@ -27,7 +27,7 @@ const wardTypeSchema = z.object({
 interface WardTypeFormProps {
   /** Omitted for a new ward type. */
   wardType?: Schemas['WardTypeDetail'];
-  onSubmit: (body: Schemas['SaveWardTypeRequest']) => Promise<Schemas['WardType']>;
+  onSubmit: (body: Schemas['CreateWardTypeRequest']) => Promise<Schemas['WardType']>;
 }
 
 export function WardTypeForm({ wardType, onSubmit }: WardTypeFormProps) {

@@ -1,4 +1,4 @@
-import { useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import { useApiCreation, useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 export function usePriceItems() {
@@ -15,9 +15,7 @@ export function usePriceItem(priceItemId: string) {
 }
 
 export function useCreatePriceItem() {
-  return useApiMutation((api, body: Schemas['CreatePriceItemRequest']) =>
-    api.post<Schemas['PriceItem']>('/price-items', body),
-  );
+  return useApiCreation<Schemas['CreatePriceItemRequest'], Schemas['PriceItem']>('/price-items');
 }
 
 export function useUpdatePriceItem(priceItemId: string) {

@@ -1,4 +1,4 @@
-import { useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import { useApiCreation, useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 export function useWardTypes() {
@@ -15,9 +15,7 @@ export function useWardType(wardTypeId: string) {
 }
 
 export function useCreateWardType() {
-  return useApiMutation((api, body: Schemas['SaveWardTypeRequest']) =>
-    api.post<Schemas['WardType']>('/ward-types', body),
-  );
+  return useApiCreation<Schemas['CreateWardTypeRequest'], Schemas['WardType']>('/ward-types');
 }
 
 export function useUpdateWardType(wardTypeId: string) {

@@ -1,4 +1,4 @@
-import { useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import { useApiCreation, useApiMutation, useApiQuery } from '@/shared/api/hooks';
 import type { Page, Schemas } from '@/shared/api/types';
 
 export function useWard(wardId: string) {
@@ -6,9 +6,7 @@ export function useWard(wardId: string) {
 }
 
 export function useCreateWard() {
-  return useApiMutation((api, body: Schemas['CreateWardRequest']) =>
-    api.post<Schemas['Ward']>('/wards', body),
-  );
+  return useApiCreation<Schemas['CreateWardRequest'], Schemas['Ward']>('/wards');
 }
 
 export function useUpdateWard(wardId: string) {
@@ -18,9 +16,7 @@ export function useUpdateWard(wardId: string) {
 }
 
 export function useCreateBedRange() {
-  return useApiMutation((api, body: Schemas['CreateBedRangeRequest']) =>
-    api.post<Page<Schemas['Bed']>>('/beds/range', body),
-  );
+  return useApiCreation<Schemas['CreateBedRangeRequest'], Page<Schemas['Bed']>>('/beds/range');
 }
 
 export function useUpdateBed(bedId: string) {

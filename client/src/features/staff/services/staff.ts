@@ -1,4 +1,4 @@
-import { useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import { useApiCreation, useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 export function useStaff() {
@@ -15,9 +15,7 @@ export function useStaffMember(staffId: string) {
 }
 
 export function useInviteStaff() {
-  return useApiMutation((api, body: Schemas['InviteStaffRequest']) =>
-    api.post<Schemas['Staff']>('/staff', body),
-  );
+  return useApiCreation<Schemas['InviteStaffRequest'], Schemas['Staff']>('/staff');
 }
 
 export function useUpdateStaff(staffId: string) {

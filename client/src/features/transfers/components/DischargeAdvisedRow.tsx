@@ -1,9 +1,10 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { ListRow, Notice, useToast } from '@/components/ui';
-import { useVisitStatusAction } from '@/features/corrections/services/visitStatus';
+import { useSetDischargeAdvice } from '@/features/corrections/services/visitStatus';
 import { getErrorMessage } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
 import { goBack } from '@/shared/navigation';
@@ -12,11 +13,15 @@ import { goBack } from '@/shared/navigation';
 export function DischargeAdvisedRow({ visit }: { visit: Schemas['Visit'] }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const isAdvised = visit.discharge_advised_at !== null;
-  const mutation = useVisitStatusAction(
-    visit.id,
-    isAdvised ? 'withdraw-discharge-advice' : 'advise-discharge',
-  );
+  // After a lost response `visit` can show the change, and a second tap must not undo it.
+  const [wasAdvisedAtTap, setWasAdvisedAtTap] = useState<boolean>();
+  const isAdvised = wasAdvisedAtTap ?? visit.discharge_advised_at !== null;
+  const mutation = useSetDischargeAdvice(visit.id, !isAdvised);
+
+  function toggleAdvice() {
+    setWasAdvisedAtTap(isAdvised);
+    mutation.mutate(undefined, { onSuccess: closeSheet });
+  }
 
   function closeSheet() {
     showToast(
@@ -35,11 +40,7 @@ export function DischargeAdvisedRow({ visit }: { visit: Schemas['Visit'] }) {
         subtitle={isAdvised ? undefined : t('corrections.advice.adviseHint')}
         hasChevron={false}
         trailing={mutation.isPending && <ActivityIndicator aria-hidden />}
-        onPress={
-          mutation.isPending
-            ? undefined
-            : () => mutation.mutate(undefined, { onSuccess: closeSheet })
-        }
+        onPress={mutation.isPending ? undefined : toggleAdvice}
       />
       {mutation.error && <Notice tone="danger" message={getErrorMessage(mutation.error)} />}
     </>

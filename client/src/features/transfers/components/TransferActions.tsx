@@ -7,25 +7,49 @@ import { getErrorMessage } from '@/shared/api/errors';
 import { useDevice } from '@/shared/device/DeviceContext';
 import { useFacility, usePermission } from '@/shared/session/FacilityContext';
 
-import { useTransferAction, type Transfer } from '../services/transfers';
+import {
+  useAcceptTransfer,
+  useApproveTransfer,
+  useCancelTransfer,
+  type Transfer,
+} from '../services/transfers';
 
 /** The next steps of a pending transfer that the user's role allows. */
 export function TransferActions({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
   const { dialogs } = useDevice();
+  const showToast = useToast();
   const canApprove = usePermission('approve_transfers');
   const isRequester = useFacility().staff_id === transfer.requested_by_id;
-  const isDialysis = transfer.target_kind === 'dialysis';
-  const approval = useImmediateAction(transfer, 'approve', isDialysis ? 'handedOff' : 'approved');
-  const otAcceptance = useImmediateAction(transfer, 'accept', 'acceptedOt');
-  const cancellation = useImmediateAction(transfer, 'cancel', 'cancelled');
+  const approval = useApproveTransfer(transfer.id);
+  const otAcceptance = useAcceptTransfer(transfer.id);
+  const cancellation = useCancelTransfer(transfer.id);
+
+  function reportOutcome(
+    request: Promise<Transfer>,
+    outcome: 'approved' | 'handedOff' | 'acceptedOt' | 'cancelled',
+  ) {
+    return request.then(
+      () => showToast(t(`transfers.done.${outcome}`, { name: transfer.patient.name })),
+      (error) => showToast(getErrorMessage(error), 'error'),
+    );
+  }
 
   function getNextStep() {
     if (!transfer.approved_at) {
-      return { label: t('transfers.actions.approve'), ...approval };
+      const outcome = transfer.target_kind === 'dialysis' ? 'handedOff' : 'approved';
+      return {
+        label: t('transfers.actions.approve'),
+        isBusy: approval.isPending,
+        onPress: () => reportOutcome(approval.mutateAsync(), outcome),
+      };
     }
     if (transfer.target_kind === 'ot') {
-      return { label: t('transfers.actions.acceptOt'), ...otAcceptance };
+      return {
+        label: t('transfers.actions.acceptOt'),
+        isBusy: otAcceptance.isPending,
+        onPress: () => reportOutcome(otAcceptance.mutateAsync({}), 'acceptedOt'),
+      };
     }
     return {
       label: t('transfers.actions.accept'),
@@ -44,7 +68,7 @@ export function TransferActions({ transfer }: { transfer: Transfer }) {
       cancelLabel: t('transfers.actions.keep'),
     });
     if (isConfirmed) {
-      await cancellation.onPress();
+      await reportOutcome(cancellation.mutateAsync(), 'cancelled');
     }
   }
 
@@ -71,29 +95,10 @@ export function TransferActions({ transfer }: { transfer: Transfer }) {
         <Button
           variant="text"
           label={t('transfers.actions.cancel')}
-          isBusy={cancellation.isBusy}
+          isBusy={cancellation.isPending}
           onPress={confirmCancellation}
         />
       )}
     </>
   );
-}
-
-/** Returns the button props of an action that needs no form and reports its result in a toast. */
-function useImmediateAction(
-  transfer: Transfer,
-  action: 'approve' | 'accept' | 'cancel',
-  outcome: 'approved' | 'handedOff' | 'acceptedOt' | 'cancelled',
-) {
-  const { t } = useTranslation();
-  const showToast = useToast();
-  const mutation = useTransferAction(transfer.id, action);
-  return {
-    isBusy: mutation.isPending,
-    onPress: () =>
-      mutation.mutateAsync().then(
-        () => showToast(t(`transfers.done.${outcome}`, { name: transfer.patient.name })),
-        (error) => showToast(getErrorMessage(error), 'error'),
-      ),
-  };
 }

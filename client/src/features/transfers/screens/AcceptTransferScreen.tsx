@@ -13,7 +13,7 @@ import { requiredText } from '@/shared/forms/schemas';
 import { goBack } from '@/shared/navigation';
 
 import { PendingTransferScreen } from '../components/PendingTransferScreen';
-import { useTransferAction, type Transfer } from '../services/transfers';
+import { useAcceptTransfer, type Transfer } from '../services/transfers';
 
 const acceptanceSchema = z.object({ bed_id: requiredText });
 
@@ -29,7 +29,7 @@ export function AcceptTransferScreen() {
 function AcceptTransferForm({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const acceptTransfer = useTransferAction<Schemas['AcceptTransferRequest']>(transfer.id, 'accept');
+  const acceptTransfer = useAcceptTransfer(transfer.id);
   const form = useForm({ resolver: zodResolver(acceptanceSchema), defaultValues: { bed_id: '' } });
   const chosenBed = useActiveBed(useWatch({ control: form.control, name: 'bed_id' }));
 

@@ -7,7 +7,7 @@ import type { Schemas } from '@/shared/api/types';
 import { goBack } from '@/shared/navigation';
 
 import { PendingTransferScreen } from '../components/PendingTransferScreen';
-import { useTransferAction, type Transfer } from '../services/transfers';
+import { useRejectTransfer, type Transfer } from '../services/transfers';
 
 export function RejectTransferScreen() {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function RejectTransferScreen() {
 function RejectTransferForm({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const rejectTransfer = useTransferAction<Schemas['ReasonRequest']>(transfer.id, 'reject');
+  const rejectTransfer = useRejectTransfer(transfer.id);
   return (
     <ReasonForm
       submitLabel={t('transfers.reject.title')}

@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { useQueuedEntries } from '@/features/offline/services/useQueuedEntries';
 import { getChartEntriesKey, mergeChartEntries } from '@/features/visits/services/chartEntries';
 import { getVisitKey } from '@/features/visits/services/visit';
-import { MAX_PAGE_SIZE, useApiList, useApiMutation, useApiPages } from '@/shared/api/hooks';
-import type { Schemas } from '@/shared/api/types';
+import { MAX_PAGE_SIZE, useApiList, useApiPages, useApiStateChange } from '@/shared/api/hooks';
+import type { Page, Schemas } from '@/shared/api/types';
 import { useFacility } from '@/shared/session/FacilityContext';
 
 import { listQueuedVitals } from './queuedVitals';
@@ -63,7 +63,14 @@ export function isValidEntry(entry: HistoryEntry): boolean {
 }
 
 export function useMarkVitalsInError({ id, visit_id }: VitalsEntry) {
-  return useApiMutation((api, body: Schemas['ReasonRequest']) =>
-    api.post<VitalsEntry>(`/visits/${visit_id}/vitals/${id}/mark-in-error`, body),
-  );
+  return useApiStateChange<Schemas['ReasonRequest'], VitalsEntry>({
+    rowUrl: `/visits/${visit_id}/vitals/${id}`,
+    action: 'mark-in-error',
+    isApplied: (entry, { reason }) => entry.entered_in_error_reason === reason,
+    fetchRow: async (api) => {
+      const params = { limit: MAX_PAGE_SIZE };
+      const { data } = await api.get<Page<VitalsEntry>>(`/visits/${visit_id}/vitals`, { params });
+      return data.results.find((entry) => entry.id === id);
+    },
+  });
 }
