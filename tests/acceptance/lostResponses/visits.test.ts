@@ -9,6 +9,8 @@ import {
   pressAndLoseResponse,
 } from './steps';
 
+const X_RAY = { code: 'XR', name: 'Chest X-ray', amount: '400', category: 'procedure' };
+
 let chart: Awaited<ReturnType<typeof createChart>>;
 
 beforeEach(async () => {
@@ -139,10 +141,22 @@ test('a retried void succeeds', async () => {
   expect(await screen.findByText('Charge voided for Ramesh Kulkarni')).toBeOnTheScreen();
 });
 
+test('the price list is out of reach while a charge awaits its response', async () => {
+  await chart.admin.api.post('/price-items', X_RAY);
+  const { network } = await launchBehindProxy(chart.nurse, `${chart.chartPath}/add-charge`);
+  await pressButton(/Chest X-ray/);
+  network.fault = (_response, forwardRequest) => forwardRequest();
+
+  await pressButton('Add ₹400');
+
+  expect(
+    await screen.findByRole('button', { name: 'Price list', disabled: true }),
+  ).toBeOnTheScreen();
+});
+
 describe('an unconfirmed charge', () => {
   beforeEach(async () => {
-    const item = { code: 'XR', name: 'Chest X-ray', amount: '400', category: 'procedure' };
-    await chart.admin.api.post('/price-items', item);
+    await chart.admin.api.post('/price-items', X_RAY);
     await launchBehindProxy(chart.nurse, `${chart.chartPath}/add-charge`);
     await pressButton(/Chest X-ray/);
     await pressAndLoseResponse('Add ₹400');

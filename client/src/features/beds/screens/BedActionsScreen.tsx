@@ -61,8 +61,9 @@ function BedActions({ bed }: { bed: Schemas['Bed'] }) {
   const showToast = useToast();
   const markBedFree = useMarkBedFree(bed.id);
   const unblockBed = useUnblockBed(bed.id);
-  const error = markBedFree.error ?? unblockBed.error;
-  const statusAtRequest = markBedFree.isError ? 'cleaning' : 'blocked';
+  const isUnblockLatest = unblockBed.submittedAt > markBedFree.submittedAt;
+  const { error } = isUnblockLatest ? unblockBed : markBedFree;
+  const statusAtRequest = isUnblockLatest ? 'blocked' : 'cleaning';
   // Once the sheet shows another status, there is nothing left to retry.
   const isErrorOutdated =
     error instanceof ApiError && error.isTransient && bed.status !== statusAtRequest;

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -39,6 +39,7 @@ export function ChargeForm({ visit, priceItem, onSubmit, onBack }: ChargeFormPro
     resolver: zodResolver(chargeSchema),
     defaultValues: priceItem ? { quantity: '1' } : { description: '', amount: '', quantity: '1' },
   });
+  const { isSubmitting } = useFormState({ control: form.control });
   const quantity = Number(useWatch({ control: form.control, name: 'quantity' }));
   const submitLabel =
     priceItem && Number.isInteger(quantity) && quantity > 0
@@ -48,6 +49,10 @@ export function ChargeForm({ visit, priceItem, onSubmit, onBack }: ChargeFormPro
       : t('charges.add.submit');
 
   async function returnToList() {
+    // Without the form, nothing would report the outcome of its request.
+    if (isSubmitting) {
+      return;
+    }
     const hasTypedText = form.getValues(['description', 'amount']).some(Boolean);
     if (!hasTypedText || (await confirmDiscardChanges())) {
       onBack();
@@ -60,7 +65,13 @@ export function ChargeForm({ visit, priceItem, onSubmit, onBack }: ChargeFormPro
     <Form
       form={form}
       submitLabel={submitLabel}
-      secondaryAction={<Button label={t('charges.add.backToList')} onPress={returnToList} />}
+      secondaryAction={
+        <Button
+          label={t('charges.add.backToList')}
+          isDisabled={isSubmitting}
+          onPress={returnToList}
+        />
+      }
       onSubmit={(values) => onSubmit({ ...values, price_item_id: priceItem?.id })}
       onSuccess={(line) => {
         const amount = formatCurrency(line.total_amount);

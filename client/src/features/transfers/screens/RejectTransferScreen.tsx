@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ReasonForm } from '@/components/form';
 import { useToast } from '@/components/ui';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
-import type { Schemas } from '@/shared/api/types';
 import { goBack } from '@/shared/navigation';
 
 import { PendingTransferScreen } from '../components/PendingTransferScreen';
