@@ -1,3 +1,4 @@
+import { createChart } from '../../support/chart';
 import { admitPatient, createHospital, createWard } from '../../support/hospital';
 import { expect, test } from '../support/fixtures';
 
@@ -61,4 +62,18 @@ test('bed grid fails to load', async ({ page, t, demo, openApp, captureScreen })
   await openApp('/beds', demo.nurse);
   await expect(page.getByText(t('common.loadFailed'))).toBeVisible();
   await captureScreen('beds-error');
+});
+
+test('unblocked bed that needs cleaning', async ({ page, t, openApp, captureScreen }) => {
+  const { doctor, visit, chartPath } = await createChart();
+  await doctor.api.post(`${chartPath}/discharge`, { discharge_type: 'routine' });
+  await doctor.api.post(`/beds/${visit.bed_id}/block`, { reason: 'Rail repair' });
+  await openApp('/beds', doctor);
+  await page.getByRole('button', { name: /^A-01/ }).click();
+  await page
+    .getByRole('button', { name: t('beds.actions.blocked.action', { label: 'A-01' }) })
+    .click();
+  await expect(page.getByText(t('beds.actions.needsCleaning', { label: 'A-01' }))).toBeVisible();
+  await expect(page.getByText(t('beds.counts.cleaning', { count: 1 }))).toBeVisible();
+  await captureScreen('bed-unblocked-needs-cleaning');
 });
