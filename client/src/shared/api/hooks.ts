@@ -114,15 +114,21 @@ export function useApiMutation<Variables = void, Body = unknown>(
 }
 
 /**
- * Patches only the fields that differ from `initialBody` of the first render, which keeps what a
- * colleague saved meanwhile, or from an unconfirmed attempt, which may have been stored.
+ * Patches only the changed fields, which keeps what a colleague saved meanwhile. A field is changed
+ * if it differs from the first defined `storedBody`, with which the form opened, or from an
+ * unconfirmed attempt, which may have been stored.
  */
-export function useApiEdit<Body extends object, Row>(url: string, initialBody: Body) {
-  const [baseBody] = useState(initialBody);
+export function useApiEdit<Body extends object, Row>(url: string, storedBody: Body | undefined) {
+  const [initialBody, setInitialBody] = useState(storedBody);
+  if (storedBody && !initialBody) {
+    setInitialBody(storedBody);
+  }
 
   return useApiWrite<Body, Row>(async (api, body, unconfirmedBodies) => {
     const changes = Object.entries(body).filter(([fieldName, value]) =>
-      [baseBody, ...unconfirmedBodies].some((other) => other[fieldName as keyof Body] !== value),
+      [initialBody, ...unconfirmedBodies].some(
+        (other) => other?.[fieldName as keyof Body] !== value,
+      ),
     );
     return (await api.patch<Row>(url, Object.fromEntries(changes))).data;
   });

@@ -23,7 +23,7 @@ export function EditOtCaseScreen() {
 function EditForm({ otCase }: { otCase: OtCase }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const updateCase = useUpdateOtCase(otCase.id);
+  const updateCase = useUpdateOtCase(otCase);
   const form = useForm({
     resolver: zodResolver(procedureSchema),
     defaultValues: { procedure: otCase.procedure, surgeon_id: otCase.surgeon_id },

@@ -11,8 +11,7 @@ export function EditOtRoomScreen() {
   const { t } = useTranslation();
   const { otRoomId } = useLocalSearchParams<{ otRoomId: string }>();
   const roomQuery = useOtRoom(otRoomId);
-  const updateDetails = useUpdateOtRoom(otRoomId);
-  const updateActivation = useUpdateOtRoom(otRoomId);
+  const updateDetails = useUpdateOtRoom(otRoomId, roomQuery.data);
   return (
     <Screen title={t('ot.rooms.editTitle')}>
       <QueryContent query={roomQuery}>
@@ -22,7 +21,7 @@ export function EditOtRoomScreen() {
               name={room.name}
               isActive={room.active}
               description={t('ot.rooms.deactivation')}
-              mutation={updateActivation}
+              rowUrl={`/ot-rooms/${otRoomId}`}
             />
           </OtRoomForm>
         )}

@@ -3,6 +3,7 @@ import { useId } from 'react';
 import {
   MAX_PAGE_SIZE,
   useApiCreation,
+  useApiEdit,
   useApiList,
   useApiMutation,
   useApiQuery,
@@ -71,9 +72,10 @@ export function useBookOtCase() {
   });
 }
 
-export function useUpdateOtCase(otCaseId: string) {
-  return useApiMutation((api, body: Schemas['PatchedUpdateOtCaseRequest']) =>
-    api.patch<OtCase>(`/ot-cases/${otCaseId}`, body),
+export function useUpdateOtCase(otCase: OtCase) {
+  return useApiEdit<Schemas['PatchedUpdateOtCaseRequest'], OtCase>(
+    `/ot-cases/${otCase.id}`,
+    otCase,
   );
 }
 

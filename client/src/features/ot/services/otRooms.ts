@@ -1,11 +1,12 @@
 import {
   useApiCreation,
+  useApiEdit,
   useApiList,
-  useApiMutation,
   useApiQuery,
   useApiStateChange,
 } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
+import { formatAmountInput } from '@/shared/formatting/currency';
 
 export type OtRoom = Schemas['OtRoom'];
 
@@ -27,9 +28,10 @@ export function useCreateOtRoom() {
   return useApiCreation<Schemas['CreateOtRoomRequest'], OtRoom>('/ot-rooms');
 }
 
-export function useUpdateOtRoom(otRoomId: string) {
-  return useApiMutation((api, body: Schemas['PatchedUpdateOtRoomRequest']) =>
-    api.patch<OtRoom>(`/ot-rooms/${otRoomId}`, body),
+export function useUpdateOtRoom(otRoomId: string, room: OtRoom | undefined) {
+  return useApiEdit<Schemas['PatchedUpdateOtRoomRequest'], OtRoom>(
+    `/ot-rooms/${otRoomId}`,
+    room && { ...room, hourly_rate: formatAmountInput(room.hourly_rate) },
   );
 }
 

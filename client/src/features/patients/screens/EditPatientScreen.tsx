@@ -9,12 +9,12 @@ import { goBack } from '@/shared/navigation';
 
 import { PatientForm } from '../components/PatientForm';
 import { buildPatientBody, buildStoredValues } from '../services/patientForm';
-import { usePatient, useUpdatePatient } from '../services/patients';
+import { useUncachedPatient, useUpdatePatient } from '../services/patients';
 
 export function EditPatientScreen() {
   const { t } = useTranslation();
   const { patientId } = useLocalSearchParams<{ patientId: string }>();
-  const patientQuery = usePatient(patientId);
+  const patientQuery = useUncachedPatient(patientId);
   return (
     <Screen
       title={t('patients.edit.title')}

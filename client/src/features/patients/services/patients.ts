@@ -22,6 +22,15 @@ export function usePatient(patientId: string) {
   return useApiQuery<Patient>({ queryKey: ['patients', patientId], url: `/patients/${patientId}` });
 }
 
+/** Not cached, so that the edit form starts from the stored values. */
+export function useUncachedPatient(patientId: string) {
+  return useApiQuery<Patient>({
+    queryKey: ['patients', patientId, 'uncached'],
+    url: `/patients/${patientId}`,
+    gcTime: 0,
+  });
+}
+
 export function usePatientVisits(patientId: string) {
   return useApiPages<Schemas['PatientVisit']>({
     queryKey: ['patients', patientId, 'visits'],

@@ -1,4 +1,3 @@
-import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, Column, Divider, Notice, useToast } from '@/components/ui';
@@ -6,27 +5,22 @@ import { getErrorMessage } from '@/shared/api/errors';
 import { useDevice } from '@/shared/device/DeviceContext';
 import { goBack } from '@/shared/navigation';
 
+import { useUpdateActivation } from '../services/activation';
+
 interface ActivationSectionProps {
   name: string;
   isActive: boolean;
   /** What it means for this row to be deactivated. */
   description: string;
-  mutation: Pick<
-    UseMutationResult<unknown, Error, { active?: boolean }>,
-    'mutate' | 'isPending' | 'error' | 'variables'
-  >;
+  rowUrl: string;
 }
 
 /** The end of an edit form: deactivates the row after a confirmation, or reactivates it. */
-export function ActivationSection({
-  name,
-  isActive,
-  description,
-  mutation,
-}: ActivationSectionProps) {
+export function ActivationSection({ name, isActive, description, rowUrl }: ActivationSectionProps) {
   const { t } = useTranslation();
   const { dialogs } = useDevice();
   const showToast = useToast();
+  const mutation = useUpdateActivation(rowUrl);
   // After a lost response `isActive` can show the change, and a second tap must not undo it.
   const isReactivation = mutation.variables?.active ?? !isActive;
 

@@ -31,7 +31,6 @@ function BedForm({ bed }: { bed: Schemas['Bed'] }) {
   const { t } = useTranslation();
   const finishSave = useFinishSave();
   const updateLabel = useUpdateBed(bed.id);
-  const updateActivation = useUpdateBed(bed.id);
   const form = useForm({ resolver: zodResolver(bedSchema), defaultValues: { label: bed.label } });
   return (
     <Form
@@ -51,7 +50,7 @@ function BedForm({ bed }: { bed: Schemas['Bed'] }) {
         name={bed.label}
         isActive={bed.active}
         description={t('setup.beds.deactivation')}
-        mutation={updateActivation}
+        rowUrl={`/beds/${bed.id}`}
       />
     </Form>
   );

@@ -11,8 +11,7 @@ export function EditPriceItemScreen() {
   const { t } = useTranslation();
   const { priceItemId } = useLocalSearchParams<{ priceItemId: string }>();
   const priceItemQuery = usePriceItem(priceItemId);
-  const updateDetails = useUpdatePriceItem(priceItemId);
-  const updateActivation = useUpdatePriceItem(priceItemId);
+  const updateDetails = useUpdatePriceItem(priceItemId, priceItemQuery.data);
   return (
     <Screen title={t('setup.prices.edit')} subtitle={t('setup.prices.editHint')}>
       <QueryContent query={priceItemQuery}>
@@ -22,7 +21,7 @@ export function EditPriceItemScreen() {
               name={priceItem.name}
               isActive={priceItem.active}
               description={t('setup.prices.deactivation')}
-              mutation={updateActivation}
+              rowUrl={`/price-items/${priceItemId}`}
             />
           </PriceItemForm>
         )}

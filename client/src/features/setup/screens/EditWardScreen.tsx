@@ -13,8 +13,7 @@ export function EditWardScreen() {
   const { wardId } = useLocalSearchParams<{ wardId: string }>();
   const wardQuery = useWard(wardId);
   const wardTypesQuery = useWardTypes();
-  const updateDetails = useUpdateWard(wardId);
-  const updateActivation = useUpdateWard(wardId);
+  const updateDetails = useUpdateWard(wardId, wardQuery.data);
   return (
     <Screen title={t('setup.wards.edit')}>
       <QueryContent query={wardQuery}>
@@ -26,7 +25,7 @@ export function EditWardScreen() {
                   name={ward.name}
                   isActive={ward.active}
                   description={t('setup.wards.deactivation')}
-                  mutation={updateActivation}
+                  rowUrl={`/wards/${wardId}`}
                 />
               </WardForm>
             )}

@@ -10,7 +10,7 @@ export function EditWardTypeScreen() {
   const { t } = useTranslation();
   const { wardTypeId } = useLocalSearchParams<{ wardTypeId: string }>();
   const wardTypeQuery = useWardType(wardTypeId);
-  const updateWardType = useUpdateWardType(wardTypeId);
+  const updateWardType = useUpdateWardType(wardTypeId, wardTypeQuery.data);
   return (
     <Screen title={t('setup.wardTypes.edit')}>
       <QueryContent query={wardTypeQuery}>

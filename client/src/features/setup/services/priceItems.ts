@@ -1,5 +1,6 @@
-import { useApiCreation, useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import { useApiCreation, useApiEdit, useApiList, useApiQuery } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
+import { formatAmountInput } from '@/shared/formatting/currency';
 
 export function usePriceItems() {
   return useApiList<Schemas['PriceItem']>({ queryKey: ['price_items'], url: '/price-items' });
@@ -18,9 +19,10 @@ export function useCreatePriceItem() {
   return useApiCreation<Schemas['CreatePriceItemRequest'], Schemas['PriceItem']>('/price-items');
 }
 
-export function useUpdatePriceItem(priceItemId: string) {
-  return useApiMutation((api, body: Schemas['PatchedUpdatePriceItemRequest']) =>
-    api.patch<Schemas['PriceItem']>(`/price-items/${priceItemId}`, body),
+export function useUpdatePriceItem(priceItemId: string, item: Schemas['PriceItem'] | undefined) {
+  return useApiEdit<Schemas['PatchedUpdatePriceItemRequest'], Schemas['PriceItem']>(
+    `/price-items/${priceItemId}`,
+    item && { ...item, amount: formatAmountInput(item.amount) },
   );
 }
 

@@ -1,5 +1,6 @@
-import { useApiCreation, useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import { useApiCreation, useApiEdit, useApiList, useApiQuery } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
+import { formatAmountInput } from '@/shared/formatting/currency';
 
 export function useWardTypes() {
   return useApiList<Schemas['WardType']>({ queryKey: ['ward_types'], url: '/ward-types' });
@@ -18,8 +19,9 @@ export function useCreateWardType() {
   return useApiCreation<Schemas['CreateWardTypeRequest'], Schemas['WardType']>('/ward-types');
 }
 
-export function useUpdateWardType(wardTypeId: string) {
-  return useApiMutation((api, body: Schemas['PatchedSaveWardTypeRequest']) =>
-    api.patch<Schemas['WardType']>(`/ward-types/${wardTypeId}`, body),
+export function useUpdateWardType(wardTypeId: string, wardType: Schemas['WardType'] | undefined) {
+  return useApiEdit<Schemas['PatchedSaveWardTypeRequest'], Schemas['WardType']>(
+    `/ward-types/${wardTypeId}`,
+    wardType && { ...wardType, daily_rate: formatAmountInput(wardType.daily_rate) },
   );
 }

@@ -1,4 +1,4 @@
-import { useApiCreation, useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import { useApiCreation, useApiEdit, useApiMutation, useApiQuery } from '@/shared/api/hooks';
 import type { Page, Schemas } from '@/shared/api/types';
 
 export function useWard(wardId: string) {
@@ -9,10 +9,8 @@ export function useCreateWard() {
   return useApiCreation<Schemas['CreateWardRequest'], Schemas['Ward']>('/wards');
 }
 
-export function useUpdateWard(wardId: string) {
-  return useApiMutation((api, body: Schemas['PatchedUpdateWardRequest']) =>
-    api.patch<Schemas['Ward']>(`/wards/${wardId}`, body),
-  );
+export function useUpdateWard(wardId: string, ward: Schemas['Ward'] | undefined) {
+  return useApiEdit<Schemas['PatchedUpdateWardRequest'], Schemas['Ward']>(`/wards/${wardId}`, ward);
 }
 
 export function useCreateBedRange() {

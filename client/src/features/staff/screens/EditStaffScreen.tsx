@@ -12,8 +12,7 @@ export function EditStaffScreen() {
   const { t } = useTranslation();
   const { staffId } = useLocalSearchParams<{ staffId: string }>();
   const staffQuery = useStaffMember(staffId);
-  const updateDetails = useUpdateStaff(staffId);
-  const updateActivation = useUpdateStaff(staffId);
+  const updateDetails = useUpdateStaff(staffId, staffQuery.data);
   const mobile = staffQuery.data?.mobile;
   return (
     <Screen
@@ -41,7 +40,7 @@ export function EditStaffScreen() {
                   ? 'staff.edit.doctorDeactivation'
                   : 'staff.edit.deactivation',
               )}
-              mutation={updateActivation}
+              rowUrl={`/staff/${staffId}`}
             />
           </StaffForm>
         )}

@@ -1,4 +1,4 @@
-import { useApiCreation, useApiList, useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import { useApiCreation, useApiEdit, useApiList, useApiQuery } from '@/shared/api/hooks';
 import type { Schemas } from '@/shared/api/types';
 
 export function useStaff() {
@@ -18,8 +18,9 @@ export function useInviteStaff() {
   return useApiCreation<Schemas['InviteStaffRequest'], Schemas['Staff']>('/staff');
 }
 
-export function useUpdateStaff(staffId: string) {
-  return useApiMutation((api, body: Schemas['PatchedUpdateStaffRequest']) =>
-    api.patch<Schemas['Staff']>(`/staff/${staffId}`, body),
+export function useUpdateStaff(staffId: string, staff: Schemas['Staff'] | undefined) {
+  return useApiEdit<Schemas['PatchedUpdateStaffRequest'], Schemas['Staff']>(
+    `/staff/${staffId}`,
+    staff,
   );
 }
