@@ -7,13 +7,12 @@ import { initReactI18next } from 'react-i18next';
 import { formatCurrency } from '@/shared/formatting/currency';
 import { formatDateTime, formatDuration, formatTime } from '@/shared/formatting/time';
 
-import type { en } from './en';
 import { DEFAULT_LANGUAGE } from './languages';
 import { resources } from './resources';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: typeof resources.en;
   }
 }
 

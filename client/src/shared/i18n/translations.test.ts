@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { en } from './en';
 import { resources } from './resources';
 
+const en = resources.en.translation;
 const SOURCE_DIRECTORY = path.resolve(__dirname, '../..');
 
 // The API supplies the rest of these keys, and the server's tests compare them with its code.

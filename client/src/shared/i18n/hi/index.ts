@@ -25,7 +25,7 @@ import transfers from './transfers.json';
 import vitals from './vitals.json';
 import wardList from './wardList.json';
 
-const textByFeature = {
+export const hi = {
   admissions,
   audit,
   auth,
@@ -53,9 +53,3 @@ const textByFeature = {
   vitals,
   wardList,
 };
-
-const errorCodesByFeature = Object.values(textByFeature).map((featureText) =>
-  'errorCodes' in featureText ? featureText.errorCodes : {},
-);
-
-export const hi = { ...textByFeature, errorCodes: Object.assign({}, ...errorCodesByFeature) };
