@@ -54,7 +54,7 @@ export function openPersistedCache(device: DeviceAdapters, cacheId = 'nurse.sunr
   };
 }
 
-export async function listStorageKeys(area: 'queue' | 'cache'): Promise<string[]> {
+export async function listStorageKeys(area: 'queue' | 'cache' | 'draft'): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(`wardbook.${area}.`));
 }
 

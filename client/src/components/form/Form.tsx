@@ -5,13 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice, Row } from '@/components/ui';
 import type { Confirmation } from '@/shared/device/adapters/dialogs';
 import { useDevice } from '@/shared/device/DeviceContext';
+import type { FormDraft } from '@/shared/forms/FormDraft';
 import { useFormSubmit } from '@/shared/forms/useFormSubmit';
 import { useUnsavedChangesGuard } from '@/shared/forms/useUnsavedChangesGuard';
 
 import { FormLayout } from './FormLayout';
+import { RestoredDraftNotice } from './RestoredDraftNotice';
 
 interface FormProps<Values extends FieldValues, Output, Result> extends PropsWithChildren {
   form: UseFormReturn<Values, unknown, Output>;
+  /** From `useFormDraft`. It is closed on save and on a confirmed discard. */
+  draft?: FormDraft;
   submitLabel: string;
   /** For a form that cannot be sent until other data has loaded. */
   isSubmitDisabled?: boolean;
@@ -30,6 +34,7 @@ interface FormProps<Values extends FieldValues, Output, Result> extends PropsWit
 /** The body of a Screen that holds a form. Leaving with unsaved values asks first. */
 export function Form<Values extends FieldValues, Output, Result>({
   form,
+  draft,
   submitLabel,
   isSubmitDisabled,
   confirmation,
@@ -45,10 +50,12 @@ export function Form<Values extends FieldValues, Output, Result>({
   const [saved, setSaved] = useState<{ result: Result }>();
   const submission = useFormSubmit(form, async (values) => {
     if (!confirmation || (await dialogs.confirmAction(confirmation))) {
-      setSaved({ result: await onSubmit(values) });
+      const result = await onSubmit(values);
+      draft?.closeDraft();
+      setSaved({ result });
     }
   });
-  useUnsavedChangesGuard(isDirty && !saved);
+  useUnsavedChangesGuard(isDirty && !saved, draft?.closeDraft);
 
   useEffect(() => {
     onDirtyChange?.(isDirty);
@@ -80,6 +87,9 @@ export function Form<Values extends FieldValues, Output, Result>({
         </>
       }
     >
+      {!!draft?.restoredTypedAt && (
+        <RestoredDraftNotice typedAt={draft.restoredTypedAt} onClear={() => form.reset()} />
+      )}
       {children}
     </FormLayout>
   );

@@ -18,12 +18,13 @@ export function useConfirmDiscardChanges(): () => Promise<boolean> {
 }
 
 /** Asks before the screen is left by a button, a swipe or the Android back button. */
-export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
+export function useUnsavedChangesGuard(hasUnsavedChanges: boolean, onDiscard?: () => void): void {
   const confirmDiscardChanges = useConfirmDiscardChanges();
   const navigation = useNavigation();
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (await confirmDiscardChanges()) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

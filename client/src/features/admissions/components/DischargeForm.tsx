@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeField, Form, SegmentedField, TextField } from '@/components/form';
 import { AppText, SkeletonList } from '@/components/ui';
 import { ChargeSummary } from '@/features/charges/components/ChargeSummary';
+import { useFormDraft } from '@/features/offline/services/useFormDraft';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
 import { getVisitKey } from '@/features/visits/services/visit';
 import { hasErrorCode } from '@/shared/api/errors';
@@ -27,6 +28,7 @@ export function DischargeForm({ form, visit }: DischargeFormProps) {
   const now = useServerNow();
   const queryClient = useQueryClient();
   const dischargePatient = useDischargePatient(visit.id);
+  const draft = useFormDraft(form, `discharge/${visit.id}`);
   const [dischargeType, dischargedAt] = useWatch({
     control: form.control,
     name: ['discharge_type', 'discharged_at'],
@@ -43,6 +45,7 @@ export function DischargeForm({ form, visit }: DischargeFormProps) {
   return (
     <Form
       form={form}
+      draft={draft}
       submitLabel={t(`${textKey}.submit`, { bed: visit.bed_label })}
       isSubmitDisabled={!charges}
       confirmation={

@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import { Form, SegmentedField, TextField } from '@/components/form';
 import type { NoteBody } from '@/features/offline/services/queuedEntry';
+import { useFormDraft } from '@/features/offline/services/useFormDraft';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
 import type { Schemas } from '@/shared/api/types';
 import { requiredText } from '@/shared/forms/schemas';
@@ -23,7 +24,9 @@ interface NoteFormProps<Result> extends PropsWithChildren {
   /** Prefills the form. Its `written_at` and `corrects_note_id` pass through to `onSubmit`. */
   initialBody?: Partial<NoteBody>;
   isKindFixed?: boolean;
-  onSubmit: (body: NoteBody) => Promise<Result>;
+  /** Keeps the unsaved text under this name; see `useFormDraft`. */
+  draftName?: string;
+  onSubmit: (body: NoteBody, draftId: string) => Promise<Result>;
   onSuccess: (result: Result) => void;
 }
 
@@ -32,6 +35,7 @@ export function NoteForm<Result>({
   visit,
   initialBody = {},
   isKindFixed,
+  draftName,
   onSubmit,
   children,
   ...formProps
@@ -39,10 +43,12 @@ export function NoteForm<Result>({
   const { t } = useTranslation();
   const { kind = 'progress', text = '', written_at, corrects_note_id } = initialBody;
   const form = useForm({ resolver: zodResolver(noteSchema), defaultValues: { kind, text } });
+  const draft = useFormDraft(form, draftName);
   return (
     <Form
       form={form}
-      onSubmit={(values) => onSubmit({ ...values, written_at, corrects_note_id })}
+      draft={draft}
+      onSubmit={(values) => onSubmit({ ...values, written_at, corrects_note_id }, draft.id)}
       {...formProps}
     >
       <PatientBanner visit={visit} />

@@ -16,8 +16,9 @@ export function AddNoteScreen() {
       {(visit) => (
         <NoteForm
           visit={visit}
+          draftName={`note/${visit.id}`}
           submitLabel={t('chart.notes.submit')}
-          onSubmit={(body) => enqueueEntry({ kind: 'note', visit, body })}
+          onSubmit={(body, draftId) => enqueueEntry({ kind: 'note', visit, body }, draftId)}
           onSuccess={() => {
             showToast(t('chart.notes.done', { name: visit.patient.name }));
             goBack();

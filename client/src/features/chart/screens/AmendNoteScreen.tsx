@@ -42,14 +42,17 @@ function AmendNoteForm({ visit, note }: { visit: Schemas['Visit']; note: Note })
   const isEdit =
     isNoteEditable(note, staffId, now) && !hasErrorCode(editNote.error, 'note_edit_expired');
 
-  async function saveNote(body: Schemas['AddNoteRequest']) {
-    await (isEdit ? editNote.mutateAsync(body.text) : enqueueEntry({ kind: 'note', visit, body }));
+  async function saveNote(body: Schemas['AddNoteRequest'], draftId: string) {
+    await (isEdit
+      ? editNote.mutateAsync(body.text)
+      : enqueueEntry({ kind: 'note', visit, body }, draftId));
   }
 
   return (
     <NoteForm
       visit={visit}
       isKindFixed
+      draftName={`note-amendment/${note.id}`}
       initialBody={{ kind: note.kind, text: isEdit ? note.text : '', corrects_note_id: note.id }}
       submitLabel={t(isEdit ? 'chart.notes.submit' : 'chart.notes.correction.submit')}
       onSubmit={saveNote}

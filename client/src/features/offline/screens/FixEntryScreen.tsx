@@ -12,7 +12,7 @@ import { VitalsForm } from '@/features/vitals/components/VitalsForm';
 import { goBack } from '@/shared/navigation';
 
 import { getRefusalMessage, type QueuedEntry } from '../services/queuedEntry';
-import { useEnqueueEntry, type EntryDraft } from '../services/useEnqueueEntry';
+import { useEnqueueEntry, type EntryInput } from '../services/useEnqueueEntry';
 import { useQueuedEntries } from '../services/useQueuedEntries';
 
 export function FixEntryScreen() {
@@ -48,8 +48,8 @@ function FixEntryForm({ entry }: { entry: QueuedEntry }) {
   const visitQuery = useVisit(entry.visit.id);
 
   // With the same id, one write replaces the entry, so an interruption cannot leave two copies.
-  function replaceEntry(draft: EntryDraft) {
-    return enqueueEntry(draft, entry.id);
+  function replaceEntry(input: EntryInput) {
+    return enqueueEntry(input, entry.id);
   }
 
   function closeScreen() {

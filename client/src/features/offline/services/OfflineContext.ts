@@ -2,12 +2,14 @@ import { createContext, useSyncExternalStore } from 'react';
 
 import { useRequiredContext } from '@/shared/useRequiredContext';
 
+import type { DraftStore } from './DraftStore';
 import type { StorageCipher } from './StorageCipher';
 import type { SyncQueue, SyncQueueState } from './SyncQueue';
 
 interface OfflineContextValue {
   storageCipher: StorageCipher;
   syncQueue: SyncQueue;
+  draftStore: DraftStore;
 }
 
 export const OfflineContext = createContext<OfflineContextValue | null>(null);

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueuedEntry } from './queuedEntry';
 import type { StorageCipher } from './StorageCipher';
 
-const KEY_PREFIX = 'wardbook.queue.';
+export const QUEUE_KEY_PREFIX = 'wardbook.queue.';
 const FORMAT_VERSION = 1;
 
 interface StoredEntry {
@@ -39,8 +39,10 @@ export class SyncQueue {
 
   /** Reads the user's entries. Those of other users are never decrypted. */
   async loadEntries(): Promise<void> {
-    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-    const ownKeys = keys.filter((key) => key.startsWith(`${KEY_PREFIX}${this.userId}.`));
+    const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
+      key.startsWith(QUEUE_KEY_PREFIX),
+    );
+    const ownKeys = keys.filter((key) => key.startsWith(`${QUEUE_KEY_PREFIX}${this.userId}.`));
     await this.readEntries(ownKeys);
     this.setState({ hasColleagueEntries: keys.length > ownKeys.length });
   }
@@ -117,5 +119,5 @@ export class SyncQueue {
 }
 
 function getStorageKey({ userId, id }: QueuedEntry): string {
-  return `${KEY_PREFIX}${userId}.${id}`;
+  return `${QUEUE_KEY_PREFIX}${userId}.${id}`;
 }

@@ -7,7 +7,7 @@ import { useSession } from '@/shared/session/SessionProvider';
 import { useOfflineContext } from './OfflineContext';
 import type { EntryRequest, EntryVisit, NoteBody, QueuedEntry, VitalsBody } from './queuedEntry';
 
-export type EntryDraft = { visit: EntryVisit } & (
+export type EntryInput = { visit: EntryVisit } & (
   { kind: 'vitals'; body: VitalsBody } | { kind: 'note'; body: NoteBody }
 );
 
@@ -18,18 +18,18 @@ export function useEnqueueEntry() {
   const { session } = useSession();
   const facility = useFacility();
 
-  return async function enqueueEntry(draft: EntryDraft, id = generateUuid()): Promise<QueuedEntry> {
+  return async function enqueueEntry(input: EntryInput, id = generateUuid()): Promise<QueuedEntry> {
     if (!session) {
       throw new Error('enqueueEntry requires a session.');
     }
     const queuedAt = getServerNow().toISOString();
     const entry: QueuedEntry = {
-      ...buildRequest(draft, id, queuedAt),
+      ...buildRequest(input, id, queuedAt),
       id,
       userId: session.userId,
       facilityId: facility.id,
       facilityName: facility.name,
-      visit: pickEntryVisit(draft.visit),
+      visit: pickEntryVisit(input.visit),
       queuedAt,
       status: 'queued',
     };
@@ -42,7 +42,7 @@ export function useEnqueueEntry() {
   };
 }
 
-function buildRequest({ kind, body }: EntryDraft, id: string, queuedAt: string): EntryRequest {
+function buildRequest({ kind, body }: EntryInput, id: string, queuedAt: string): EntryRequest {
   return kind === 'vitals'
     ? { kind, body: { ...body, id, taken_at: body.taken_at ?? queuedAt } }
     : { kind, body: { ...body, id, written_at: body.written_at ?? queuedAt } };

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeField, Form, TextField } from '@/components/form';
 import { Notice, Section, useToast } from '@/components/ui';
 import { TotalPanel } from '@/features/charges/components/TotalPanel';
+import { useFormDraft } from '@/features/offline/services/useFormDraft';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
 import { formatDateTime, formatDuration } from '@/shared/formatting/time';
 import { goBack } from '@/shared/navigation';
@@ -47,6 +48,7 @@ function CompleteCaseForm({ otCase }: { otCase: OtCase }) {
       charge_items: [],
     },
   });
+  const draft = useFormDraft(form, `ot-completion/${otCase.id}`);
   const [startedAt, endedAt] = useWatch({
     control: form.control,
     name: ['started_at', 'ended_at'],
@@ -70,6 +72,7 @@ function CompleteCaseForm({ otCase }: { otCase: OtCase }) {
   return (
     <Form
       form={form}
+      draft={draft}
       submitLabel={t('ot.complete.submit')}
       confirmation={{
         title: t('ot.complete.confirmTitle', { name }),

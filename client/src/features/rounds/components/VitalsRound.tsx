@@ -1,5 +1,5 @@
 import List from 'lucide-react-native/icons/list';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,6 +9,7 @@ import { useEnqueueEntry } from '@/features/offline/services/useEnqueueEntry';
 import { VitalsForm } from '@/features/vitals/components/VitalsForm';
 import type { Schemas } from '@/shared/api/types';
 import { joinDetails } from '@/shared/formatting/text';
+import type { FormDraft } from '@/shared/forms/FormDraft';
 import { useConfirmDiscardChanges } from '@/shared/forms/useUnsavedChangesGuard';
 
 import { useRound } from '../services/useRound';
@@ -23,6 +24,8 @@ export function VitalsRound({ wardName, visits }: { wardName?: string; visits: V
   const enqueueEntry = useEnqueueEntry();
   const confirmDiscardChanges = useConfirmDiscardChanges();
   const round = useRound(visits);
+  const draftRef = useRef<FormDraft>(null);
+  const [formVersion, setFormVersion] = useState(0);
   const [isFormDirty, setIsFormDirty] = useState(false);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { currentVisit: visit, nextVisit, position, totalCount } = round;
@@ -30,6 +33,7 @@ export function VitalsRound({ wardName, visits }: { wardName?: string; visits: V
   async function leaveForm(targetVisit: Visit | undefined) {
     const isSamePatient = targetVisit?.id === visit?.id;
     if (!isSamePatient && (!isFormDirty || (await confirmDiscardChanges()))) {
+      draftRef.current?.closeDraft();
       round.selectVisit(targetVisit);
     }
     setIsDialogOpen(false);
@@ -63,8 +67,9 @@ export function VitalsRound({ wardName, visits }: { wardName?: string; visits: V
         {round.hasLeftWard && <Notice tone="warning" message={t('rounds.round.leftWard')} />}
       </Column>
       <VitalsForm
-        key={visit.id}
+        key={`${visit.id}.${formVersion}`}
         visit={visit}
+        draftRef={draftRef}
         submitLabel={
           nextVisit
             ? t('rounds.round.saveAndNext', { bed: nextVisit.bed_label })
@@ -74,11 +79,16 @@ export function VitalsRound({ wardName, visits }: { wardName?: string; visits: V
           <Button label={t('rounds.round.skip')} onPress={() => leaveForm(nextVisit)} />
         }
         onDirtyChange={setIsFormDirty}
-        onSubmit={(body) => enqueueEntry({ kind: 'vitals', visit, body })}
+        onSubmit={(body, draftId) => enqueueEntry({ kind: 'vitals', visit, body }, draftId)}
         onSuccess={() => {
           showToast(t('vitals.add.done', { name: visit.patient.name }));
-          round.markRecorded(visit);
-          round.selectVisit(nextVisit);
+          if (draftRef.current?.restoredTypedAt) {
+            // Restored vitals are an earlier reading, so the patient gets an empty form for this round.
+            setFormVersion(formVersion + 1);
+          } else {
+            round.markRecorded(visit);
+            round.selectVisit(nextVisit);
+          }
         }}
       />
       {isDialogOpen && (

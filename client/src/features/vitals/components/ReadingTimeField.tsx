@@ -1,3 +1,4 @@
+import { min } from 'date-fns/min';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
@@ -19,10 +20,12 @@ import { useVitalsSettings } from '../services/useVitalsSettings';
 interface ReadingTimeFieldProps {
   form: UseFormReturn<VitalsFormValues>;
   visit: VitalsFormVisit;
+  /** Restored values cannot have been read after this time. */
+  restoredTypedAt?: string;
 }
 
 /** The patient banner, with a chip that sets an earlier time of reading. */
-export function ReadingTimeField({ form, visit }: ReadingTimeFieldProps) {
+export function ReadingTimeField({ form, visit, restoredTypedAt }: ReadingTimeFieldProps) {
   const { t } = useTranslation();
   const { DateTimePicker } = useDevice();
   const { rules } = useVitalsSettings();
@@ -34,7 +37,8 @@ export function ReadingTimeField({ form, visit }: ReadingTimeFieldProps) {
 
   function confirmTime(time: Date) {
     setIsPickerOpen(false);
-    onChange(time.toISOString());
+    // Android's time dialog ignores `maximumDate`.
+    onChange(min([time, restoredTypedAt ?? time]).toISOString());
   }
 
   return (
@@ -56,7 +60,9 @@ export function ReadingTimeField({ form, visit }: ReadingTimeFieldProps) {
           <AppText variant="bodyStrong">
             {t('vitals.form.takenAt', { time: formatDateTime(takenAt) })}
           </AppText>
-          <Button variant="text" label={t('vitals.form.useNow')} onPress={() => onChange(null)} />
+          {!restoredTypedAt && (
+            <Button variant="text" label={t('vitals.form.useNow')} onPress={() => onChange(null)} />
+          )}
         </Row>
       )}
       {error && (
@@ -70,7 +76,7 @@ export function ReadingTimeField({ form, visit }: ReadingTimeFieldProps) {
           title={t('vitals.form.time')}
           initialValue={takenAt ? new Date(takenAt) : getServerNow()}
           minimumDate={getEarliestTime(visit, rules)}
-          maximumDate={getServerNow()}
+          maximumDate={restoredTypedAt ? new Date(restoredTypedAt) : getServerNow()}
           onConfirm={confirmTime}
           onCancel={() => setIsPickerOpen(false)}
         />

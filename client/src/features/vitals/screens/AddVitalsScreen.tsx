@@ -23,7 +23,7 @@ export function AddVitalsScreen() {
           <VitalsForm
             visit={visit}
             submitLabel={t('vitals.add.submit')}
-            onSubmit={(body) => enqueueEntry({ kind: 'vitals', visit, body })}
+            onSubmit={(body, draftId) => enqueueEntry({ kind: 'vitals', visit, body }, draftId)}
             onSuccess={() => {
               showToast(t('vitals.add.done', { name: visit.patient.name }));
               goBack();
