@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { finished } from 'node:stream';
 import { text as readText } from 'node:stream/consumers';
 
 import NetInfo from '@react-native-community/netinfo';
@@ -71,7 +72,10 @@ class FakeNetwork {
       const { url, method, headers } = request;
       const options = { method, headers, agent: false };
       const serverRequest = http.request(`${process.env.TEST_API_URL}${url}`, options).end(body);
-      return (await once(serverRequest, 'response'))[0];
+      const [serverResponse] = await once(serverRequest, 'response');
+      // If the app's connection closes first, the unread body would hold this socket open.
+      finished(response, () => serverResponse.destroy());
+      return serverResponse;
     }
 
     const fault = this.fault ?? (isEntry ? this.entryFault : undefined);

@@ -1,5 +1,6 @@
+import './queryTimers';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import WebSocket from 'ws';
@@ -12,14 +13,6 @@ import type { Account } from '../../support/hospital';
 import { waitPastImminentMidnight } from '../../support/time';
 
 configure({ asyncUtilTimeout: 20_000 });
-
-// The garbage collection timers of react-query would keep the Jest process alive.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  clearInterval: (timer) => clearInterval(timer),
-});
 
 beforeEach(waitPastImminentMidnight);
 
