@@ -89,7 +89,9 @@ FACILITY_ROUTES = {
     "POST /visits": Access(
         ALL_ROLES, {"patient_id": "{patient}", "bed_id": "{bed}", "primary_doctor_id": "{doctor}"}
     ),
-    "POST /visits/{visit}/care-team": Access(ALL_ROLES, {"primary_doctor_id": "{doctor}"}),
+    "POST /visits/{visit}/care-team": Access(
+        ALL_ROLES, {"primary_doctor_id": "{doctor}", "nurse_ids": ["{nurse}"]}
+    ),
     "PATCH /visits/{visit}": Access(DOCTORS_AND_ADMINS, {"diagnosis": "Dengue"}),
     "POST /visits/{visit}/advise-discharge": Access(DOCTORS_AND_ADMINS),
     "POST /visits/{advised_visit}/withdraw-discharge-advice": Access(DOCTORS_AND_ADMINS),

@@ -82,6 +82,7 @@ def create_ot_case(visit):
 def create_rows(caller):
     """Return ids by placeholder name. `caller` is the author of the `own_` rows."""
     facility = caller.facility
+    update_row(facility, logo="logos/letterhead.png")
     doctor = StaffFactory(facility=facility, role="doctor")
     nurse = StaffFactory(facility=facility, role="nurse")
     icu_bed = create_icu_bed(facility)

@@ -41,6 +41,13 @@ FACILITY_REQUESTS = [*FACILITY_ROUTES.items(), *ADDITIONAL_REQUESTS]
 
 # The existing row whose id is sent as the client-generated `id` of a new one.
 ROW_NAME_BY_CREATE_ROUTE = {
+    "POST /staff": "nurse",
+    "POST /ward-types": "ward_type",
+    "POST /wards": "ward",
+    "POST /beds": "bed",
+    "POST /beds/range": "bed",
+    "POST /price-items": "price_item",
+    "POST /ot-rooms": "ot_room",
     "POST /patients": "patient",
     "POST /visits": "visit",
     "POST /visits/{visit}/vitals": "own_vitals",
