@@ -23,7 +23,12 @@ from wardbook.wards.services import bed_status
 
 # Each index selects a row modulo the number of candidates.
 indexes = strategies.integers(0, 11)
-back_dated_hours = strategies.sampled_from([0, 0, 3, 40])
+back_dated_hours = strategies.sampled_from([0, 0, 0, 3, 22, 48])
+
+
+def get_typed_time(hours):
+    """Return None for now, or a back-dated whole minute, which can be exactly midnight."""
+    return (timezone.now() - timedelta(hours=hours)).replace(second=0) if hours else None
 
 
 class WardStateMachine(RuleBasedStateMachine):
@@ -33,8 +38,9 @@ class WardStateMachine(RuleBasedStateMachine):
         super().__init__()
         self.exit_stack = ExitStack()
         self.exit_stack.enter_context(transaction.atomic())
+        # A transfer takes the server's time. The seconds keep it off the exact start of a date.
         self.clock = self.exit_stack.enter_context(
-            time_machine.travel(parse_ist("2027-03-02 22:00"), tick=False)
+            time_machine.travel(parse_ist("2027-03-02 22:00:30"), tick=False)
         )
         self.admin = StaffFactory(role="admin", is_clinician=True)
         facility = self.admin.facility
@@ -63,7 +69,7 @@ class WardStateMachine(RuleBasedStateMachine):
     @rule(patient_index=strategies.integers(0, 2), bed_index=indexes, hours=back_dated_hours)
     def admit_patient(self, patient_index, bed_index, hours):
         patient, bed = self.patients[patient_index], self.get_bed(bed_index)
-        admitted_at = timezone.now() - timedelta(hours=hours)
+        admitted_at = get_typed_time(hours)
         with suppress(ApiError):
             self.visits.append(
                 create_visit(self.admin, patient=patient, bed=bed, admitted_at=admitted_at)
@@ -115,7 +121,7 @@ class WardStateMachine(RuleBasedStateMachine):
                 self.admin,
                 self.get_visit_id(visit_index),
                 discharge_type="routine",
-                discharged_at=timezone.now() - timedelta(hours=hours),
+                discharged_at=get_typed_time(hours),
             )
 
     @rule(visit_index=indexes, bed_index=indexes)
