@@ -6,7 +6,14 @@ from rest_framework import serializers
 from wardbook.billing.models import PriceCategory, PriceItem
 from wardbook.billing.selectors import calculate_total_amount
 from wardbook.billing.serializers.charges import MAX_QUANTITY, ChargeLineSerializer
-from wardbook.core.fields import FilterDateField, MoneyField, NameField, TotalAmountField
+from wardbook.core.fields import (
+    FilterDateField,
+    MoneyField,
+    NameField,
+    TextField,
+    TimestampField,
+    TotalAmountField,
+)
 from wardbook.core.limits import MAX_NOTE_LENGTH
 from wardbook.core.serializers import ClientIdSerializer
 from wardbook.facilities.models import StaffProfile
@@ -106,7 +113,7 @@ class UpdateOtCaseSerializer(serializers.Serializer):
 
 class ScheduleOtCaseSerializer(serializers.Serializer):
     ot_room_id = FacilityRelatedField(source="ot_room", queryset=OtRoom.objects.all())
-    scheduled_at = serializers.DateTimeField()
+    scheduled_at = TimestampField()
     duration_minutes = serializers.IntegerField(
         min_value=1, max_value=MAX_DURATION_MINUTES, required=False
     )
@@ -119,7 +126,7 @@ class BookOtCaseSerializer(ClientIdSerializer, UpdateOtCaseSerializer, ScheduleO
     ot_room_id = FacilityRelatedField(
         source="ot_room", queryset=OtRoom.objects.all(), allow_null=True, required=False
     )
-    scheduled_at = serializers.DateTimeField(allow_null=True, required=False)
+    scheduled_at = TimestampField(allow_null=True, required=False)
 
 
 class OtChargeItemSerializer(serializers.Serializer):
@@ -150,12 +157,12 @@ class OtChargeItemSerializer(serializers.Serializer):
 
 
 class OtCaseTimesSerializer(serializers.Serializer):
-    started_at = serializers.DateTimeField(required=False)
-    ended_at = serializers.DateTimeField(required=False)
+    started_at = TimestampField(required=False)
+    ended_at = TimestampField(required=False)
 
 
 class CompleteOtCaseSerializer(OtCaseTimesSerializer):
-    notes = serializers.CharField(max_length=MAX_NOTE_LENGTH)
+    notes = TextField(max_length=MAX_NOTE_LENGTH)
     room_charge_override = MoneyField(allow_null=True, required=False)
     charge_items: serializers.ListSerializer = serializers.ListSerializer(
         child=OtChargeItemSerializer(), max_length=MAX_CHARGE_ITEM_COUNT, required=False

@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from wardbook.adt.models import TransferRequest, TransferTarget, TransferUrgency
+from wardbook.core.fields import TextField
 from wardbook.core.limits import MAX_REASON_LENGTH
 from wardbook.core.serializers import ClientIdSerializer
 from wardbook.facilities.scoping import FacilityRelatedField
@@ -63,5 +64,5 @@ class CreateTransferSerializer(ClientIdSerializer, AcceptTransferSerializer):
     target_ward_id = FacilityRelatedField(
         source="target_ward", queryset=Ward.objects.all(), allow_null=True, required=False
     )
-    reason = serializers.CharField(max_length=MAX_REASON_LENGTH)
+    reason = TextField(max_length=MAX_REASON_LENGTH)
     urgency = serializers.ChoiceField(TransferUrgency.choices, required=False)

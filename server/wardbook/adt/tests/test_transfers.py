@@ -131,6 +131,12 @@ def test_another_bed_of_the_same_ward_is_allowed(facility, doctor):
     assert response.json()["target_bed_label"] == bed.label
 
 
+def test_request_needs_a_visible_reason(doctor):
+    response = post_transfer(doctor, create_visit(doctor), reason="\N{ZERO WIDTH SPACE}")
+
+    assert get_field_error_codes(response) == {"reason": "blank"}
+
+
 def test_ward_transfer_needs_a_target_ward(doctor):
     response = post_transfer(doctor, create_visit(doctor), target_kind="ward")
 

@@ -95,6 +95,7 @@ def test_retried_booking_returns_the_first_case(doctor, visit, ot_room):
         ("duration_minutes", 0, "min_value"),
         ("duration_minutes", 10**12, "max_value"),
         ("scheduled_at", "2027-03-01T09:00:00+05:30", "ot_slot_too_old"),
+        ("scheduled_at", "2027-03-03", "invalid"),
         ("scheduled_at", "0001-01-02T00:00:00Z", "ot_slot_too_old"),
         ("scheduled_at", "9999-12-31T23:59:00+05:30", "ot_slot_too_far_ahead"),
     ],

@@ -114,7 +114,9 @@ def test_cancelling_keeps_the_reason(doctor):
 
 @pytest.mark.parametrize(("action", "field_name"), [("complete", "notes"), ("cancel", "reason")])
 def test_text_of_only_spaces_is_empty(doctor, action, field_name):
-    response = post_case_action(doctor, create_started_case(doctor), action, **{field_name: " \n "})
+    response = post_case_action(
+        doctor, create_started_case(doctor), action, **{field_name: " \n\u200b"}
+    )
 
     assert get_field_error_codes(response) == {field_name: "blank"}
 
