@@ -1,12 +1,13 @@
 from datetime import date
 
-from django.contrib.postgres.indexes import GinIndex, OpClass
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
-from django.db.models import Q
+from django.db.models import Func, Q, Value
 from django.db.models.functions import Upper
 from django.utils import timezone
 
 from wardbook.core.limits import MAX_IDENTIFIER_LENGTH, MAX_NAME_LENGTH
+from wardbook.core.text import JOINERS
 from wardbook.facilities.models import AuthoredModel, Facility
 from wardbook.patients.age import Age, calculate_age
 
@@ -23,6 +24,12 @@ class Patient(AuthoredModel):
     org_patient_id = models.CharField(max_length=MAX_IDENTIFIER_LENGTH)
     abha = models.CharField(max_length=14, null=True)
     name = models.CharField(max_length=MAX_NAME_LENGTH)
+    # `name` in upper case and without JOINERS, which only some keyboards insert.
+    search_name = models.GeneratedField(
+        expression=Upper(Func("name", Value(JOINERS), Value(""), function="TRANSLATE")),
+        output_field=models.TextField(),
+        db_persist=True,
+    )
     sex = models.CharField(choices=Sex)
     # For a typed age, this is the date of entry minus that age, so the age advances with time.
     birth_date = models.DateField()
@@ -45,8 +52,9 @@ class Patient(AuthoredModel):
         ]
         indexes = [
             models.Index(name="patient_mobile", fields=["facility", "mobile"]),
-            # Serves `name__icontains`, which Django compiles to UPPER(name) LIKE.
-            GinIndex(OpClass(Upper("name"), name="gin_trgm_ops"), name="patient_name_trigrams"),
+            GinIndex(
+                name="patient_name_trigrams", fields=["search_name"], opclasses=["gin_trgm_ops"]
+            ),
         ]
 
     @property

@@ -40,6 +40,21 @@ class Migration(migrations.Migration):
                 ("abha", models.CharField(max_length=14, null=True)),
                 ("name", models.CharField(max_length=200)),
                 (
+                    "search_name",
+                    models.GeneratedField(
+                        db_persist=True,
+                        expression=django.db.models.functions.text.Upper(
+                            models.Func(
+                                "name",
+                                models.Value("\u200c\u200d"),
+                                models.Value(""),
+                                function="TRANSLATE",
+                            )
+                        ),
+                        output_field=models.TextField(),
+                    ),
+                ),
+                (
                     "sex",
                     models.CharField(
                         choices=[("male", "Male"), ("female", "Female"), ("other", "Other")]
@@ -72,10 +87,9 @@ class Migration(migrations.Migration):
                 "indexes": [
                     models.Index(fields=["facility", "mobile"], name="patient_mobile"),
                     django.contrib.postgres.indexes.GinIndex(
-                        django.contrib.postgres.indexes.OpClass(
-                            django.db.models.functions.text.Upper("name"), name="gin_trgm_ops"
-                        ),
+                        fields=["search_name"],
                         name="patient_name_trigrams",
+                        opclasses=["gin_trgm_ops"],
                     ),
                 ],
                 "constraints": [

@@ -143,6 +143,21 @@ def test_search_takes_a_fixed_number_of_queries(doctor, django_assert_num_querie
         client.post("/patients/search", {"mode": "name", "query": "patient"})
 
 
+@pytest.mark.parametrize(("name", "query"), [("लक्\u200dष्मी", "लक्ष्मी"), ("लक्ष्मी", "लक्\u200dष्मी")])
+def test_name_search_ignores_joiners(facility, clerk, name, query):
+    PatientFactory(facility=facility, name=name)
+
+    assert search_names(clerk, "name", query) == [name]
+
+
+def test_name_search_follows_an_edit(facility, clerk):
+    patient = PatientFactory(facility=facility, name="Unknown")
+
+    create_client(clerk).patch(f"/patients/{patient.id}", {"name": "Sunita Patil"})
+
+    assert search_names(clerk, "name", "sunita") == ["Sunita Patil"]
+
+
 def test_name_filter_can_use_the_trigram_index(db):
     with connection.cursor() as cursor:
         cursor.execute("SET LOCAL enable_seqscan = off")
