@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import type { Schemas } from '@/shared/api/types';
 
-import { joinDetails } from './text';
+import { joinDetails, preventLineBreaks } from './text';
 
 type PatientSummary = Schemas['PatientSummary'];
 
@@ -15,7 +15,7 @@ export function formatAgeAndSex({ age, sex }: Pick<PatientSummary, 'age' | 'sex'
 export function formatPatientIdentity(patient: Omit<PatientSummary, 'id'>): string {
   return joinDetails(
     formatAgeAndSex(patient),
-    t('common.patientId', { id: patient.org_patient_id }),
+    preventLineBreaks(t('common.patientId', { id: patient.org_patient_id })),
   );
 }
 

@@ -1,9 +1,9 @@
 import { addCalendarDays, formatDateTime, formatDuration, formatRecentTime } from './time';
 
 test.each([
-  ['2027-01-08T04:00:00Z', '8 Jan 2027, 9:30 am'],
-  ['2027-01-08T06:30:00Z', '8 Jan 2027, 12:00 pm'],
-  ['2026-12-31T18:30:00Z', '1 Jan 2027, 12:00 am'],
+  ['2027-01-08T04:00:00Z', '8 Jan 2027, 9:30\u00A0am'],
+  ['2027-01-08T06:30:00Z', '8 Jan 2027, 12:00\u00A0pm'],
+  ['2026-12-31T18:30:00Z', '1 Jan 2027, 12:00\u00A0am'],
 ])('%s is shown in Indian Standard Time', (timestamp, expectedText) => {
   expect(formatDateTime(timestamp)).toBe(expectedText);
 });
@@ -11,7 +11,7 @@ test.each([
 test('a time before midnight in India shows its date', () => {
   const now = new Date('2027-01-08T00:10:00+05:30');
 
-  expect(formatRecentTime('2027-01-07T23:50:00+05:30', now)).toBe('7 Jan, 11:50 pm');
+  expect(formatRecentTime('2027-01-07T23:50:00+05:30', now)).toBe('7 Jan, 11:50\u00A0pm');
 });
 
 test("adding days ignores the daylight saving time of the phone's time zone", () => {

@@ -4,6 +4,8 @@ import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { t } from 'i18next';
 
+import { preventLineBreaks } from './text';
+
 const IST_OFFSET_MINUTES = 330;
 const CALENDAR_DATE_LENGTH = 'YYYY-MM-DD'.length;
 
@@ -29,7 +31,8 @@ export function formatTime(value: TimeValue): string {
   const time = shiftToIst(value);
   const minutes = String(time.getUTCMinutes()).padStart(2, '0');
   const clockTime = `${time.getUTCHours() % 12 || 12}:${minutes}`;
-  return t(time.getUTCHours() < 12 ? 'common.time.am' : 'common.time.pm', { time: clockTime });
+  const key = time.getUTCHours() < 12 ? 'common.time.am' : 'common.time.pm';
+  return preventLineBreaks(t(key, { time: clockTime }));
 }
 
 /** `8 Jan` */
