@@ -56,11 +56,15 @@ export const test = baseTest.extend<Fixtures>({
   captureScreen: async ({ page, t }, provideFixture, testInfo) => {
     await provideFixture(async (name, { isLoading = false } = {}) => {
       const skeleton = page.getByRole('progressbar', { name: t('common.loading') });
-      await expect(skeleton.first()).toBeVisible({ visible: isLoading });
-      await page.screenshot({
-        path: `screenshots/${testInfo.project.name}/${name}.png`,
-        animations: 'disabled',
-      });
+      // The socket's first connection refetches a failed query, which brings its skeleton back.
+      await expect(async () => {
+        await expect(skeleton.first()).toBeVisible({ visible: isLoading });
+        await page.screenshot({
+          path: `screenshots/${testInfo.project.name}/${name}.png`,
+          animations: 'disabled',
+        });
+        expect(await skeleton.first().isVisible()).toBe(isLoading);
+      }).toPass();
 
       // This rule judges the browser's scroll views; a phone has native ones.
       const axe = new AxeBuilder({ page })
