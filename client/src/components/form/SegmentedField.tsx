@@ -20,6 +20,7 @@ export function SegmentedField<Values extends FieldValues, Output>({
         options={options}
         value={field.value}
         onChange={field.onChange}
+        isInvalid={fieldState.invalid}
       />
     </FieldFrame>
   );

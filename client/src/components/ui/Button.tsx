@@ -10,13 +10,19 @@ import { Touchable } from './Touchable';
 
 type ButtonVariant = 'accent' | 'primary' | 'secondary' | 'danger' | 'text';
 
-const VARIANT_COLORS: Record<ButtonVariant, { background?: ColorName; foreground: ColorName }> = {
+interface ButtonColors {
+  background?: ColorName;
+  foreground: ColorName;
+}
+
+const VARIANT_COLORS: Record<ButtonVariant, ButtonColors> = {
   accent: { background: 'accent', foreground: 'onAccent' },
   primary: { background: 'primary', foreground: 'onPrimary' },
   secondary: { background: 'primaryTint', foreground: 'primary' },
   danger: { background: 'dangerTint', foreground: 'danger' },
   text: { foreground: 'focus' },
 };
+const DISABLED_COLORS: ButtonColors = { background: 'divider', foreground: 'textSecondary' };
 
 interface ButtonProps {
   label: string;
@@ -42,7 +48,7 @@ export function Button({
   grow,
 }: ButtonProps) {
   const colors = useColors();
-  const { background, foreground } = VARIANT_COLORS[variant];
+  const { background, foreground } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
@@ -53,7 +59,6 @@ export function Button({
         styles.button,
         background && { backgroundColor: colors[background] },
         isLarge && styles.large,
-        isDisabled && styles.disabled,
         grow && styles.grow,
       ]}
     >
@@ -81,6 +86,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   large: { minHeight: sizes.largeControl },
-  disabled: { opacity: 0.5 },
   grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

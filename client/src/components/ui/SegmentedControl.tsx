@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles } from '@/constants/theme';
 import { cardShadow, radius, sizes, spacing } from '@/constants/tokens';
@@ -13,6 +13,7 @@ interface SegmentedControlProps<Value extends string> {
   value: Value | null | undefined;
   onChange: (value: Value) => void;
   role?: 'tab' | 'radio';
+  isInvalid?: boolean;
 }
 
 /** Segments wrap onto a second line rather than clip under a large font. */
@@ -22,11 +23,18 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   role = 'tab',
+  isInvalid,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isFontLarge = useWindowDimensions().fontScale > 1;
+  const hasSelection = options.some((option) => option.value === value);
   return (
-    <View role={role === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
-      {options.map((option) => {
+    <View
+      role={role === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, isInvalid && styles.invalid]}
+    >
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
@@ -35,11 +43,13 @@ export function SegmentedControl<Value extends string>({
             aria-selected={role === 'tab' ? isSelected : undefined}
             aria-checked={role === 'radio' ? isSelected : undefined}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, options.length === 2 && styles.half]}
           >
+            {!hasSelection && index > 0 && <View style={styles.separator} />}
             <View
               style={[
                 styles.segment,
+                isFontLarge && styles.wideSegment,
                 isSelected && styles.selected,
                 isSelected && role === 'radio' && styles.checked,
               ]}
@@ -63,11 +73,27 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.divider,
   },
+  invalid: {
+    outlineWidth: 2,
+    outlineOffset: -2,
+    outlineStyle: 'solid',
+    outlineColor: colors.dangerSolid,
+  },
   touchTarget: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     paddingVertical: spacing.xs,
+  },
+  half: { flexBasis: 0 },
+  separator: {
+    position: 'absolute',
+    left: 0,
+    top: spacing.lg,
+    bottom: spacing.lg,
+    width: 1,
+    opacity: 0.4,
+    backgroundColor: colors.textSecondary,
   },
   segment: {
     flexGrow: 1,
@@ -75,6 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radius.control - spacing.xs,
   },
+  wideSegment: { paddingHorizontal: spacing.sm },
   selected: { backgroundColor: colors.surface, boxShadow: cardShadow },
   // In the dark theme the fill alone does not tell which of two options is chosen.
   checked: { outlineWidth: 1, outlineStyle: 'solid', outlineColor: colors.primary },
