@@ -76,8 +76,10 @@ export const motion = { durationMs: 200, pressedScale: 0.97 } as const;
 
 export const cardShadow = '0 2px 12px #1B2A4A0F';
 
-/** Android's largest font setting. At iOS's largest (3.6), headers would fill the screen. */
+/** Android's largest font setting. At iOS's largest (3.6), one row would fill the screen. */
 export const MAX_FONT_SCALE = 2;
+/** For text in an area that cannot grow or scroll, such as a header or a graph's axis. */
+export const MAX_CONSTRAINED_FONT_SCALE = 1.3;
 
 export const typography = {
   display: { fontSize: 40, lineHeight: 48, fontWeight: '700' },

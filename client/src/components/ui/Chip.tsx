@@ -47,15 +47,20 @@ export function Chip({
   );
 }
 
-/** A row of chips that scrolls to the screen's edges. Its parent must have no side padding. */
-export function ChipBar({ children }: PropsWithChildren) {
+interface ChipBarProps extends PropsWithChildren {
+  /** Set inside a container that already has the screen margin. */
+  isInline?: boolean;
+}
+
+/** A row of chips that scrolls to the screen's edges. */
+export function ChipBar({ isInline, children }: ChipBarProps) {
   const styles = useStyles();
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.bar}
+      style={[styles.bar, isInline && styles.inlineBar]}
       contentContainerStyle={styles.barContent}
     >
       {children}
@@ -80,5 +85,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   bar: { flexGrow: 0, flexShrink: 0 },
+  inlineBar: { marginHorizontal: -spacing.lg },
   barContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -37,13 +37,18 @@ export function Dialog({ title, onClose, children }: DialogProps) {
           style={StyleSheet.absoluteFill}
         />
         <View onAccessibilityEscape={onClose} style={styles.dialog}>
-          <Row justify="space-between">
+          <Row justify="space-between" style={styles.header}>
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardDismissMode="on-drag" keyboardShouldPersistTaps="handled">
+          <ScrollView
+            persistentScrollbar
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         </View>
@@ -62,8 +67,10 @@ const useStyles = createThemedStyles((colors) => ({
   dialog: {
     maxHeight: '80%',
     gap: spacing.sm,
-    padding: spacing.lg,
+    overflow: 'hidden',
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

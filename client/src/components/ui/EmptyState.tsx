@@ -35,5 +35,5 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, padding: spacing.xl },
-  text: { alignSelf: 'stretch' },
+  text: { width: '100%', maxWidth: 320 },
 });

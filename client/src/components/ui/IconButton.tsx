@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@/constants/theme';
-import { radius, sizes, spacing } from '@/constants/tokens';
+import { MAX_CONSTRAINED_FONT_SCALE, radius, sizes, spacing } from '@/constants/tokens';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -27,7 +27,12 @@ export function IconButton({ icon, label, onPress, isPlain, badgeCount = 0 }: Ic
       <Icon icon={icon} size={isPlain ? 24 : 20} color={isPlain ? 'text' : 'primary'} />
       {badgeCount > 0 && (
         <View style={styles.badge}>
-          <AppText variant="small" color="onPrimary" align="center">
+          <AppText
+            variant="small"
+            color="onPrimary"
+            align="center"
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+          >
             {badgeCount}
           </AppText>
         </View>

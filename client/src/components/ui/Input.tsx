@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, useColors } from '@/constants/theme';
-import { MAX_FONT_SCALE, radius, sizes, spacing, typography } from '@/constants/tokens';
+import {
+  MAX_FONT_SCALE,
+  MAX_CONSTRAINED_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  typography,
+} from '@/constants/tokens';
 import { recordUserActivity } from '@/shared/session/userActivity';
 
 import { AppText } from './AppText';
@@ -74,7 +81,11 @@ export function Input({
         style={[styles.input, inputProps.multiline && styles.multiline, style]}
       />
       {!!suffix && (
-        <AppText variant="caption" color="textSecondary">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+        >
           {suffix}
         </AppText>
       )}

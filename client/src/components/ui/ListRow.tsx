@@ -57,16 +57,21 @@ export function ListRow({
   );
 }
 
+/** Puts a divider between its rows. */
+export function DividedRows({ children }: PropsWithChildren) {
+  return Children.map(Children.toArray(children), (row, index) => (
+    <>
+      {index > 0 && <Divider />}
+      {row}
+    </>
+  ));
+}
+
 /** A card with a divider between its rows. */
 export function ListGroup({ children }: PropsWithChildren) {
   return (
     <Card style={styles.group}>
-      {Children.map(Children.toArray(children), (row, index) => (
-        <>
-          {index > 0 && <Divider />}
-          {row}
-        </>
-      ))}
+      <DividedRows>{children}</DividedRows>
     </Card>
   );
 }

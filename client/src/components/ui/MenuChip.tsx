@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { Chip } from './Chip';
 import { Dialog } from './Dialog';
 import { Icon } from './Icon';
-import { ListRow } from './ListRow';
+import { DividedRows, ListRow } from './ListRow';
 import type { Option } from './Option';
 
 interface MenuChipProps<Value extends string> {
@@ -44,16 +44,18 @@ export function MenuChip<Value extends string>({
       />
       {isOpen && (
         <Dialog title={label} onClose={() => setIsOpen(false)}>
-          {[{ value: undefined, label: clearLabel }, ...options].map((option) => (
-            <ListRow
-              key={option.value ?? ''}
-              title={option.label}
-              isChecked={option.value === value}
-              trailing={option.value === value && <Icon icon={Check} color="primary" />}
-              hasChevron={false}
-              onPress={() => selectValue(option.value)}
-            />
-          ))}
+          <DividedRows>
+            {[{ value: undefined, label: clearLabel }, ...options].map((option) => (
+              <ListRow
+                key={option.value ?? ''}
+                title={option.label}
+                isChecked={option.value === value}
+                trailing={option.value === value && <Icon icon={Check} color="primary" />}
+                hasChevron={false}
+                onPress={() => selectValue(option.value)}
+              />
+            ))}
+          </DividedRows>
         </Dialog>
       )}
     </>

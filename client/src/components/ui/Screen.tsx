@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '@/constants/theme';
-import { sizes, spacing, typography } from '@/constants/tokens';
+import { MAX_CONSTRAINED_FONT_SCALE, sizes, spacing, typography } from '@/constants/tokens';
 import { goBack, isSheetRoute } from '@/shared/navigation';
 
 import { AppText } from './AppText';
@@ -41,12 +41,17 @@ export function Screen({ title, subtitle, actions, hasBackButton = true, childre
           role="heading"
           variant={title.length > LONG_TITLE_LENGTH ? 'rowTitle' : 'heading'}
           numberOfLines={4}
+          maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
           style={styles.title}
         >
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText variant="caption" color="textSecondary">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}
@@ -72,5 +77,5 @@ const useStyles = createThemedStyles((colors) => ({
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   headerWithBackButton: { paddingLeft: spacing.xs },
   title: { fontWeight: typography.heading.fontWeight },
-  titles: { minHeight: sizes.touchTarget },
+  titles: { minHeight: sizes.touchTarget, paddingRight: spacing.xs },
 }));

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Column, ProgressBar, Row } from '@/components/ui';
-import { spacing } from '@/constants/tokens';
+import { MAX_CONSTRAINED_FONT_SCALE, spacing } from '@/constants/tokens';
 
 import { ADMISSION_STEPS, type AdmissionStep } from '../services/admissionForm';
 
@@ -27,6 +27,7 @@ export function StepIndicator({ currentStep }: { currentStep: AdmissionStep }) {
           <ProgressBar color="accent" height={4} fraction={index <= currentIndex ? 1 : 0} />
           <AppText
             variant="small"
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
             color={step === currentStep ? 'text' : 'textSecondary'}
             style={step === currentStep && styles.currentLabel}
           >

@@ -8,7 +8,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { AppText, Column, Icon, IconButton, Row, Touchable } from '@/components/ui';
 import { createThemedStyles } from '@/constants/theme';
-import { radius, spacing } from '@/constants/tokens';
+import { MAX_CONSTRAINED_FONT_SCALE, radius, spacing } from '@/constants/tokens';
 import { isAbnormal } from '@/features/wardList/services/risk';
 import { useVisitRow, type VisitRow } from '@/features/wardList/services/visitRows';
 import { joinDetails } from '@/shared/formatting/text';
@@ -49,13 +49,17 @@ export function AlertBanner({ alert, earlierAlertCount, onDismiss }: AlertBanner
       <Touchable onPress={openAlert} style={styles.content}>
         <Icon icon={isTransfer ? ArrowRightLeft : TriangleAlert} size={24} color="danger" />
         <Column grow>
-          <AppText variant="button" color="danger">
+          <AppText
+            variant="button"
+            color="danger"
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+          >
             {joinDetails(
               title,
               earlierAlertCount > 0 && t('live.alerts.more', { count: earlierAlertCount }),
             )}
           </AppText>
-          <AppText variant="caption">
+          <AppText variant="caption" maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
             {visit
               ? joinDetails(visit.bed_label, visit.patient.name, visit.ward_name)
               : t('live.alerts.openHint')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Button, Column, Icon, Row, Touchable } from '@/components/ui';
 import { createThemedStyles } from '@/constants/theme';
-import { radius, sizes } from '@/constants/tokens';
+import { MAX_CONSTRAINED_FONT_SCALE, radius, sizes, spacing } from '@/constants/tokens';
 import { useDevice } from '@/shared/device/DeviceContext';
 import {
   addCalendarDays,
@@ -46,10 +46,18 @@ export function DayStrip({ today, selectedDate, onSelect }: DayStripProps) {
               onPress={() => onSelect(date)}
               style={[styles.cell, isSelected && styles.selected]}
             >
-              <AppText variant="small" color={color}>
+              <AppText
+                variant="small"
+                color={color}
+                maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+              >
                 {dayName}
               </AppText>
-              <AppText variant="button" color={color}>
+              <AppText
+                variant="button"
+                color={color}
+                maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+              >
                 {Number(date.slice(-2))}
               </AppText>
             </Touchable>
@@ -64,7 +72,7 @@ export function DayStrip({ today, selectedDate, onSelect }: DayStripProps) {
         </Touchable>
       </Row>
       {!isNearToday && (
-        <Row justify="space-between">
+        <Row justify="space-between" style={styles.dateRow}>
           <AppText variant="rowTitle">{formatDate(selectedDate)}</AppText>
           <Button variant="text" label={t('ot.days.backToToday')} onPress={() => onSelect(today)} />
         </Row>
@@ -90,6 +98,8 @@ function listDatesAround(date: string): string[] {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  // Cancels the padding of the text button, so that its label aligns with the strip.
+  dateRow: { marginRight: -spacing.lg },
   cell: {
     flex: 1,
     minHeight: sizes.largeControl,

@@ -6,11 +6,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { DateTimeField, FieldFrame } from '@/components/form';
 import { AppText, Badge, Chip, ChipBar, ListGroup, ListRow, Section } from '@/components/ui';
-import { spacing } from '@/constants/tokens';
 import { joinDetails, normalizeDigits } from '@/shared/formatting/text';
 import { formatDayAndMonth, formatTime, toCalendarDate, toInstant } from '@/shared/formatting/time';
 import { useServerNow } from '@/shared/serverClock';
@@ -105,19 +103,17 @@ export function StartTimeField({ roomName, otherCases }: StartTimeFieldProps) {
       </Section>
       {freeTimes.length > 0 && (
         <Section title={t('ot.slot.freeTimes')}>
-          <View style={styles.fullWidth}>
-            <ChipBar>
-              {freeTimes.map((time) => (
-                <Chip
-                  key={time.getTime()}
-                  role="radio"
-                  label={formatTime(time)}
-                  isSelected={!!scheduledAt && isEqual(time, scheduledAt)}
-                  onPress={() => setStartTime(time)}
-                />
-              ))}
-            </ChipBar>
-          </View>
+          <ChipBar isInline>
+            {freeTimes.map((time) => (
+              <Chip
+                key={time.getTime()}
+                role="radio"
+                label={formatTime(time)}
+                isSelected={!!scheduledAt && isEqual(time, scheduledAt)}
+                onPress={() => setStartTime(time)}
+              />
+            ))}
+          </ChipBar>
         </Section>
       )}
       <DateTimeField
@@ -132,7 +128,3 @@ export function StartTimeField({ roomName, otherCases }: StartTimeFieldProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  fullWidth: { marginHorizontal: -spacing.lg },
-});

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText, Column, Row } from '@/components/ui';
 import { useColors } from '@/constants/theme';
-import { radius, spacing } from '@/constants/tokens';
+import { MAX_CONSTRAINED_FONT_SCALE, radius, spacing } from '@/constants/tokens';
 import { formatDayAndMonth, formatWeekday, toCalendarDate } from '@/shared/formatting/time';
 import { useServerNow } from '@/shared/serverClock';
 
@@ -76,6 +76,7 @@ function ChartLabel({ text }: { text: string }) {
   return (
     <AppText
       variant="small"
+      maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
       color="textSecondary"
       align="center"
       numberOfLines={1}

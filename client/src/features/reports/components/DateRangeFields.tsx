@@ -1,10 +1,12 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { FieldFrame } from '@/components/form';
 import { PickerButton } from '@/components/form/PickerButton';
 import { Column, Row } from '@/components/ui';
+import { spacing } from '@/constants/tokens';
 import { useDevice } from '@/shared/device/DeviceContext';
 import { formatDate, toCalendarDate, toInstant } from '@/shared/formatting/time';
 
@@ -24,7 +26,7 @@ export function DateRangeFields({ range, maximumDate, onChange }: DateRangeField
   const [editedBound, setEditedBound] = useState<keyof DateRange>();
   return (
     <>
-      <Row>
+      <Row style={styles.fields}>
         {BOUNDS.map((bound) => (
           <Column key={bound} grow>
             <FieldFrame label={t(`reports.${bound}`)}>
@@ -56,3 +58,7 @@ export function DateRangeFields({ range, maximumDate, onChange }: DateRangeField
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { paddingTop: spacing.sm },
+});

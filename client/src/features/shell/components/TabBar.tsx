@@ -9,7 +9,7 @@ import { View } from 'react-native';
 
 import { AppText, Icon, Touchable } from '@/components/ui';
 import { createThemedStyles } from '@/constants/theme';
-import { radius, spacing } from '@/constants/tokens';
+import { MAX_CONSTRAINED_FONT_SCALE, radius, spacing } from '@/constants/tokens';
 
 export const TAB_NAMES = ['index', 'patients', 'beds', 'ot', 'more'] as const;
 const TAB_ICONS = { index: House, patients: Users, beds: Bed, ot: CalendarClock, more: Menu };
@@ -34,7 +34,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <Icon icon={TAB_ICONS[name]} color={color} />
             </View>
             <View style={[styles.dot, isSelected && styles.selectedDot]} />
-            <AppText variant="small" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <AppText
+              variant="small"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+            >
               {t(`shell.tabs.${name}`)}
             </AppText>
           </Touchable>

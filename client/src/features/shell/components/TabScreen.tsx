@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Column, Icon, IconButton, Row, Touchable } from '@/components/ui';
-import { spacing } from '@/constants/tokens';
+import { MAX_CONSTRAINED_FONT_SCALE, spacing } from '@/constants/tokens';
 import { usePendingTransferCount } from '@/features/dashboard/services/pendingTransfers';
 import { useFacility } from '@/shared/session/FacilityContext';
 
@@ -26,12 +26,21 @@ export function TabScreen({ title, children }: PropsWithChildren<{ title: string
             onPress={() => router.push('/facilities')}
             style={styles.facilityButton}
           >
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+            >
               {name}
             </AppText>
             <Icon icon={ChevronDown} size={14} color="textSecondary" />
           </Touchable>
-          <AppText role="heading" variant="title">
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+          >
             {title}
           </AppText>
         </Column>

@@ -54,13 +54,15 @@ export function TransfersScreen() {
     <Screen
       title={t('transfers.title')}
       actions={
-        <MenuChip
-          label={t('transfers.unit')}
-          clearLabel={t('transfers.allUnits')}
-          options={units}
-          value={unitValue}
-          onChange={setUnitValue}
-        />
+        <Column style={styles.unitFilter}>
+          <MenuChip
+            label={t('transfers.unit')}
+            clearLabel={t('transfers.allUnits')}
+            options={units}
+            value={unitValue}
+            onChange={setUnitValue}
+          />
+        </Column>
       }
     >
       <Column style={styles.tabs}>
@@ -114,5 +116,7 @@ function useReceivingUnits() {
 }
 
 const styles = StyleSheet.create({
+  // Leaves room for the title beside a long ward name.
+  unitFilter: { maxWidth: '48%' },
   tabs: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
 });

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText, Card, Icon, Row } from '@/components/ui';
-import { spacing } from '@/constants/tokens';
+import { MAX_FONT_SCALE, spacing } from '@/constants/tokens';
 import type { Schemas } from '@/shared/api/types';
 import { formatRecentTime } from '@/shared/formatting/time';
 
@@ -17,6 +18,8 @@ import { FlagBadge } from './FlagBadge';
 import { Sparkline } from './Sparkline';
 
 export const SPARKLINE_HOURS = 24;
+// At 100% font size.
+const MIN_TILE_WIDTH = 120;
 
 interface TileProps {
   visit: Schemas['Visit'];
@@ -50,7 +53,7 @@ function MeasurementTile({ name, ...tileProps }: TileProps & { name: BandedName 
   const openTrend = () => router.push(`/visits/${visit.id}/trend?measurement=${name}`);
 
   return (
-    <Card style={styles.tile} onPress={value ? openTrend : undefined}>
+    <Tile onPress={value ? openTrend : undefined}>
       <Row wrap gap="xs" justify="space-between" style={styles.heading}>
         <AppText variant="caption" color="textSecondary">
           {t(`vitals.parameters.${name}`)}
@@ -71,7 +74,7 @@ function MeasurementTile({ name, ...tileProps }: TileProps & { name: BandedName 
       <Sparkline
         points={listTrendPoints(listRecentEntries(history, SPARKLINE_HOURS), name, unit)}
       />
-    </Card>
+    </Tile>
   );
 }
 
@@ -82,7 +85,7 @@ function ConsciousnessTile(tileProps: TileProps) {
   const [, previousEntry] = listEntriesWith('consciousness_level', tileProps.history);
   const previousLevel = previousEntry?.consciousness_level;
   return (
-    <Card accessible style={styles.tile}>
+    <Tile accessible>
       <Row justify="space-between" style={styles.heading}>
         <AppText variant="caption" color="textSecondary">
           {t('vitals.parameters.consciousness_level')}
@@ -107,8 +110,14 @@ function ConsciousnessTile(tileProps: TileProps) {
               })}
         </AppText>
       )}
-    </Card>
+    </Tile>
   );
+}
+
+/** Takes half a row, or a whole row under a large font. */
+function Tile(cardProps: ComponentProps<typeof Card>) {
+  const minWidth = MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return <Card {...cardProps} style={[styles.tile, { minWidth }]} />;
 }
 
 /** Says that a value was never recorded, or when, if that was before the latest entry. */
@@ -150,5 +159,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  heading: { minHeight: spacing.xl },
+  heading: { minHeight: spacing.xl, alignContent: 'center' },
 });

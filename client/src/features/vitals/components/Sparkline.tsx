@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 
 import { useColors } from '@/constants/theme';
+import { spacing } from '@/constants/tokens';
 
 import { createScale, getExtent, type TrendPoint } from '../services/trend';
 
@@ -55,4 +56,6 @@ export function Sparkline({ points }: { points: TrendPoint[] }) {
   );
 }
 
-const styles = StyleSheet.create({ frame: { height: HEIGHT, marginTop: 'auto' } });
+const styles = StyleSheet.create({
+  frame: { height: HEIGHT + spacing.xs, marginTop: 'auto', paddingTop: spacing.xs },
+});

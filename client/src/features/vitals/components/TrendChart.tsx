@@ -4,7 +4,7 @@ import Svg, { Circle, G, Line, Polyline, Rect } from 'react-native-svg';
 
 import { AppText, Column, Row } from '@/components/ui';
 import { useColors } from '@/constants/theme';
-import { typography } from '@/constants/tokens';
+import { MAX_CONSTRAINED_FONT_SCALE, typography } from '@/constants/tokens';
 import { formatRecentTime } from '@/shared/formatting/time';
 
 import type { ValueRange } from '../services/ranges';
@@ -84,6 +84,7 @@ export function TrendChart({ label, series, normalRange, now }: TrendChartProps)
           <AppText
             key={tick}
             variant="small"
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
             color="textSecondary"
             style={[styles.tick, { top: getY(tick) }]}
           >
@@ -93,7 +94,12 @@ export function TrendChart({ label, series, normalRange, now }: TrendChartProps)
       </View>
       <Row justify={labelledTimes.length > 1 ? 'space-between' : 'center'} style={styles.timeAxis}>
         {labelledTimes.map((time) => (
-          <AppText key={time} variant="small" color="textSecondary">
+          <AppText
+            key={time}
+            variant="small"
+            maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+            color="textSecondary"
+          >
             {formatRecentTime(new Date(time), now)}
           </AppText>
         ))}

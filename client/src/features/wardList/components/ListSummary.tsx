@@ -83,7 +83,7 @@ function InlineButton({ icon, label, onPress }: InlineButtonProps) {
 }
 
 const styles = StyleSheet.create({
-  count: { paddingVertical: spacing.sm },
+  count: { paddingVertical: spacing.md },
   button: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -73,7 +73,7 @@ export const VisitCard = memo(function VisitCard({ visit, now, hasWardName }: Vi
 });
 
 const styles = StyleSheet.create({
-  identityBesideButton: { paddingRight: sizes.touchTarget },
+  identityBesideButton: { paddingRight: sizes.touchTarget + spacing.xs },
   time: { flexGrow: 1 },
-  vitalsButton: { position: 'absolute', top: spacing.md, right: spacing.md },
+  vitalsButton: { position: 'absolute', top: spacing.md, right: spacing.lg },
 });

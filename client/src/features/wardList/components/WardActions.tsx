@@ -4,7 +4,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Dialog, ListRow, Row } from '@/components/ui';
+import { Button, Dialog, DividedRows, ListRow, Row } from '@/components/ui';
 import type { Schemas } from '@/shared/api/types';
 import { usePermission } from '@/shared/session/FacilityContext';
 
@@ -50,14 +50,16 @@ export function WardActions({ wards, wardId }: WardActionsProps) {
       </Row>
       {requestedPage && (
         <Dialog title={t('wardList.chooseWard')} onClose={() => setRequestedPage(undefined)}>
-          {wards.map(({ id, name, ward_type }) => (
-            <ListRow
-              key={id}
-              title={name}
-              subtitle={ward_type.name}
-              onPress={() => openPage(requestedPage, id)}
-            />
-          ))}
+          <DividedRows>
+            {wards.map(({ id, name, ward_type }) => (
+              <ListRow
+                key={id}
+                title={name}
+                subtitle={ward_type.name}
+                onPress={() => openPage(requestedPage, id)}
+              />
+            ))}
+          </DividedRows>
         </Dialog>
       )}
     </>
