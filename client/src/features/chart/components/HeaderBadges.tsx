@@ -82,7 +82,7 @@ function VitalsTimeBadges({ visit, now }: { visit: Schemas['Visit']; now: Date }
       {!hasVitalsTab && takenAt !== null && (
         <Badge label={t('chart.header.lastVitals', { time: formatRecentTime(takenAt, now) })} />
       )}
-      <OverdueBadge visit={visit} now={now} />
+      <OverdueBadge visit={visit} now={now} labelKey="chart.header.vitalsOverdue" />
       {isRoutine && now <= new Date(dueAt) && (
         <Badge
           icon={HeartPulse}

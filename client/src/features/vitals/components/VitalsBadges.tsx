@@ -52,12 +52,16 @@ export function News2Badge({ reading, scoreTime }: News2BadgeProps) {
   return <Badge tone={TONE_BY_RISK[reading.news2_risk]} label={label} />;
 }
 
-export function OverdueBadge({ visit, now }: VitalsBadgesProps) {
+interface OverdueBadgeProps extends VitalsBadgesProps {
+  labelKey?: 'vitals.overdue' | 'chart.header.vitalsOverdue';
+}
+
+export function OverdueBadge({ visit, now, labelKey = 'vitals.overdue' }: OverdueBadgeProps) {
   const { t } = useTranslation();
   const overdueMs = visit.vitals_due_at ? now.getTime() - Date.parse(visit.vitals_due_at) : 0;
   if (overdueMs <= 0) {
     return null;
   }
   const duration = formatDuration(Math.max(1, Math.round(overdueMs / 60_000)));
-  return <Badge tone="warning" icon={Clock} label={t('vitals.overdue', { duration })} />;
+  return <Badge tone="warning" icon={Clock} label={t(labelKey, { duration })} />;
 }
