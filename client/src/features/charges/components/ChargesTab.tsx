@@ -4,8 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, Column, Notice, QueryContent, Row, ScreenList } from '@/components/ui';
+import { Button, Column, Notice, QueryPlaceholder, Row, ScreenList } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
+import type { ChartTabProps } from '@/features/visits/components/ChartTabProps';
 import type { Schemas } from '@/shared/api/types';
 import { usePermission } from '@/shared/session/FacilityContext';
 
@@ -16,8 +17,9 @@ import { TotalPanel } from './TotalPanel';
 
 type BilledVisit = Pick<Schemas['Visit'], 'id' | 'status' | 'day_count'>;
 
-export function ChargesTab({ visit }: { visit: BilledVisit }) {
+export function ChargesTab({ visit, headerCard }: ChartTabProps) {
   const chargesQuery = useCharges(visit.id);
+  const charges = chargesQuery.data;
   const canVoid = usePermission('override_charges') && visit.status !== 'cancelled';
 
   function openVoidSheet(line: ChargeLine) {
@@ -25,21 +27,23 @@ export function ChargesTab({ visit }: { visit: BilledVisit }) {
   }
 
   return (
-    <QueryContent query={chargesQuery}>
-      {(charges) => (
-        <ScreenList
-          data={groupLinesByDate(charges.results).reverse()}
-          keyExtractor={(day) => day.date}
-          onRefresh={chargesQuery.refetch}
-          ListHeaderComponent={<ChargesHeader visit={visit} totalAmount={charges.total_amount} />}
-          renderItem={({ item: day }) => (
-            <Column style={styles.day}>
-              <ChargeDaySection day={day} onPressLine={canVoid ? openVoidSheet : undefined} />
-            </Column>
-          )}
-        />
+    <ScreenList
+      data={groupLinesByDate(charges?.results ?? []).reverse()}
+      keyExtractor={(day) => day.date}
+      onRefresh={chargesQuery.refetch}
+      ListHeaderComponent={
+        <>
+          {headerCard}
+          {charges && <ChargesHeader visit={visit} totalAmount={charges.total_amount} />}
+        </>
+      }
+      ListFooterComponent={<QueryPlaceholder isInline query={chargesQuery} />}
+      renderItem={({ item: day }) => (
+        <Column style={styles.day}>
+          <ChargeDaySection day={day} onPressLine={canVoid ? openVoidSheet : undefined} />
+        </Column>
       )}
-    </QueryContent>
+    />
   );
 }
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Badge, Button, Card, EmptyState, Row } from '@/components/ui';
 import { ChartEntryList } from '@/features/visits/components/ChartEntryList';
-import type { Schemas } from '@/shared/api/types';
+import type { ChartTabProps } from '@/features/visits/components/ChartTabProps';
 import { joinDetails } from '@/shared/formatting/text';
 import { formatDate, formatRecentTime } from '@/shared/formatting/time';
 import { useServerNow } from '@/shared/serverClock';
@@ -14,7 +14,7 @@ import { usePermission } from '@/shared/session/FacilityContext';
 
 import { useComplaintPages } from '../services/complaints';
 
-export function ComplaintsTab({ visit }: { visit: Schemas['Visit'] }) {
+export function ComplaintsTab({ visit, headerCard }: ChartTabProps) {
   const { t } = useTranslation();
   const now = useServerNow();
   const canAdd = usePermission('write_chart') && visit.status === 'active';
@@ -31,7 +31,12 @@ export function ComplaintsTab({ visit }: { visit: Schemas['Visit'] }) {
       visitId={visit.id}
       query={complaintsQuery}
       entries={complaintsQuery.data ?? []}
-      header={canAdd ? addButton : null}
+      header={
+        <>
+          {headerCard}
+          {canAdd && addButton}
+        </>
+      }
       emptyState={
         <EmptyState
           icon={MessageSquare}

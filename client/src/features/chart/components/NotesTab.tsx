@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Chip, ChipBar, EmptyState } from '@/components/ui';
 import { ChartEntryList } from '@/features/visits/components/ChartEntryList';
-import type { Schemas } from '@/shared/api/types';
+import type { ChartTabProps } from '@/features/visits/components/ChartTabProps';
 import { useServerNow } from '@/shared/serverClock';
 import { useFacility, usePermission } from '@/shared/session/FacilityContext';
 
@@ -20,7 +20,7 @@ import {
 import { DischargeCard } from './DischargeCard';
 import { NoteCard } from './NoteCard';
 
-export function NotesTab({ visit }: { visit: Schemas['Visit'] }) {
+export function NotesTab({ visit, headerCard }: ChartTabProps) {
   const { t } = useTranslation();
   const now = useServerNow();
   const staffId = useFacility().staff_id;
@@ -78,29 +78,34 @@ export function NotesTab({ visit }: { visit: Schemas['Visit'] }) {
     />
   );
 
+  const kindFilter = (
+    <ChipBar isInline>
+      {[undefined, ...NOTE_KINDS].map((kind) => (
+        <Chip
+          key={kind ?? 'all'}
+          role="radio"
+          label={kind ? t(`chart.notes.kinds.${kind}`) : t('chart.notes.allKinds')}
+          isSelected={kind === selectedKind}
+          onPress={() => setSelectedKind(kind)}
+        />
+      ))}
+    </ChipBar>
+  );
+
   return (
-    <>
-      {notes.length > 0 && (
-        <ChipBar>
-          {[undefined, ...NOTE_KINDS].map((kind) => (
-            <Chip
-              key={kind ?? 'all'}
-              role="radio"
-              label={kind ? t(`chart.notes.kinds.${kind}`) : t('chart.notes.allKinds')}
-              isSelected={kind === selectedKind}
-              onPress={() => setSelectedKind(kind)}
-            />
-          ))}
-        </ChipBar>
-      )}
-      <ChartEntryList
-        visitId={visit.id}
-        query={notesQuery}
-        entries={notes.filter(({ kind }) => !selectedKind || kind === selectedKind)}
-        header={hasDischargeCard ? <DischargeCard visit={visit} /> : null}
-        emptyState={hasDischargeCard ? null : emptyState}
-        renderEntry={renderNote}
-      />
-    </>
+    <ChartEntryList
+      visitId={visit.id}
+      query={notesQuery}
+      entries={notes.filter(({ kind }) => !selectedKind || kind === selectedKind)}
+      header={
+        <>
+          {headerCard}
+          {notes.length > 0 && kindFilter}
+          {hasDischargeCard && <DischargeCard visit={visit} />}
+        </>
+      }
+      emptyState={hasDischargeCard ? null : emptyState}
+      renderEntry={renderNote}
+    />
   );
 }

@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Column, IconButton, QueryContent, Screen, SegmentedControl } from '@/components/ui';
+import { Column, IconButton, QueryContent, Screen } from '@/components/ui';
 import { spacing } from '@/constants/tokens';
 import { ChargesTab } from '@/features/charges/components/ChargesTab';
 import { TimelineTab } from '@/features/timeline/components/TimelineTab';
@@ -14,6 +14,7 @@ import { formatPatientIdentity } from '@/shared/formatting/patient';
 import { usePermission } from '@/shared/session/FacilityContext';
 
 import { ChartFooter } from '../components/ChartFooter';
+import { ChartTabBar } from '../components/ChartTabBar';
 import { ComplaintsTab } from '../components/ComplaintsTab';
 import { HeaderCard } from '../components/HeaderCard';
 import { NotesTab } from '../components/NotesTab';
@@ -27,6 +28,9 @@ const COMPONENT_BY_TAB = {
 };
 const NON_CLINICAL_TABS = ['charges', 'timeline'] as const;
 const ALL_TABS = ['vitals', 'complaints', 'notes', ...NON_CLINICAL_TABS] as const;
+
+// In points at 100% font size. In a lower window, a pinned header card would crowd out the entries.
+const MIN_REGULAR_LAYOUT_HEIGHT = 700;
 
 export function PatientDetailScreen() {
   const { t } = useTranslation();
@@ -58,28 +62,20 @@ function Chart({ visit }: { visit: Schemas['Visit'] }) {
   const tabs = usePermission('read_chart') ? ALL_TABS : NON_CLINICAL_TABS;
   const selectedTab = tabs.find((tab) => tab === requestedTab) ?? tabs[0];
   const TabContent = COMPONENT_BY_TAB[selectedTab];
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_LAYOUT_HEIGHT;
   return (
     <>
       <Column gap="md" style={styles.header}>
-        <HeaderCard visit={visit} />
-        {/* Under a large font the tabs scroll, because a second row would crowd out the chart. */}
-        <ScrollView
-          horizontal
-          alwaysBounceHorizontal={false}
-          showsHorizontalScrollIndicator={false}
-          style={styles.fullWidth}
-          contentContainerStyle={styles.tabs}
-        >
-          <SegmentedControl
-            label={t('chart.sections')}
-            options={tabs.map((value) => ({ value, label: t(`chart.tabs.${value}`) }))}
-            value={selectedTab}
-            onChange={(tab) => router.setParams({ tab })}
-          />
-        </ScrollView>
+        {!isCompact && <HeaderCard isPinned visit={visit} />}
+        <ChartTabBar
+          options={tabs.map((value) => ({ value, label: t(`chart.tabs.${value}`) }))}
+          value={selectedTab}
+          onChange={(tab) => router.setParams({ tab })}
+        />
       </Column>
       <Column grow>
-        <TabContent visit={visit} />
+        <TabContent visit={visit} headerCard={isCompact && <HeaderCard visit={visit} />} />
       </Column>
       <ChartFooter visit={visit} />
     </>
@@ -88,6 +84,4 @@ function Chart({ visit }: { visit: Schemas['Visit'] }) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-  fullWidth: { marginHorizontal: -spacing.lg },
-  tabs: { flexGrow: 1, flexDirection: 'column', paddingHorizontal: spacing.lg },
 });

@@ -2,19 +2,21 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, PagedList, QueryContent, Row } from '@/components/ui';
-import type { Schemas } from '@/shared/api/types';
+import { Chip, PagedList, QueryPlaceholder, Row } from '@/components/ui';
+import type { ChartTabProps } from '@/features/visits/components/ChartTabProps';
 import { toCalendarDate } from '@/shared/formatting/time';
 import { usePermission } from '@/shared/session/FacilityContext';
 
 import { useTimeline } from '../services/timeline';
 import { TimelineRow } from './TimelineRow';
 
-export function TimelineTab({ visit }: { visit: Schemas['Visit'] }) {
+export function TimelineTab({ visit, headerCard }: ChartTabProps) {
   const { t } = useTranslation();
   const canReadChart = usePermission('read_chart');
   const [areVitalsShown, setAreVitalsShown] = useState(false);
   const timelineQuery = useTimeline(visit.id, { include_vitals: areVitalsShown });
+  const events = timelineQuery.data ?? [];
+  const dates = events.map((event) => toCalendarDate(event.occurred_at));
 
   const vitalsFilter = (
     <Row>
@@ -28,25 +30,24 @@ export function TimelineTab({ visit }: { visit: Schemas['Visit'] }) {
   );
 
   return (
-    <QueryContent query={timelineQuery}>
-      {(events) => {
-        const dates = events.map((event) => toCalendarDate(event.occurred_at));
-        return (
-          <PagedList
-            query={timelineQuery}
-            data={events}
-            renderItem={({ item, index }) => (
-              <TimelineRow
-                event={item}
-                isFirstOfDate={dates[index] !== dates[index - 1]}
-                isLastOfDate={dates[index] !== dates[index + 1]}
-              />
-            )}
-            ListHeaderComponent={canReadChart ? vitalsFilter : null}
-            ItemSeparatorComponent={null}
-          />
-        );
-      }}
-    </QueryContent>
+    <PagedList
+      query={timelineQuery}
+      data={events}
+      renderItem={({ item, index }) => (
+        <TimelineRow
+          event={item}
+          isFirstOfDate={dates[index] !== dates[index - 1]}
+          isLastOfDate={dates[index] !== dates[index + 1]}
+        />
+      )}
+      ListHeaderComponent={
+        <>
+          {headerCard}
+          {canReadChart && vitalsFilter}
+        </>
+      }
+      ListFooterComponent={<QueryPlaceholder isInline query={timelineQuery} />}
+      ItemSeparatorComponent={null}
+    />
   );
 }

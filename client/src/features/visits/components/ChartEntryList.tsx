@@ -14,7 +14,7 @@ interface ChartEntryListProps<Entry> {
   query: UseInfiniteQueryResult<unknown>;
   /** The rows of `query`, with those that wait in the sync queue. */
   entries: Entry[];
-  header?: ReactElement | null;
+  header: ReactElement;
   emptyState: ReactElement | null;
   renderEntry: (entry: Entry) => ReactElement;
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Column, EmptyState, IconButton, Section } from '@/components/ui';
 import { ChartEntryList } from '@/features/visits/components/ChartEntryList';
-import type { Schemas } from '@/shared/api/types';
+import type { ChartTabProps } from '@/features/visits/components/ChartTabProps';
 import { formatRecentTime } from '@/shared/formatting/time';
 import { useServerNow } from '@/shared/serverClock';
 import { useFacility, usePermission } from '@/shared/session/FacilityContext';
@@ -21,7 +21,7 @@ import { LatestValueTiles, SPARKLINE_HOURS } from './LatestValueTiles';
 import { News2Banner } from './News2Banner';
 import { VitalsEntryCard } from './VitalsEntryCard';
 
-export function VitalsTab({ visit }: { visit: Schemas['Visit'] }) {
+export function VitalsTab({ visit, headerCard }: ChartTabProps) {
   const { t } = useTranslation();
   const now = useServerNow();
   const staffId = useFacility().staff_id;
@@ -69,7 +69,12 @@ export function VitalsTab({ visit }: { visit: Schemas['Visit'] }) {
       visitId={visit.id}
       query={vitalsQuery}
       entries={history}
-      header={summary}
+      header={
+        <>
+          {headerCard}
+          {summary}
+        </>
+      }
       emptyState={
         <EmptyState
           icon={HeartPulse}
