@@ -1,5 +1,5 @@
 import { use } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { LanguageContext } from '@/shared/i18n/LanguageContext';
 
@@ -7,6 +7,7 @@ import {
   darkColors,
   devanagariTypography,
   lightColors,
+  MAX_FONT_SCALE,
   typography,
   type Colors,
   type Typography,
@@ -18,6 +19,11 @@ export function useColors(): Colors {
 
 export function useTypography(): Typography {
   return use(LanguageContext)?.language === 'hi' ? devanagariTypography : typography;
+}
+
+/** The factor by which AppText grows under the phone's font setting. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 }
 
 /** Builds the style sheet once per colour scheme and returns the hook that selects it. */

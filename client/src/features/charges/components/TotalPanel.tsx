@@ -1,6 +1,6 @@
 import { AppText, Column, Row } from '@/components/ui';
 import { createThemedStyles } from '@/constants/theme';
-import { radius, spacing } from '@/constants/tokens';
+import { MAX_CONSTRAINED_FONT_SCALE, radius, spacing } from '@/constants/tokens';
 import { formatCurrency } from '@/shared/formatting/currency';
 
 interface TotalPanelProps {
@@ -25,7 +25,7 @@ export function TotalPanel({ label, amount, caption }: TotalPanelProps) {
         </AppText>
         {!!caption && <AppText color="onPanel">{caption}</AppText>}
       </Column>
-      <AppText variant="title" color="onPanel">
+      <AppText variant="title" color="onPanel" maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
         {formatCurrency(amount)}
       </AppText>
     </Row>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Column, ProgressBar, Row, Touchable } from '@/components/ui';
 import { createThemedStyles } from '@/constants/theme';
-import { radius, sizes, spacing } from '@/constants/tokens';
+import { MAX_CONSTRAINED_FONT_SCALE, radius, sizes, spacing } from '@/constants/tokens';
 import { LiveIndicator } from '@/features/live/components/LiveIndicator';
 import { openWardList, type WardListFilters } from '@/features/wardList/services/filters';
 
@@ -73,7 +73,11 @@ function VisitCount({ count, label, filters }: VisitCountProps) {
       <AppText variant="heading" color="onPanel">
         {count}
       </AppText>
-      <AppText variant="small" color="onPanelSecondary">
+      <AppText
+        variant="small"
+        color="onPanelSecondary"
+        maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Button, Card, Column, Row } from '@/components/ui';
+import { useFontScale } from '@/constants/theme';
 import { spacing } from '@/constants/tokens';
 import { formatDayAndMonth, formatTime, toCalendarDate } from '@/shared/formatting/time';
 import { usePermission } from '@/shared/session/FacilityContext';
@@ -16,7 +17,7 @@ const TIME_COLUMN_WIDTH = 64;
 
 export function BoardCaseRow({ otCase, boardDate }: { otCase: OtCase; boardDate: string }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const canManageCases = usePermission('manage_ot_cases');
   const range = getExpectedRange(otCase);
 

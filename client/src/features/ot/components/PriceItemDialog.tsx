@@ -2,7 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Column, Dialog, ListRow, QueryContent, SearchInput } from '@/components/ui';
+import {
+  AppText,
+  Column,
+  Dialog,
+  DividedRows,
+  ListRow,
+  QueryContent,
+  SearchInput,
+} from '@/components/ui';
 import { filterPriceItems } from '@/features/charges/services/filterPriceItems';
 import { usePriceItems } from '@/features/setup/services/priceItems';
 import type { Schemas } from '@/shared/api/types';
@@ -34,16 +42,18 @@ export function PriceItemDialog({ onSelect, onClose }: PriceItemDialogProps) {
         <QueryContent isInline query={{ ...itemsQuery, data: matchingItems }}>
           {(items) => (
             <Column>
-              {items.slice(0, MAX_VISIBLE_ITEMS).map((item) => (
-                <ListRow
-                  key={item.id}
-                  title={item.name}
-                  subtitle={item.code}
-                  trailing={<AppText variant="button">{formatCurrency(item.amount)}</AppText>}
-                  hasChevron={false}
-                  onPress={() => onSelect(item)}
-                />
-              ))}
+              <DividedRows>
+                {items.slice(0, MAX_VISIBLE_ITEMS).map((item) => (
+                  <ListRow
+                    key={item.id}
+                    title={item.name}
+                    subtitle={item.code}
+                    trailing={<AppText variant="button">{formatCurrency(item.amount)}</AppText>}
+                    hasChevron={false}
+                    onPress={() => onSelect(item)}
+                  />
+                ))}
+              </DividedRows>
               {items.length === 0 && (
                 <AppText color="textSecondary">{t('ot.priceList.noMatch')}</AppText>
               )}

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { AppText, Card, Column, ProgressBar, Row, Section } from '@/components/ui';
-import { spacing } from '@/constants/tokens';
+import { MAX_CONSTRAINED_FONT_SCALE, spacing } from '@/constants/tokens';
 import { joinDetails } from '@/shared/formatting/text';
 
 import type { DayValue } from '../services/chartBars';
@@ -27,7 +27,9 @@ export function HeadlineCard({
   return (
     <Card style={styles.card}>
       <Section title={joinDetails(label, formatDateRange(range))}>
-        <AppText variant="title">{formatValue(total)}</AppText>
+        <AppText variant="title" maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}>
+          {formatValue(total)}
+        </AppText>
       </Section>
       {hasChart && <BarChart days={days} formatValue={formatValue} />}
     </Card>

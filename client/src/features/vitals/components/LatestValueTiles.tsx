@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Card, Icon, Row } from '@/components/ui';
-import { MAX_FONT_SCALE, spacing } from '@/constants/tokens';
+import { useFontScale } from '@/constants/theme';
+import { spacing } from '@/constants/tokens';
 import type { Schemas } from '@/shared/api/types';
 import { formatRecentTime } from '@/shared/formatting/time';
 
@@ -116,7 +117,7 @@ function ConsciousnessTile(tileProps: TileProps) {
 
 /** Takes half a row, or a whole row under a large font. */
 function Tile(cardProps: ComponentProps<typeof Card>) {
-  const minWidth = MIN_TILE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const minWidth = MIN_TILE_WIDTH * useFontScale();
   return <Card {...cardProps} style={[styles.tile, { minWidth }]} />;
 }
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Column, Input } from '@/components/ui';
 import { useColors } from '@/constants/theme';
-import { typography } from '@/constants/tokens';
+import { MAX_CONSTRAINED_FONT_SCALE, typography } from '@/constants/tokens';
 
 import { formatUnit, toDisplayValue, TONE_BY_FLAG } from '../services/formatting';
 import {
@@ -56,7 +56,12 @@ export function MeasurementField({ form, name, visit, flag }: MeasurementFieldPr
 
   return (
     <Column grow gap="xs">
-      <AppText variant="label" color="textSecondary" style={name === 'spo2' && styles.mixedCase}>
+      <AppText
+        variant="label"
+        color="textSecondary"
+        maxFontSizeMultiplier={MAX_CONSTRAINED_FONT_SCALE}
+        style={name === 'spo2' && styles.mixedCase}
+      >
         {t(`vitals.fields.${name}`)}
       </AppText>
       <Input
