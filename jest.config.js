@@ -47,6 +47,8 @@ module.exports = {
   testTimeout: 90_000,
   // The default leaves one core idle, although the acceptance tests often wait for the server.
   maxWorkers: Math.min(availableParallelism(), 4),
+  // V8 lets a worker grow to 2 GB, and freeing that nears the 500 ms that Jest allows for its exit.
+  workerIdleMemoryLimit: '600MB',
   projects: [
     createProject({ displayName: 'ios', platform: 'ios', testMatch: UNIT_TESTS }),
     createProject({ displayName: 'android', platform: 'android', testMatch: UNIT_TESTS }),
