@@ -1,7 +1,8 @@
 import { isEqual } from 'date-fns/isEqual';
 
 import { getVisitKey } from '@/features/visits/services/visit';
-import { useApiCreation, useApiMutation, useApiQuery, useApiStateChange } from '@/shared/api/hooks';
+import { useApiCreation, useApiMutation, useApiStateChange } from '@/shared/api/mutationHooks';
+import { useApiQuery } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 
 type Visit = Schemas['Visit'];

@@ -1,5 +1,5 @@
 import type { DateRange } from '@/features/reports/services/dateRange';
-import { useApiPages } from '@/shared/api/hooks';
+import { useApiPages } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 
 export type AuditEvent = Schemas['AuditEvent'];

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { ApiError, hasErrorCode } from '@/shared/api/errors';
-import { useApiWrite } from '@/shared/api/hooks';
+import { useApiWrite } from '@/shared/api/mutationHooks';
 import type { Schemas } from '@/shared/api/types';
 import { useSession } from '@/shared/session/SessionProvider';
 

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import type { operations } from '@/shared/api/generated';
-import { useApiList, useApiQuery, useApiStateChange } from '@/shared/api/hooks';
+import { useApiStateChange } from '@/shared/api/mutationHooks';
+import { useApiList, useApiQuery } from '@/shared/api/queryHooks';
 import type { Page, Schemas } from '@/shared/api/types';
 
 type Bed = Schemas['Bed'];

@@ -1,4 +1,4 @@
-import { useApiList } from '@/shared/api/hooks';
+import { useApiList } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 
 export function useWards() {

@@ -1,5 +1,6 @@
 import { getVisitKey } from '@/features/visits/services/visit';
-import { useApiCreation, useApiQuery, useApiStateChange } from '@/shared/api/hooks';
+import { useApiCreation, useApiStateChange } from '@/shared/api/mutationHooks';
+import { useApiQuery } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 
 export type ChargeLine = Schemas['ChargeLine'];

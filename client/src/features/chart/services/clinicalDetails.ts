@@ -1,4 +1,4 @@
-import { useApiEdit } from '@/shared/api/hooks';
+import { useApiEdit } from '@/shared/api/mutationHooks';
 import type { Schemas } from '@/shared/api/types';
 
 export function useUpdateClinicalDetails(visit: Schemas['Visit']) {

@@ -1,5 +1,6 @@
 import { getChartEntriesKey } from '@/features/visits/services/chartEntries';
-import { useApiCreation, useApiPages } from '@/shared/api/hooks';
+import { useApiCreation } from '@/shared/api/mutationHooks';
+import { useApiPages } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 
 export function useComplaintPages(visitId: string) {

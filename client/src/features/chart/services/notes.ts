@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 
 import { useQueuedEntries } from '@/features/offline/services/useQueuedEntries';
 import { getChartEntriesKey, mergeChartEntries } from '@/features/visits/services/chartEntries';
-import { useApiMutation, useApiPages } from '@/shared/api/hooks';
+import { useApiMutation } from '@/shared/api/mutationHooks';
+import { useApiPages } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 import { useFacility } from '@/shared/session/FacilityContext';
 

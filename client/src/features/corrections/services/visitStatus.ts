@@ -1,4 +1,4 @@
-import { useApiStateChange } from '@/shared/api/hooks';
+import { useApiStateChange } from '@/shared/api/mutationHooks';
 import type { Schemas } from '@/shared/api/types';
 
 type Visit = Schemas['Visit'];

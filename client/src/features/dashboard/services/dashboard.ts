@@ -1,4 +1,4 @@
-import { useApiQuery } from '@/shared/api/hooks';
+import { useApiQuery } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 import { useFacility } from '@/shared/session/FacilityContext';
 

@@ -1,4 +1,4 @@
-import { MAX_PAGE_SIZE, useApiList } from '@/shared/api/hooks';
+import { MAX_PAGE_SIZE, useApiList } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 
 /** The dashboard holds the same count, but every tab would then refetch it on each vitals entry. */

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import { useApiMutation } from '@/shared/api/mutationHooks';
+import { useApiQuery } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 import { useDevice } from '@/shared/device/DeviceContext';
 import { useSession } from '@/shared/session/SessionProvider';

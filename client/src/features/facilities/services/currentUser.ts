@@ -1,4 +1,5 @@
-import { useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import { useApiMutation } from '@/shared/api/mutationHooks';
+import { useApiQuery } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 
 export function useCurrentUser() {

@@ -1,4 +1,5 @@
-import { useApiCreation, useApiList, useApiQuery } from '@/shared/api/hooks';
+import { useApiCreation } from '@/shared/api/mutationHooks';
+import { useApiList, useApiQuery } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 
 const INVITE_POLL_INTERVAL_MS = 5000;

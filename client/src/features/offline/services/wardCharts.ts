@@ -2,7 +2,7 @@ import { useQueryClient, type Query, type QueryCache, type QueryKey } from '@tan
 import { useEffect } from 'react';
 
 import { ApiError } from '@/shared/api/errors';
-import { useApiQuery } from '@/shared/api/hooks';
+import { useApiQuery } from '@/shared/api/queryHooks';
 import type { Permission, Schemas } from '@/shared/api/types';
 import { usePermission } from '@/shared/session/FacilityContext';
 

@@ -8,10 +8,10 @@ export function isCompletionStored(otCase: OtCase, request: CompletionRequest): 
   const hasSameTimes = (['started_at', 'ended_at'] as const).every(
     (name) => !request[name] || isEqual(request[name], otCase[name] ?? ''),
   );
-  return otCase.notes === request.notes && hasSameTimes && hasSameCharges(otCase, request);
+  return otCase.notes === request.notes && hasSameTimes && hasSameTotalAmount(otCase, request);
 }
 
-function hasSameCharges({ charge_items: lines }: OtCase, request: CompletionRequest): boolean {
+function hasSameTotalAmount({ charge_items: lines }: OtCase, request: CompletionRequest): boolean {
   // The room's line comes first, and is absent when its amount is zero.
   const roomLineCount = lines.length - request.charge_items.length;
   const roomAmount = request.room_charge_override ?? (roomLineCount === 1 ? lines[0]!.amount : '0');

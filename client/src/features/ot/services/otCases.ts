@@ -1,14 +1,12 @@
 import { useId } from 'react';
 
 import {
-  MAX_PAGE_SIZE,
   useApiCreation,
   useApiEdit,
-  useApiList,
   useApiMutation,
-  useApiQuery,
   useApiStateChange,
-} from '@/shared/api/hooks';
+} from '@/shared/api/mutationHooks';
+import { MAX_PAGE_SIZE, useApiList, useApiQuery } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 
 import type { CompletionValues } from './completionForm';

@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
-import { useApiCreation, useApiEdit, useApiPages, useApiQuery, usePages } from '@/shared/api/hooks';
+import { useApiCreation, useApiEdit } from '@/shared/api/mutationHooks';
+import { useApiPages, useApiQuery, usePages } from '@/shared/api/queryHooks';
 import type { Page, Schemas } from '@/shared/api/types';
 import { useSession } from '@/shared/session/SessionProvider';
 

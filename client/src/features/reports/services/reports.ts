@@ -1,7 +1,7 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
-import { useApiQuery } from '@/shared/api/hooks';
+import { useApiQuery } from '@/shared/api/queryHooks';
 import type { Page, Schemas } from '@/shared/api/types';
 import { useSession } from '@/shared/session/SessionProvider';
 

@@ -1,4 +1,4 @@
-import { useApiMutation } from '@/shared/api/hooks';
+import { useApiMutation } from '@/shared/api/mutationHooks';
 
 export function useUpdateActivation(rowUrl: string) {
   return useApiMutation((api, body: { active: boolean }) => api.patch(rowUrl, body));

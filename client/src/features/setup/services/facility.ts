@@ -1,4 +1,4 @@
-import { useApiMutation } from '@/shared/api/hooks';
+import { useApiMutation } from '@/shared/api/mutationHooks';
 import type { Schemas } from '@/shared/api/types';
 import { useFacility } from '@/shared/session/FacilityContext';
 

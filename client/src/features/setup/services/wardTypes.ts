@@ -1,4 +1,5 @@
-import { useApiCreation, useApiEdit, useApiList, useApiQuery } from '@/shared/api/hooks';
+import { useApiCreation, useApiEdit } from '@/shared/api/mutationHooks';
+import { useApiList, useApiQuery } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 import { formatAmountInput } from '@/shared/formatting/currency';
 

@@ -1,4 +1,5 @@
-import { useApiCreation, useApiEdit, useApiMutation, useApiQuery } from '@/shared/api/hooks';
+import { useApiCreation, useApiEdit, useApiMutation } from '@/shared/api/mutationHooks';
+import { useApiQuery } from '@/shared/api/queryHooks';
 import type { Page, Schemas } from '@/shared/api/types';
 
 export function useWard(wardId: string) {

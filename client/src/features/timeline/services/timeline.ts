@@ -1,5 +1,5 @@
 import { getVisitKey } from '@/features/visits/services/visit';
-import { useApiPages } from '@/shared/api/hooks';
+import { useApiPages } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 
 export function useTimeline(visitId: string, params: { include_vitals: boolean }) {

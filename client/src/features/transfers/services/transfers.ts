@@ -1,4 +1,5 @@
-import { useApiCreation, useApiPages, useApiQuery, useApiStateChange } from '@/shared/api/hooks';
+import { useApiCreation, useApiStateChange } from '@/shared/api/mutationHooks';
+import { useApiPages, useApiQuery } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 import { useFacility } from '@/shared/session/FacilityContext';
 

@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import { useQueuedEntries } from '@/features/offline/services/useQueuedEntries';
 import { getChartEntriesKey, mergeChartEntries } from '@/features/visits/services/chartEntries';
 import { getVisitKey } from '@/features/visits/services/visit';
-import { MAX_PAGE_SIZE, useApiList, useApiPages, useApiStateChange } from '@/shared/api/hooks';
+import { useApiStateChange } from '@/shared/api/mutationHooks';
+import { MAX_PAGE_SIZE, useApiList, useApiPages } from '@/shared/api/queryHooks';
 import type { Page, Schemas } from '@/shared/api/types';
 import { useFacility } from '@/shared/session/FacilityContext';
 

@@ -1,6 +1,6 @@
 import { useQueuedEntries } from '@/features/offline/services/useQueuedEntries';
 import { applyQueuedVitals } from '@/features/vitals/services/queuedVitals';
-import { flattenPages, MAX_PAGE_SIZE, useMergedPages } from '@/shared/api/hooks';
+import { flattenPages, MAX_PAGE_SIZE, useMergedPages } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 import { useFacility } from '@/shared/session/FacilityContext';
 import { useSession } from '@/shared/session/SessionProvider';

@@ -3,7 +3,7 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 import { getVisitKey } from '@/features/visits/services/visit';
 import { EMPTY_MEASUREMENTS } from '@/features/vitals/services/queuedVitals';
 import { getMostSevereFlag } from '@/features/vitals/services/scoring';
-import { useApiQuery } from '@/shared/api/hooks';
+import { useApiQuery } from '@/shared/api/queryHooks';
 import type { Schemas } from '@/shared/api/types';
 
 export type VisitRow = ReturnType<typeof expandVisitRow>;
