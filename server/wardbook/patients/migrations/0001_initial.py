@@ -40,21 +40,6 @@ class Migration(migrations.Migration):
                 ("abha", models.CharField(max_length=14, null=True)),
                 ("name", models.CharField(max_length=200)),
                 (
-                    "search_name",
-                    models.GeneratedField(
-                        db_persist=True,
-                        expression=django.db.models.functions.text.Upper(
-                            models.Func(
-                                "name",
-                                models.Value("\u200c\u200d"),
-                                models.Value(""),
-                                function="TRANSLATE",
-                            )
-                        ),
-                        output_field=models.TextField(),
-                    ),
-                ),
-                (
                     "sex",
                     models.CharField(
                         choices=[("male", "Male"), ("female", "Female"), ("other", "Other")]
@@ -87,9 +72,10 @@ class Migration(migrations.Migration):
                 "indexes": [
                     models.Index(fields=["facility", "mobile"], name="patient_mobile"),
                     django.contrib.postgres.indexes.GinIndex(
-                        fields=["search_name"],
+                        django.contrib.postgres.indexes.OpClass(
+                            django.db.models.functions.text.Upper("name"), name="gin_trgm_ops"
+                        ),
                         name="patient_name_trigrams",
-                        opclasses=["gin_trgm_ops"],
                     ),
                 ],
                 "constraints": [
