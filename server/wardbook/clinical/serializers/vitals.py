@@ -78,11 +78,13 @@ class VitalsSerializer(serializers.ModelSerializer):
 
     def to_representation(self, entry: Vitals) -> dict[str, Any]:
         """Bypass the fields, which would take a third of the time of a ward's charts."""
-        stored_values = {name: format_value(getattr(entry, name)) for name in STORED_VITALS_FIELDS}
+        stored_values = {
+            name: serialize_field_value(getattr(entry, name)) for name in STORED_VITALS_FIELDS
+        }
         return stored_values | vars(assess_entry(entry))
 
 
-def format_value(value: object) -> object:
+def serialize_field_value(value: object) -> object:
     """Convert `value` as its serializer field would."""
     if isinstance(value, datetime):
         return value.astimezone(timezone.get_default_timezone())

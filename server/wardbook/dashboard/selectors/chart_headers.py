@@ -43,16 +43,20 @@ VISITS = Visit.objects.select_related(
 
 
 def get_chart_header(facility: Facility, visit_id: UUID) -> Visit:
-    return complete_header(get_object_or_404(VISITS, facility=facility, id=visit_id), facility)
+    return attach_facility_and_care_team(
+        get_object_or_404(VISITS, facility=facility, id=visit_id), facility
+    )
 
 
 def list_chart_headers(facility: Facility, ward: Ward) -> list[Visit]:
     """Return the active visits of `ward` in the order of their bed labels."""
     visits = VISITS.filter(facility=facility, ward=ward, status=VisitStatus.ACTIVE)
-    return [complete_header(visit, facility) for visit in visits.order_by("bed__label")]
+    return [
+        attach_facility_and_care_team(visit, facility) for visit in visits.order_by("bed__label")
+    ]
 
 
-def complete_header(visit: Any, facility: Facility) -> Visit:
+def attach_facility_and_care_team(visit: Any, facility: Facility) -> Visit:
     doctor = build_team_member(visit.primary_doctor, visit.primary_doctor_mobile)
     visit.facility = facility
     visit.care_team = [doctor, *visit.nurse_members]
