@@ -25,6 +25,10 @@ def remove_invisible_characters(text: str) -> str:
     return INVISIBLE_CHARACTER_PATTERN.sub("", text)
 
 
+def remove_joiners(text: str) -> str:
+    return re.sub(f"[{JOINERS}]", "", text)
+
+
 def normalize_whitespace(text: str) -> str:
     """Return the visible part of `text` in Unicode NFC, on one line and with single spaces."""
     return " ".join(unicodedata.normalize("NFC", remove_invisible_characters(text)).split())

@@ -4,7 +4,7 @@ from django.db import models
 from django.db.models import Q, Value
 from django.db.models.functions import Upper
 
-from wardbook.core.text import JOINERS
+from wardbook.core.text import remove_joiners
 from wardbook.patients.models import GENERATED_ID_LENGTH
 
 # Punctuation separates words, so that "R.K." finds "R K" and either apostrophe finds the other.
@@ -28,5 +28,5 @@ def build_search_filter(mode: str, query: str) -> Q:
         # A generated ID also matches without its leading zeros.
         padded_query = query.zfill(GENERATED_ID_LENGTH)
         return Q(org_patient_id__iexact=query) | Q(org_patient_id__iexact=padded_query)
-    words = NAME_WORD_PATTERN.findall(re.sub(f"[{JOINERS}]", "", query)) or [query]
+    words = NAME_WORD_PATTERN.findall(remove_joiners(query)) or [query]
     return Q(*(Q(search_name__contains=Upper(Value(word))) for word in words))

@@ -1,4 +1,3 @@
-import re
 import uuid
 from datetime import date
 
@@ -11,7 +10,7 @@ from django.utils import timezone
 from wardbook.audit.services import record_audit_event
 from wardbook.core.errors import ConflictError, InvalidFieldError
 from wardbook.core.models import get_changed_values
-from wardbook.core.text import JOINERS
+from wardbook.core.text import remove_joiners
 from wardbook.facilities.models import Facility, StaffProfile
 from wardbook.patients.models import GENERATED_ID_LENGTH, Patient, PatientIdSequence
 
@@ -152,4 +151,4 @@ def list_other_patients(patient: Patient) -> QuerySet[Patient]:
 
 
 def get_name_key(name: str) -> str:
-    return re.sub(rf"[\s{JOINERS}]", "", name.casefold())
+    return "".join(remove_joiners(name).casefold().split())
