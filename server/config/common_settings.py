@@ -76,9 +76,7 @@ OIDC_OP_USER_ENDPOINT = None
 SSO_RETURN_URL_PATTERNS = ["wardbook://sign-in"]
 
 REST_FRAMEWORK = {
-    "DEFAULT_AUTHENTICATION_CLASSES": [
-        "wardbook.accounts.authentication.SessionTokenAuthentication"
-    ],
+    "DEFAULT_AUTHENTICATION_CLASSES": ["wardbook.facilities.authentication.FacilityAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["wardbook.facilities.permissions.HasFacilityPermission"],
     "DEFAULT_PARSER_CLASSES": ["wardbook.core.parsers.DepthLimitedJsonParser"],
     "DEFAULT_RENDERER_CLASSES": ["wardbook.core.renderers.OrjsonRenderer"],

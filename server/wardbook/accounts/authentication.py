@@ -9,6 +9,8 @@ from rest_framework_simplejwt.authentication import JWTStatelessUserAuthenticati
 from wardbook.accounts.models import Session
 from wardbook.accounts.services.sessions import SESSION_ID_CLAIM
 
+ACTIVE_SESSIONS = Session.objects.filter(revoked_at=None)
+
 
 class SessionTokenAuthentication(JWTStatelessUserAuthentication):
     """Accepts a JWT whose session is not revoked, and sets `request.auth` to that session."""
@@ -17,18 +19,22 @@ class SessionTokenAuthentication(JWTStatelessUserAuthentication):
         credentials = super().authenticate(request)
         if credentials is None:
             return None
-        try:
-            session = Session.objects.get(id=credentials[1].get(SESSION_ID_CLAIM), revoked_at=None)
-        except Session.DoesNotExist:
-            raise AuthenticationFailed("The session is revoked.", "session_revoked") from None
+        session = self.load_session(request, credentials[1].get(SESSION_ID_CLAIM))
         # Only the account routes read the user; the others need the staff profile.
         return SimpleLazyObject(lambda: session.user), session
+
+    def load_session(self, request: Request, session_id: str) -> Session:
+        try:
+            return ACTIVE_SESSIONS.get(id=session_id)
+        except Session.DoesNotExist:
+            raise AuthenticationFailed("The session is revoked.", "session_revoked") from None
 
 
 class SessionTokenScheme(SimpleJWTScheme):
     """Describes the authentication class in the OpenAPI file."""
 
     target_class = "wardbook.accounts.authentication.SessionTokenAuthentication"
+    match_subclasses = True
 
 
 def get_session(request: Request) -> Session:

@@ -16,14 +16,14 @@ from rest_framework import serializers
 from rest_framework.exceptions import AuthenticationFailed, ValidationError
 from rest_framework.request import Request
 
-from wardbook.accounts.authentication import SessionTokenAuthentication, get_session
+from wardbook.accounts.authentication import get_session
 from wardbook.accounts.models import Session
 from wardbook.core.errors import ForbiddenError
 from wardbook.core.events import AlertKind, get_facility_group, get_user_group
 from wardbook.core.serializers import validate_input
+from wardbook.facilities.authentication import FacilityAuthentication, get_actor
 from wardbook.facilities.models import StaffProfile
 from wardbook.facilities.roles import Permission, has_permission
-from wardbook.facilities.selectors import get_actor
 
 logger = logging.getLogger(__name__)
 
@@ -49,8 +49,9 @@ def authenticate_socket(*, token: str, facility_id: str) -> tuple[Session, Staff
     """Apply the checks of an HTTP request with the same token and facility."""
     http_request = HttpRequest()
     http_request.META["HTTP_AUTHORIZATION"] = f"Bearer {token}"
-    session = get_session(Request(http_request, authenticators=[SessionTokenAuthentication()]))
-    return session, get_actor(session, facility_id)
+    http_request.META["HTTP_X_FACILITY_ID"] = facility_id
+    session = get_session(Request(http_request, authenticators=[FacilityAuthentication()]))
+    return session, get_actor(session)
 
 
 class LiveUpdateConsumer(AsyncJsonWebsocketConsumer):

@@ -7,12 +7,8 @@ from rest_framework.request import Request
 
 from wardbook.accounts.authentication import get_session
 from wardbook.core.errors import ForbiddenError
+from wardbook.facilities.authentication import get_actor
 from wardbook.facilities.roles import require_permission
-from wardbook.facilities.selectors import get_actor
-
-
-def get_facility_id(request: Request) -> str:
-    return request.headers.get("X-Facility-Id", "")
 
 
 class HasAccountAccess(BasePermission):
@@ -22,7 +18,7 @@ class HasAccountAccess(BasePermission):
         if request.auth is None:
             return False
         with suppress(ForbiddenError):
-            get_actor(get_session(request), get_facility_id(request))
+            get_actor(get_session(request))
         return True
 
 
@@ -37,6 +33,6 @@ class HasFacilityPermission(BasePermission):
         permission = getattr(view, "required_permissions", {}).get(getattr(view, "action", None))
         if permission is None:
             return False
-        view.actor = get_actor(get_session(request), get_facility_id(request))
+        view.actor = get_actor(get_session(request))
         require_permission(view.actor, permission)
         return True

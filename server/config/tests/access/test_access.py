@@ -151,6 +151,13 @@ def test_facility_routes_refuse_an_expired_session(admin, time_machine):
     assert list_routes_without_error(client, (401, "session_expired")) == []
 
 
+def test_facility_routes_refuse_a_revoked_session(admin):
+    client = create_client(admin)
+    client.post("/auth/logout")
+
+    assert list_routes_without_error(client, (401, "session_revoked")) == []
+
+
 def test_facility_routes_refuse_a_deactivated_profile(admin):
     client = create_client(admin)
     update_row(admin, active=False)

@@ -217,7 +217,7 @@ def test_list_has_a_fixed_query_count(doctor, django_assert_max_num_queries):
         post_transfer(doctor, create_visit(doctor))
     client = create_client(doctor)
 
-    with django_assert_max_num_queries(3):
+    with django_assert_max_num_queries(2):
         client.get("/transfers")
 
 

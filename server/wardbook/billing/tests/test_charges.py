@@ -269,5 +269,5 @@ def test_charge_list_has_a_fixed_query_count(
         post_void(admin, post_charge(admin, visit, description="ECG", amount="300").json()["id"])
     client = create_client(admin)
 
-    with django_assert_max_num_queries(6):
+    with django_assert_max_num_queries(5):
         client.get(f"/visits/{visit.id}/charges")

@@ -68,9 +68,9 @@ def test_deactivated_admission_item_is_not_charged(facility, admin, doctor):
 
 
 @pytest.mark.parametrize("row_count", [1, 5])
-def test_list_takes_three_queries(django_assert_num_queries, facility, clerk, row_count):
+def test_list_takes_two_queries(django_assert_num_queries, facility, clerk, row_count):
     PriceItemFactory.create_batch(row_count, facility=facility)
     client = create_client(clerk)
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         assert len(client.get("/price-items").json()["results"]) == row_count

@@ -109,7 +109,7 @@ def test_list_takes_a_fixed_number_of_queries(
         post_entry(nurse, visit, resource)
     client = create_client(nurse)
 
-    with django_assert_max_num_queries(7):
+    with django_assert_max_num_queries(6):
         response = client.get(f"/visits/{visit.id}/{resource}")
 
     assert len(response.json()["results"]) == 10

@@ -134,7 +134,7 @@ def test_recording_the_newest_entry_reads_no_history(nurse, visit, django_assert
     client = create_client(nurse)
 
     # Two of these are the savepoint that stands in for the transaction in a test.
-    with django_assert_max_num_queries(9) as queries:
+    with django_assert_max_num_queries(8) as queries:
         client.post(f"/visits/{visit.id}/vitals", NORMAL_VITALS)
 
     assert not any('FROM "clinical_vitals"' in query["sql"] for query in queries)

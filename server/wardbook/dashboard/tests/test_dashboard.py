@@ -139,5 +139,5 @@ def test_query_count_is_fixed(doctor, django_assert_num_queries, visit_count):
         store_vitals(doctor, create_visit(doctor), {"spo2": 90})
     client = create_client(doctor)
 
-    with django_assert_num_queries(8):
+    with django_assert_num_queries(7):
         client.get(f"/facilities/{doctor.facility_id}/dashboard")

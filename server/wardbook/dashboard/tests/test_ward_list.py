@@ -194,7 +194,7 @@ def test_query_count_is_fixed(doctor, django_assert_num_queries, visit_count):
     create_visit(doctor)
     client = create_client(doctor)
 
-    with django_assert_num_queries(4):
+    with django_assert_num_queries(3):
         client.get("/visits")
 
 

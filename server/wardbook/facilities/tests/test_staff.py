@@ -152,8 +152,8 @@ def test_two_admins_who_remove_each_other_at_once_leave_one(facility, admin, bod
 
 
 @pytest.mark.parametrize("row_count", [1, 5])
-def test_list_takes_three_queries(django_assert_num_queries, facility, row_count):
+def test_list_takes_two_queries(django_assert_num_queries, facility, row_count):
     client = create_client(StaffFactory.create_batch(row_count, facility=facility)[0])
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         assert len(client.get("/staff").json()["results"]) == row_count

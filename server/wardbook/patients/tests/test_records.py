@@ -162,5 +162,5 @@ def test_visit_list_takes_a_fixed_number_of_queries(doctor, django_assert_num_qu
         discharge_patient(doctor, visit.id, discharge_type="routine")
     client = create_client(doctor)
 
-    with django_assert_num_queries(4):
+    with django_assert_num_queries(3):
         client.get(f"/patients/{patient.id}/visits")

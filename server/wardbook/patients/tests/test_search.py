@@ -139,7 +139,7 @@ def test_search_takes_a_fixed_number_of_queries(doctor, django_assert_num_querie
         create_visit(doctor)
     client = create_client(doctor)
 
-    with django_assert_num_queries(4):
+    with django_assert_num_queries(3):
         client.post("/patients/search", {"mode": "name", "query": "patient"})
 
 

@@ -76,7 +76,7 @@ def test_query_count_does_not_grow_with_the_rows(
     client = create_client(admin)
     url = f"/reports/{path}?from=2027-03-01&to=2027-03-31"
     create_stay_with_transfer(doctor)
-    with django_assert_max_num_queries(12) as first_queries:
+    with django_assert_max_num_queries(11) as first_queries:
         client.get(url)
     expected_query_count = len(first_queries)
     for _ in range(3):

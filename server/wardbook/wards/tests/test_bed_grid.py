@@ -119,10 +119,10 @@ def test_malformed_filter_is_a_field_error(nurse, name):
 
 @pytest.mark.parametrize("path", ["/beds", "/wards", "/ward-types"])
 @pytest.mark.parametrize("row_count", [1, 5])
-def test_list_takes_three_queries(django_assert_num_queries, doctor, path, row_count):
+def test_list_takes_two_queries(django_assert_num_queries, doctor, path, row_count):
     for _ in range(row_count):
         create_visit(doctor)
     client = create_client(doctor)
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         assert len(client.get(path).json()["results"]) == row_count
