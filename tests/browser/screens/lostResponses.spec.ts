@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { createHospital, fetchLatestCode, generateMobile } from '../../support/hospital';
+import {
+  createHospital,
+  createWard,
+  fetchLatestCode,
+  generateMobile,
+  registerPatient,
+} from '../../support/hospital';
 import { expect, test } from '../support/fixtures';
 
 /** The server processes the next request to `urlPattern`, but no response arrives. */
@@ -16,6 +22,32 @@ test('unconfirmed write', async ({ page, t, openApp, captureScreen }) => {
   await page.getByRole('button', { name: t('ot.rooms.save') }).click();
   await expect(page.getByText(t('errorCodes.write_unconfirmed'))).toBeVisible();
   await captureScreen('state-unconfirmed');
+});
+
+test('admission changed after it was stored', async ({ page, t, openApp, captureScreen }) => {
+  const hospital = await createHospital();
+  const [{ id: bedId, label: bed }] = (await createWard(hospital)).beds;
+  const patient = await registerPatient(hospital);
+  const patientUrl = `**/patients/${patient.id}`;
+  const continueButton = page.getByRole('button', { name: t('admissions.admit.continue') });
+  const complaintField = page.getByLabel(t('admissions.complaint.label'));
+
+  await openApp(`/admit?patientId=${patient.id}&bedId=${bedId}`, hospital.admin);
+  await page.getByRole('button', { name: t('admissions.admit.continueWithBed', { bed }) }).click();
+  await continueButton.click();
+  await page.getByRole('radio', { name: 'Dr Rao' }).click();
+  await continueButton.click();
+  await complaintField.fill('Chest pain');
+  await page.route(patientUrl, (route) => route.abort());
+  await dropNextResponse(page, '**/visits');
+  await page.getByRole('button', { name: t('admissions.admit.submit', { bed }) }).click();
+  await expect(page.getByText(t('errorCodes.write_unconfirmed'))).toBeVisible();
+
+  await complaintField.fill('Chest pain and fever since last night');
+  await page.route('**/visits', (route) => page.unroute(patientUrl).then(() => route.continue()));
+  await page.getByRole('button', { name: t('common.retry') }).click();
+  await expect(page.getByText(t('admissions.admit.changesNotSaved', { bed }))).toBeVisible();
+  await captureScreen('admit-changes-not-saved');
 });
 
 test('code used by an unconfirmed sign-in', async ({ page, t, openApp, captureScreen }) => {

@@ -10,25 +10,26 @@ import { ApiError, hasErrorCode } from './errors';
 const UNKNOWN_OUTCOME_CODES = ['server_unreachable', 'timeout', 'server_error'];
 
 /**
- * A write. It rejects with `write_unconfirmed` when the server may have stored it, and later calls
- * of `sendWrite` receive the bodies of those attempts.
+ * A write. It rejects with `write_unconfirmed` when the server may have stored it.
+ * `unconfirmedBodies` holds the bodies of those attempts.
  */
 export function useApiWrite<Body, Result>(
   sendWrite: (api: AxiosInstance, body: Body, unconfirmedBodies: Body[]) => Promise<Result>,
 ) {
   const { api } = useSession();
-  const unconfirmedBodies = useRef<Body[]>([]);
+  const [unconfirmedBodies, setUnconfirmedBodies] = useState<Body[]>([]);
 
-  return useMutation({
+  const mutation = useMutation({
     mutationFn: (body: Body) =>
-      sendWrite(api, body, unconfirmedBodies.current).catch((error: unknown) => {
+      sendWrite(api, body, unconfirmedBodies).catch((error: unknown) => {
         if (UNKNOWN_OUTCOME_CODES.some((code) => hasErrorCode(error, code))) {
-          unconfirmedBodies.current.push(body);
+          setUnconfirmedBodies((bodies) => [...bodies, body]);
           throw new ApiError('write_unconfirmed');
         }
         throw error;
       }),
   });
+  return { ...mutation, unconfirmedBodies };
 }
 
 /** A write that has the same result when it is repeated, such as an edit. */
@@ -122,6 +123,6 @@ export function useApiStateChange<Body, Row>({
   });
 }
 
-function listOtherBodies<Body>(bodies: Body[], body: Body): Body[] {
+export function listOtherBodies<Body>(bodies: Body[], body: Body): Body[] {
   return bodies.filter((otherBody) => JSON.stringify(otherBody) !== JSON.stringify(body));
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { Redirect, router } from 'expo-router';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { FormProvider, useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -20,6 +20,7 @@ import {
   type AdmissionValues,
 } from '../services/admissionForm';
 import type { useAdmitPatient } from '../services/admissions';
+import { hasChangesAfterAttempt } from '../services/hasChangesAfterAttempt';
 import { useAdmissionSteps } from '../services/useAdmissionSteps';
 import { BedField } from './BedField';
 import { CareTeamFields } from './CareTeamFields';
@@ -28,13 +29,20 @@ import { ComplaintStep } from './ComplaintStep';
 import { StepIndicator } from './StepIndicator';
 
 interface AdmitFormProps {
-  patientId: string;
+  patient: Schemas['Patient'];
+  /** The visit that `admitPatient` created, once the refreshed patient shows it. */
+  storedVisit: Schemas['PatientVisit'] | null;
   initialBedId: string | undefined;
   admitPatient: ReturnType<typeof useAdmitPatient>;
 }
 
 /** One form across the four steps, so that going back to a step keeps every value. */
-export function AdmitForm({ patientId, initialBedId = '', admitPatient }: AdmitFormProps) {
+export function AdmitForm({
+  patient,
+  storedVisit,
+  initialBedId = '',
+  admitPatient,
+}: AdmitFormProps) {
   const { t } = useTranslation();
   const showToast = useToast();
   const { step, previousStep, nextStep, setStep } = useAdmissionSteps();
@@ -42,10 +50,8 @@ export function AdmitForm({ patientId, initialBedId = '', admitPatient }: AdmitF
     resolver: zodResolver(admissionSchema),
     defaultValues: { ...EMPTY_ADMISSION, bed_id: initialBedId },
   });
-  const [bedId, doctorId] = useWatch({
-    control: form.control,
-    name: ['bed_id', 'primary_doctor_id'],
-  });
+  const formValues = useWatch({ control: form.control });
+  const { bed_id: bedId = '', primary_doctor_id: doctorId } = formValues;
   const { errors } = useFormState({ control: form.control, name: 'bed_id' });
   const bed = useActiveBed(bedId);
   const ward = useWards().data?.find(({ id }) => id === bed?.ward_id);
@@ -54,7 +60,7 @@ export function AdmitForm({ patientId, initialBedId = '', admitPatient }: AdmitF
 
   async function submitAdmission(values: AdmissionValues) {
     try {
-      return await admitPatient.mutateAsync(buildAdmissionBody(patientId, values));
+      return await admitPatient.mutateAsync(buildAdmissionBody(patient.id, values));
     } catch (error) {
       if (hasErrorCode(error, 'bed_unavailable')) {
         form.setError('bed_id', { type: error.code });
@@ -74,6 +80,27 @@ export function AdmitForm({ patientId, initialBedId = '', admitPatient }: AdmitF
   function openChart({ id, patient, bed_label }: Schemas['Visit']) {
     showToast(t('admissions.admit.done', { name: patient.name, bed: bed_label }));
     router.replace(`/visits/${id}`);
+  }
+
+  const stepFields = {
+    bed: <BedField form={form} name="bed_id" onWardChange={clearDailyRate} />,
+    charges: ward && <ChargesStep ward={ward} />,
+    careTeam: <CareTeamFields />,
+    complaint: <ComplaintStep />,
+  }[step];
+
+  if (storedVisit && !hasChangesAfterAttempt(admitPatient, patient.id, formValues)) {
+    return <ChartRedirect patientName={patient.name} visit={storedVisit} />;
+  }
+  if (storedVisit && !admitPatient.isPending) {
+    return (
+      <FormProvider {...form}>
+        <StepIndicator currentStep={step} />
+        <IntermediateStep key={step} footer={<UnsavedChangesFooter visit={storedVisit} />}>
+          {stepFields}
+        </IntermediateStep>
+      </FormProvider>
+    );
   }
 
   const backButton = previousStep && (
@@ -111,9 +138,7 @@ export function AdmitForm({ patientId, initialBedId = '', admitPatient }: AdmitF
             </>
           }
         >
-          {step === 'bed' && <BedField form={form} name="bed_id" onWardChange={clearDailyRate} />}
-          {step === 'charges' && ward && <ChargesStep ward={ward} />}
-          {step === 'careTeam' && <CareTeamFields />}
+          {stepFields}
         </IntermediateStep>
       ) : (
         <Form
@@ -123,7 +148,7 @@ export function AdmitForm({ patientId, initialBedId = '', admitPatient }: AdmitF
           onSubmit={submitAdmission}
           onSuccess={openChart}
         >
-          <ComplaintStep />
+          {stepFields}
         </Form>
       )}
     </FormProvider>
@@ -134,4 +159,37 @@ export function AdmitForm({ patientId, initialBedId = '', admitPatient }: AdmitF
 function IntermediateStep(layoutProps: PropsWithChildren<{ footer: ReactNode }>) {
   useUnsavedChangesGuard(useFormState().isDirty);
   return <FormLayout {...layoutProps} />;
+}
+
+/** Finishes the admission when the refreshed patient shows it before a response does. */
+function ChartRedirect({
+  patientName,
+  visit,
+}: {
+  patientName: string;
+  visit: Schemas['PatientVisit'];
+}) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const message = t('admissions.admit.done', { name: patientName, bed: visit.bed_label });
+
+  useEffect(() => showToast(message), [message, showToast]);
+  return <Redirect href={`/visits/${visit.id}`} />;
+}
+
+function UnsavedChangesFooter({ visit }: { visit: Schemas['PatientVisit'] }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Notice
+        tone="danger"
+        message={t('admissions.admit.changesNotSaved', { bed: visit.bed_label })}
+      />
+      <Button
+        variant="accent"
+        label={t('patients.record.openVisit')}
+        onPress={() => router.replace(`/visits/${visit.id}`)}
+      />
+    </>
+  );
 }

@@ -1,10 +1,9 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import BedIcon from 'lucide-react-native/icons/bed';
 import UserX from 'lucide-react-native/icons/user-x';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, QueryContent, Screen, useToast } from '@/components/ui';
+import { Button, EmptyState, QueryContent, Screen } from '@/components/ui';
 import { usePatient } from '@/features/patients/services/patients';
 import type { Schemas } from '@/shared/api/types';
 import { formatPatientIdentity } from '@/shared/formatting/patient';
@@ -36,10 +35,7 @@ function AdmitContent({ patient, bedId }: { patient: Schemas['Patient']; bedId?:
   const admitPatient = useAdmitPatient();
   const visit = patient.active_visit;
 
-  if (visit?.id === admitPatient.id) {
-    return <ChartRedirect patientName={patient.name} visit={visit} />;
-  }
-  if (visit) {
+  if (visit && visit.id !== admitPatient.id) {
     return <AlreadyAdmitted visit={visit} />;
   }
   if (patient.is_deceased) {
@@ -51,23 +47,14 @@ function AdmitContent({ patient, bedId }: { patient: Schemas['Patient']; bedId?:
       />
     );
   }
-  return <AdmitForm patientId={patient.id} initialBedId={bedId} admitPatient={admitPatient} />;
-}
-
-/** Finishes this sheet's admission when the refreshed patient shows it before a response does. */
-function ChartRedirect({
-  patientName,
-  visit,
-}: {
-  patientName: string;
-  visit: Schemas['PatientVisit'];
-}) {
-  const { t } = useTranslation();
-  const showToast = useToast();
-  const message = t('admissions.admit.done', { name: patientName, bed: visit.bed_label });
-
-  useEffect(() => showToast(message), [message, showToast]);
-  return <Redirect href={`/visits/${visit.id}`} />;
+  return (
+    <AdmitForm
+      patient={patient}
+      storedVisit={visit}
+      initialBedId={bedId}
+      admitPatient={admitPatient}
+    />
+  );
 }
 
 function AlreadyAdmitted({ visit }: { visit: Schemas['PatientVisit'] }) {
