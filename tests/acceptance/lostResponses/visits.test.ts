@@ -10,6 +10,7 @@ import {
 } from './steps';
 
 const X_RAY = { code: 'XR', name: 'Chest X-ray', amount: '400', category: 'procedure' };
+const ECG = { code: 'ECG', name: 'ECG', amount: '250', category: 'procedure' };
 
 let chart: Awaited<ReturnType<typeof createChart>>;
 
@@ -157,6 +158,7 @@ test('the price list is out of reach while a charge awaits its response', async 
 describe('an unconfirmed charge', () => {
   beforeEach(async () => {
     await chart.admin.api.post('/price-items', X_RAY);
+    await chart.admin.api.post('/price-items', ECG);
     await launchBehindProxy(chart.nurse, `${chart.chartPath}/add-charge`);
     await pressButton(/Chest X-ray/);
     await pressAndLoseResponse('Add ₹400');
@@ -169,6 +171,28 @@ describe('an unconfirmed charge', () => {
 
     await screen.findByText('₹400 added to the bill of Ramesh Kulkarni');
     expect((await fetchCharges()).total_amount).toBe('1900.00');
+  });
+
+  test('does not keep another price item from being billed', async () => {
+    await pressButton('Price list');
+    await pressButton(/ECG/);
+    await pressButton('Add ₹250');
+
+    await screen.findByText('₹250 added to the bill of Ramesh Kulkarni');
+    expect((await fetchCharges()).total_amount).toBe('2150.00');
+  });
+
+  test('is billed once when it is chosen again after another unconfirmed item', async () => {
+    await pressButton('Price list');
+    await pressButton(/ECG/);
+    await pressAndLoseResponse('Add ₹250');
+
+    await pressButton('Price list');
+    await pressButton(/Chest X-ray/);
+    await pressButton('Add ₹400');
+
+    await screen.findByText('₹400 added to the bill of Ramesh Kulkarni');
+    expect((await fetchCharges()).total_amount).toBe('2150.00');
   });
 
   test('is not reported as added after an admin voided it', async () => {

@@ -60,23 +60,39 @@ export function useApiEdit<Body extends object, Row>(url: string, storedBody: Bo
   });
 }
 
-/**
- * Creates one row at `url`, under an `id` that stays the same across retries. `isRevoked` detects
- * a stored row that a colleague cancelled before the retry.
- */
+interface CreationOptions<Body, Row> {
+  /** Detects a stored row that a colleague cancelled before the retry. */
+  isRevoked?: (row: Row) => boolean;
+  /** Bodies with different keys are different rows. Each key gets its own id in place of `id`. */
+  getRowKey?: (body: Body) => string | undefined;
+}
+
+/** Creates a row at `url`, under an `id` that stays the same across retries. */
 export function useApiCreation<Body extends object, Row>(
   url: string,
-  { isRevoked }: { isRevoked?: (row: Row) => boolean } = {},
+  { isRevoked, getRowKey }: CreationOptions<Body, Row> = {},
 ) {
-  const [id] = useState(useDevice().generateUuid);
+  const { generateUuid } = useDevice();
+  const [id] = useState(generateUuid);
+  const idsByRowKey = useRef<Record<string, string>>({});
+
+  function getRowId(rowKey: string | undefined): string {
+    if (rowKey === undefined) {
+      return id;
+    }
+    idsByRowKey.current[rowKey] ??= generateUuid();
+    return idsByRowKey.current[rowKey];
+  }
 
   const mutation = useApiWrite<Body, Row>(async (api, body, unconfirmedBodies) => {
-    const { data: row, status } = await api.post<Row>(url, { ...body, id });
+    const rowKey = getRowKey?.(body);
+    const earlierBodies = unconfirmedBodies.filter((other) => getRowKey?.(other) === rowKey);
+    const { data: row, status } = await api.post<Row>(url, { ...body, id: getRowId(rowKey) });
     if (isRevoked?.(row)) {
       throw new ApiError('invalid_state', status);
     }
     // With 200 the server returns the row that an earlier request stored, and ignores this body.
-    if (status === 200 && listOtherBodies(unconfirmedBodies, body).length > 0) {
+    if (status === 200 && listOtherBodies(earlierBodies, body).length > 0) {
       throw new ApiError('earlier_attempt_saved', status);
     }
     return row;

@@ -12,7 +12,7 @@ import { useAddCharge } from '../services/charges';
 export function AddChargeScreen() {
   const { t } = useTranslation();
   const { visitId } = useLocalSearchParams<{ visitId: string }>();
-  // The id outlives the form, so choosing the item again after a lost response bills it once.
+  // Each item's id outlives the form, so choosing it again after a lost response bills it once.
   const addCharge = useAddCharge(visitId);
   // A selection without `priceItem` is a typed charge.
   const [selection, setSelection] = useState<{ priceItem?: Schemas['PriceItem'] }>();

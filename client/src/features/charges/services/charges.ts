@@ -15,6 +15,7 @@ export function useCharges(visitId: string) {
 export function useAddCharge(visitId: string) {
   return useApiCreation<Schemas['AddChargeRequest'], ChargeLine>(`/visits/${visitId}/charges`, {
     isRevoked: isVoided,
+    getRowKey: (body) => body.price_item_id ?? undefined,
   });
 }
 
