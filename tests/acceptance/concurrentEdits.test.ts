@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createSurgicalHospital, requestOtCase } from '../support/ot';
-import { pressButton, selectOption, typeText } from './support/actions';
+import { pressButton, pressControl, selectOption, typeText } from './support/actions';
 import { launchApp } from './support/app';
 
 let hospital: Awaited<ReturnType<typeof createSurgicalHospital>>;
@@ -13,6 +13,33 @@ beforeEach(async () => {
 async function fetchRow(path: string) {
   return (await hospital.admin.api.get(path)).data;
 }
+
+test('renaming the facility keeps the licence number that a colleague set meanwhile', async () => {
+  const path = `/facilities/${hospital.admin.session.facilityId}`;
+  await launchApp({ account: hospital.admin, initialUrl: '/setup/details' });
+  await typeText('Facility name', 'Lotus Hospital');
+  await hospital.admin.api.patch(path, { licence_no: 'MH-2044' });
+
+  await pressButton('Save details');
+
+  await screen.findByText('Lotus Hospital saved');
+  expect((await fetchRow(path)).licence_no).toBe('MH-2044');
+});
+
+test('changing the temperature unit keeps the vitals interval that a colleague set meanwhile', async () => {
+  const path = `/facilities/${hospital.admin.session.facilityId}`;
+  await launchApp({ account: hospital.admin, initialUrl: '/setup/settings' });
+  await pressControl('radio', 'Fahrenheit (°F)');
+  await hospital.admin.api.patch(path, { settings: { vitals_interval_hours: 2 } });
+
+  await pressButton('Save settings');
+
+  await screen.findByText('Settings saved');
+  expect((await fetchRow(path)).settings).toMatchObject({
+    temperature_unit: 'fahrenheit',
+    vitals_interval_hours: 2,
+  });
+});
 
 test('renaming a ward type keeps the rate that a colleague set meanwhile', async () => {
   const path = `/ward-types/${hospital.ward.ward_type_id}`;

@@ -42,9 +42,14 @@ export function useApiMutation<Variables = void, Body = unknown>(
 /**
  * Patches only the changed fields, which keeps what a colleague saved meanwhile. A field is changed
  * if it differs from the first defined `storedBody`, with which the form opened, or from an
- * unconfirmed attempt, which may have been stored.
+ * unconfirmed attempt, which may have been stored. `wrapChanges` is for fields that the request
+ * nests in an object.
  */
-export function useApiEdit<Body extends object, Row>(url: string, storedBody: Body | undefined) {
+export function useApiEdit<Body extends object, Row>(
+  url: string,
+  storedBody: Body | undefined,
+  wrapChanges = (changes: object) => changes,
+) {
   const [initialBody, setInitialBody] = useState(storedBody);
   if (storedBody && !initialBody) {
     setInitialBody(storedBody);
@@ -56,7 +61,7 @@ export function useApiEdit<Body extends object, Row>(url: string, storedBody: Bo
         (other) => other?.[fieldName as keyof Body] !== value,
       ),
     );
-    return (await api.patch<Row>(url, Object.fromEntries(changes))).data;
+    return (await api.patch<Row>(url, wrapChanges(Object.fromEntries(changes)))).data;
   });
 }
 

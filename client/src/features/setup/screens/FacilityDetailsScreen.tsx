@@ -4,20 +4,20 @@ import { Screen } from '@/components/ui';
 import { FacilityForm } from '@/features/facilities/components/FacilityForm';
 import { useFacility } from '@/shared/session/FacilityContext';
 
-import { useUpdateFacility } from '../services/facility';
+import { useUpdateFacilityDetails } from '../services/facility';
 import { useFinishSave } from '../services/useFinishSave';
 
 export function FacilityDetailsScreen() {
   const { t } = useTranslation();
   const facility = useFacility();
-  const updateFacility = useUpdateFacility();
+  const updateDetails = useUpdateFacilityDetails();
   const finishSave = useFinishSave();
   return (
     <Screen title={t('setup.details.title')} subtitle={t('setup.details.subtitle')}>
       <FacilityForm
         facility={facility}
         submitLabel={t('setup.details.save')}
-        onSubmit={updateFacility.mutateAsync}
+        onSubmit={updateDetails.mutateAsync}
         onSuccess={finishSave}
       />
     </Screen>

@@ -9,7 +9,7 @@ import { requiredText } from '@/shared/forms/schemas';
 import { goBack } from '@/shared/navigation';
 import { useFacility } from '@/shared/session/FacilityContext';
 
-import { useUpdateFacility } from '../services/facility';
+import { useUpdateFacilitySettings } from '../services/facility';
 import { buildHourOptions } from '../services/hourOptions';
 
 const TEMPERATURE_UNITS = ['celsius', 'fahrenheit'] as const;
@@ -27,7 +27,7 @@ export function FacilitySettingsScreen() {
   const { t } = useTranslation();
   const { settings } = useFacility();
   const showToast = useToast();
-  const updateFacility = useUpdateFacility();
+  const updateSettings = useUpdateFacilitySettings();
   const form = useForm({
     resolver: zodResolver(settingsSchema),
     defaultValues: {
@@ -44,7 +44,7 @@ export function FacilitySettingsScreen() {
       <Form
         form={form}
         submitLabel={t('setup.settings.save')}
-        onSubmit={updateFacility.mutateAsync}
+        onSubmit={(values) => updateSettings.mutateAsync(values.settings)}
         onSuccess={() => {
           showToast(t('setup.settings.done'));
           goBack();

@@ -1,10 +1,19 @@
-import { useApiMutation } from '@/shared/api/mutationHooks';
+import { useApiEdit } from '@/shared/api/mutationHooks';
 import type { Schemas } from '@/shared/api/types';
 import { useFacility } from '@/shared/session/FacilityContext';
 
-export function useUpdateFacility() {
-  const { id } = useFacility();
-  return useApiMutation((api, body: Schemas['PatchedUpdateFacilityRequest']) =>
-    api.patch<Schemas['Facility']>(`/facilities/${id}`, body),
+type FacilityDetails = Omit<Schemas['PatchedUpdateFacilityRequest'], 'settings'>;
+
+export function useUpdateFacilityDetails() {
+  const facility = useFacility();
+  return useApiEdit<FacilityDetails, Schemas['Facility']>(`/facilities/${facility.id}`, facility);
+}
+
+export function useUpdateFacilitySettings() {
+  const { id, settings } = useFacility();
+  return useApiEdit<Schemas['UpdateFacilitySettingsRequest'], Schemas['Facility']>(
+    `/facilities/${id}`,
+    settings,
+    (changes) => ({ settings: changes }),
   );
 }
