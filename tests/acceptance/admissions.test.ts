@@ -172,6 +172,26 @@ describe('Discharge', () => {
     expect(screen.getByLabelText('Notes (optional)')).toHaveDisplayValue('Afebrile for two days');
   });
 
+  test.each(['Routine', 'Death'])(
+    'the type %s stays when a colleague discharges with another type',
+    async (typeLabel) => {
+      const visit = await admitPatient(hospital, beds[0]);
+      await openDischarge(visit);
+      await screen.findByLabelText('Total ₹1,500');
+      await pressControl('radio', typeLabel);
+      await hospital.admin.api.post(`/visits/${visit.id}/discharge`, {
+        discharge_type: 'referred',
+      });
+      // The new name marks the moment at which the screen has the refreshed visit.
+      await hospital.admin.api.patch(`/patients/${visit.patient_id}`, { name: 'Ramesh Joshi' });
+
+      await pressButton(/Discharge from A-01|Record death/);
+
+      await screen.findByText(/Ramesh Joshi/);
+      expect(screen.getByRole('radio', { name: typeLabel })).toBeChecked();
+    },
+  );
+
   test('back-dating updates the final charges', async () => {
     const yesterday = getDateFromToday(-1);
     const admission = { admitted_at: toInstant(yesterday) };

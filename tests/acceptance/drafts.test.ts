@@ -11,13 +11,21 @@ import { createChart } from '../support/chart';
 import { dumpStorage, listStorageKeys } from '../support/offlineStorage';
 import { createSurgicalHospital, startOtCase } from '../support/ot';
 import { getDateFromToday, getPastTime } from '../support/time';
-import { confirmDateTime, pressButton, pressControl, typeText } from './support/actions';
+import { dropNextResponse, launchBehindProxy } from './lostResponses/steps';
+import {
+  confirmDateTime,
+  pickDateTime,
+  pressButton,
+  pressControl,
+  typeText,
+} from './support/actions';
 import { launchApp } from './support/app';
 import {
   addPulse,
   createOccupiedWard,
   fetchVitals,
   openWardList,
+  waitForDraftCount,
   waitForEmptyQueue,
 } from './support/offlineWard';
 import { advanceClock, setAppState } from './support/phone';
@@ -35,10 +43,6 @@ async function openAndWaitForLookup<Result>(openForm: () => Result | Promise<Res
   await waitFor(() => expect(findDraftSpy).toHaveBeenCalled());
   await act(() => findDraftSpy.mock.results[0].value);
   return result;
-}
-
-function waitForDraftCount(expectedCount: number) {
-  return waitFor(async () => expect(await listStorageKeys('draft')).toHaveLength(expectedCount));
 }
 
 async function readTypedAt() {
@@ -310,6 +314,114 @@ describe('restored vitals', () => {
   });
 });
 
+describe('a restored OT completion', () => {
+  async function restoreCompletion() {
+    const hospital = await createSurgicalHospital();
+    const casePath = `/ot-cases/${(await startOtCase(hospital)).id}`;
+    await fillAndRestart(hospital.doctor, `${casePath}/complete`, async () => {
+      await screen.findByText('OT total');
+      await typeText('OT notes', 'Uneventful');
+    });
+    return { ...hospital, casePath, typedAt: await readTypedAt() };
+  }
+
+  test('ends the case before the notes were typed', async () => {
+    const { doctor, casePath, typedAt } = await restoreCompletion();
+
+    await pressButton('Complete and add charges');
+
+    await waitForDraftCount(0);
+    const { data: otCase } = await doctor.api.get(casePath);
+    expect(Date.parse(otCase.ended_at)).toBeLessThan(Date.parse(typedAt));
+  });
+
+  test('shows its end time as a value that can be cleared', async () => {
+    await restoreCompletion();
+
+    expect(screen.getByRole('button', { name: 'Clear Ended' })).toBeOnTheScreen();
+  });
+
+  test('still warns of a case that was left open', async () => {
+    const hospital = await createSurgicalHospital();
+    const otCase = await startOtCase(hospital);
+
+    await fillAndRestart(hospital.doctor, `/ot-cases/${otCase.id}/complete`, () =>
+      pickDateTime('Started', `${getDateFromToday(-1)} 12:00`),
+    );
+
+    expect(
+      await screen.findByText(/set the actual end time so that the room charge is right/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('a restored discharge without a chosen time', () => {
+  async function restoreDischarge(typeLabel: string) {
+    const chart = await createChart();
+    await fillAndRestart(chart.doctor, `${chart.chartPath}/discharge`, () =>
+      pressControl('radio', typeLabel),
+    );
+    return { ...chart, typedAt: await readTypedAt() };
+  }
+
+  test('shows the time of typing as the time of death', async () => {
+    const { typedAt } = await restoreDischarge('Death');
+
+    expect(screen.getByLabelText(`Time of death, ${formatDateTime(typedAt)}`)).toBeOnTheScreen();
+  });
+
+  test('records a death at the time of typing', async () => {
+    const { doctor, chartPath, typedAt } = await restoreDischarge('Death');
+
+    await pressButton('Record death');
+
+    await screen.findByText('The death of Ramesh Kulkarni is recorded');
+    const { data: visit } = await doctor.api.get(chartPath);
+    expect(new Date(visit.discharged_at)).toEqual(new Date(typedAt));
+  });
+
+  test("records a death that the phone's slow clock put before the admission", async () => {
+    const { doctor, chartPath, visit } = await createChart();
+    await fillAndRestart(doctor, `${chartPath}/discharge`, async () => {
+      const deathOption = await screen.findByRole('radio', { name: 'Death' });
+      const clockSpy = jest
+        .spyOn(Date, 'now')
+        .mockReturnValue(Date.parse(visit.admitted_at) - 1000);
+      fireEvent.press(deathOption);
+      clockSpy.mockRestore();
+    });
+
+    await pressButton('Record death');
+
+    expect(await screen.findByText('The death of Ramesh Kulkarni is recorded')).toBeOnTheScreen();
+  });
+
+  test('keeps "Now" for a patient who may still be in the bed', async () => {
+    await restoreDischarge('Referred');
+
+    expect(screen.getByLabelText('Time of discharge, Now')).toBeOnTheScreen();
+  });
+});
+
+describe('the draft of a note edit that the server stored', () => {
+  beforeEach(async () => {
+    const { nurse, chartPath } = await createChart();
+    const { data: note } = await nurse.api.post(`${chartPath}/notes`, { text: 'Left arm' });
+    await fillAndRestart(nurse, `${chartPath}/amend-note?noteId=${note.id}`, async () => {
+      await typeText('Note', 'Right arm');
+      await nurse.api.patch(`${chartPath}/notes/${note.id}`, { text: 'Right arm' });
+    });
+  });
+
+  test('is not shown as unsaved', () => {
+    expect(screen.queryByText(RESTORED_NOTICE)).not.toBeOnTheScreen();
+  });
+
+  test('is removed', async () => {
+    await waitForDraftCount(0);
+  });
+});
+
 describe('the draft is removed', () => {
   test.each([
     ['on save', 'Save restored vitals'],
@@ -328,6 +440,19 @@ describe('the draft is removed', () => {
 
     await pressButton('Skip');
 
+    await waitForDraftCount(0);
+  });
+
+  test('when a refetch confirms a discharge whose response was lost', async () => {
+    const { doctor, chartPath } = await createChart();
+    await launchBehindProxy(doctor, `${chartPath}/discharge`);
+    await typeText('Notes (optional)', 'Afebrile for two days');
+    await waitForDraftCount(1);
+    dropNextResponse();
+
+    await pressButton('Discharge from A-01');
+
+    await screen.findByText('Ramesh Kulkarni is discharged');
     await waitForDraftCount(0);
   });
 });

@@ -71,3 +71,7 @@ export async function fetchVitals(member: Member, visit: { id: string }) {
   const { data } = await member.api.get(`/visits/${visit.id}/vitals`, { params: { limit: 500 } });
   return data.results;
 }
+
+export function waitForDraftCount(expectedCount: number) {
+  return waitFor(async () => expect(await listStorageKeys('draft')).toHaveLength(expectedCount));
+}

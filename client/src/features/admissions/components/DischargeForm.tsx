@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { DateTimeField, Form, SegmentedField, TextField } from '@/components/form';
 import { AppText, SkeletonList } from '@/components/ui';
 import { ChargeSummary } from '@/features/charges/components/ChargeSummary';
-import { useFormDraft } from '@/features/offline/services/useFormDraft';
 import { PatientBanner } from '@/features/visits/components/PatientBanner';
 import { getVisitKey } from '@/features/visits/services/visit';
 import { hasErrorCode } from '@/shared/api/errors';
 import type { Schemas } from '@/shared/api/types';
+import type { FormDraft } from '@/shared/forms/FormDraft';
 import { useServerNow } from '@/shared/serverClock';
 
 import { useDischargePatient, useDischargePreview } from '../services/admissions';
@@ -20,15 +20,16 @@ const DISCHARGE_TYPES = ['routine', 'against_advice', 'referred', 'death'] as co
 
 interface DischargeFormProps {
   form: UseFormReturn<DischargeValues>;
+  draft: FormDraft;
   visit: Schemas['Visit'];
+  onSuccess: () => void;
 }
 
-export function DischargeForm({ form, visit }: DischargeFormProps) {
+export function DischargeForm({ form, draft, visit, onSuccess }: DischargeFormProps) {
   const { t } = useTranslation();
   const now = useServerNow();
   const queryClient = useQueryClient();
   const dischargePatient = useDischargePatient(visit.id);
-  const draft = useFormDraft(form, `discharge/${visit.id}`);
   const [dischargeType, dischargedAt] = useWatch({
     control: form.control,
     name: ['discharge_type', 'discharged_at'],
@@ -66,7 +67,7 @@ export function DischargeForm({ form, visit }: DischargeFormProps) {
         })
       }
       onSuccess={(dischargedVisit) => {
-        form.reset();
+        onSuccess();
         queryClient.setQueryData(getVisitKey(visit.id), dischargedVisit);
       }}
     >

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Printer from 'lucide-react-native/icons/printer';
+import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +13,7 @@ import { VisitScreen } from '@/features/visits/components/VisitScreen';
 import type { Schemas } from '@/shared/api/types';
 
 import { DischargeForm } from '../components/DischargeForm';
-import { useDischargeForm } from '../services/useDischargeForm';
+import { hasUnsavedValues, useDischargeForm } from '../services/useDischargeForm';
 
 export function DischargeScreen() {
   const { t } = useTranslation();
@@ -25,15 +26,27 @@ export function DischargeScreen() {
 
 function DischargeContent({ visit }: { visit: Schemas['Visit'] }) {
   const { t } = useTranslation();
-  const form = useDischargeForm();
-  // If a colleague ends the visit first, the form stays open, so that its text can be copied.
+  const { form, draft } = useDischargeForm(visit);
   const { isDirty } = useFormState({ control: form.control });
-  const storedTexts = ['', visit.discharge_notes, visit.discharge_advice];
-  const typedTexts = form.getValues(['discharge_notes', 'discharge_advice']);
-  const hasUnsavedText = isDirty && typedTexts.some((text) => !storedTexts.includes(text.trim()));
+  const isActive = visit.status === 'active';
+  const [wasActive] = useState(isActive);
+  const [isSaved, setIsSaved] = useState(false);
+  // If a colleague ends the visit with other values, the form stays open and shows the conflict.
+  const hasConflict =
+    (wasActive || isDirty) && !isSaved && hasUnsavedValues(form.getValues(), visit);
+  const isFormShown = isActive || hasConflict;
 
-  if (visit.status === 'active' || hasUnsavedText) {
-    return <DischargeForm form={form} visit={visit} />;
+  // After a lost response a refetch replaces the form, so `Form` cannot close the draft.
+  useEffect(() => {
+    if (isDirty && !isFormShown) {
+      draft.closeDraft();
+    }
+  }, [draft, isDirty, isFormShown]);
+
+  if (isFormShown) {
+    return (
+      <DischargeForm form={form} draft={draft} visit={visit} onSuccess={() => setIsSaved(true)} />
+    );
   }
   if (visit.status === 'discharged') {
     return <DischargeResult visit={visit} />;

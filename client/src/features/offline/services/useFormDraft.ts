@@ -12,12 +12,13 @@ import { useOfflineContext } from './OfflineContext';
 /**
  * Stores the unsaved values of `form`, and restores those that an ended session or a killed app left
  * behind. Pass the result to `Form`. `draftName` names the form and its record, as in
- * `note/VISIT_ID`; without it nothing is stored.
+ * `note/VISIT_ID`; without it nothing is stored. `pinTimes` returns the values to store, with a
+ * timestamp in each field whose default of "now" must not move to the time of the restore.
  */
 export function useFormDraft<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   draftName: string | undefined,
-  getRestoredValues: (draft: Draft<Values>) => Values = ({ values }) => values,
+  pinTimes: (draft: Draft<Values>) => Values = ({ values }) => values,
 ): FormDraft {
   const { draftStore } = useOfflineContext();
   const facilityId = useFacility().id;
@@ -33,9 +34,15 @@ export function useFormDraft<Values extends FieldValues, Output>(
 
   const restoreDraft = useEffectEvent((draft: Draft<Values>) => {
     // What was typed while the draft was being read is not overwritten.
+    if (lastJson.current !== initialJson) {
+      return;
+    }
+    const values = { ...form.getValues(), ...draft.values };
+    lastJson.current = JSON.stringify(values);
     if (lastJson.current === initialJson) {
-      const values = { ...form.getValues(), ...getRestoredValues(draft) };
-      lastJson.current = JSON.stringify(values);
+      // The server already has these values: it stored an edit whose response was lost.
+      void draftStore.removeDraft(draft.id);
+    } else {
       form.reset(values, { keepDefaultValues: true });
       setRestoredDraft(draft);
     }
@@ -63,7 +70,8 @@ export function useFormDraft<Values extends FieldValues, Output>(
       void draftStore.removeDraft(id);
       setRestoredDraft(undefined);
     } else {
-      draftStore.scheduleWrite({ id, formKey, typedAt: getServerNow().toISOString(), values });
+      const draft = { id, formKey, typedAt: getServerNow().toISOString(), values };
+      draftStore.scheduleWrite({ ...draft, values: pinTimes(draft) });
     }
   });
 

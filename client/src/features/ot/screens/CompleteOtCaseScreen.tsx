@@ -48,15 +48,22 @@ function CompleteCaseForm({ otCase }: { otCase: OtCase }) {
       charge_items: [],
     },
   });
-  const draft = useFormDraft(form, `ot-completion/${otCase.id}`);
   const [startedAt, endedAt] = useWatch({
     control: form.control,
     name: ['started_at', 'ended_at'],
   });
   const roomChargeQuery = useRoomCharge(otCase.id, { started_at: startedAt, ended_at: endedAt });
   const roomCharge = roomChargeQuery.data;
+  const defaultEndedAt = endedAt ? undefined : roomCharge?.ended_at;
+  // The draft holds the end time on the screen, so that an interruption is not billed as room time.
+  const draft = useFormDraft(form, `ot-completion/${otCase.id}`, ({ values, typedAt }) => ({
+    ...values,
+    ended_at: values.ended_at ?? defaultEndedAt ?? typedAt,
+  }));
   const overrunMinutes = roomCharge ? roomCharge.duration_minutes - otCase.duration_minutes : 0;
-  const isLeftOpen = !endedAt && overrunMinutes >= LEFT_OPEN_OVERRUN_MINUTES;
+  // A restored `ended_at` can be the default, which the user has not checked.
+  const isEndTimeChosen = !!endedAt && !draft.restoredTypedAt;
+  const isLeftOpen = !isEndTimeChosen && overrunMinutes >= LEFT_OPEN_OVERRUN_MINUTES;
   const { name } = otCase.visit.patient;
 
   function submitCompletion(values: CompletionValues) {
