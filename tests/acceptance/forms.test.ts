@@ -1,12 +1,14 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createChart } from '../support/chart';
 import { createAccount, createHospital } from '../support/hospital';
+import { createSurgicalHospital, startOtCase } from '../support/ot';
 import { findFreePort } from '../support/testServer';
 import { pressButton, typeText } from './support/actions';
 import { launchApp } from './support/app';
 import { startFakeNetwork } from './support/FakeNetwork';
+import { waitForDraftCount } from './support/offlineWard';
 
 test('an invalid value gets its message and stays in the field', async () => {
   await launchApp();
@@ -87,5 +89,31 @@ describe('Retry after a lost response', () => {
 
     expect(await screen.findByText(/^An earlier try was already saved/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Complaint')).toHaveDisplayValue('Cough with blood');
+  });
+});
+
+describe('a save that ends under another screen', () => {
+  beforeEach(async () => {
+    const hospital = await createSurgicalHospital();
+    const otCase = await startOtCase(hospital);
+    const initialUrl = `/ot-cases/${otCase.id}/complete`;
+    await launchApp({ account: hospital.doctor, initialUrl });
+    await typeText('OT notes', 'Uneventful');
+    await waitForDraftCount(1);
+    fireEvent.press(screen.getByRole('button', { name: 'Complete and add charges' }));
+    act(() => router.push('/transfers'));
+    await waitForDraftCount(0);
+  });
+
+  test('leaves that screen open', async () => {
+    expect(await screen.findByText('No one is waiting')).toBeOnTheScreen();
+  });
+
+  test('closes the form when the user returns to it', async () => {
+    await pressButton('Back');
+
+    await waitFor(() =>
+      expect(screen.queryByLabelText('OT notes', { includeHiddenElements: true })).toBeNull(),
+    );
   });
 });

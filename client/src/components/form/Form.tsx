@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,10 @@ interface FormProps<Values extends FieldValues, Output, Result> extends PropsWit
   confirmation?: Confirmation;
   /** Saves the values. A rejection is shown, and the typed values stay. */
   onSubmit: (values: NoInfer<Output>) => Promise<Result>;
-  /** Navigates away. It runs after the guard against unsaved changes is released. */
+  /**
+   * Navigates away. It runs after the guard against unsaved changes is released, and only while the
+   * form's screen has focus, so that it cannot close a screen that was opened during the save.
+   */
   onSuccess: (result: Result) => void;
   /** A button before the submit button. */
   secondaryAction?: ReactNode;
@@ -46,6 +50,7 @@ export function Form<Values extends FieldValues, Output, Result>({
 }: FormProps<Values, Output, Result>) {
   const { t } = useTranslation();
   const { dialogs } = useDevice();
+  const isFocused = useIsFocused();
   const { isDirty } = useFormState({ control: form.control });
   const [saved, setSaved] = useState<{ result: Result }>();
   const submission = useFormSubmit(form, async (values) => {
@@ -63,10 +68,10 @@ export function Form<Values extends FieldValues, Output, Result>({
 
   const notifySuccess = useEffectEvent(onSuccess);
   useEffect(() => {
-    if (saved) {
+    if (saved && isFocused) {
       notifySuccess(saved.result);
     }
-  }, [saved]);
+  }, [saved, isFocused]);
 
   return (
     <FormLayout
