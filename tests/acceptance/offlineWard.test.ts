@@ -167,9 +167,9 @@ describe('a vitals round', () => {
     await pressButton('Start vitals round');
     await typeText('Pulse', '81');
     await pressButton('Save and next: A-02');
-    await screen.findByText('Ward A · 2 of 3');
+    await screen.findByText('Vitals round · Ward A · 2 of 3');
     await pressButton('Skip');
-    await screen.findByText('Ward A · 3 of 3');
+    await screen.findByText('Vitals round · Ward A · 3 of 3');
     await typeText('SpO₂', '89');
     await pressButton('Save and finish');
     await screen.findByText('Vitals saved for 2 of 3 patients');
@@ -205,7 +205,7 @@ describe('a vitals round', () => {
     await pressButton('Go to a bed');
     await pressButton(/^A-03/);
 
-    expect(await screen.findByText('Ward A · 3 of 3')).toBeOnTheScreen();
+    expect(await screen.findByText('Vitals round · Ward A · 3 of 3')).toBeOnTheScreen();
   });
 
   test('keeps typed values with their patient when that patient leaves the ward', async () => {
@@ -215,7 +215,7 @@ describe('a vitals round', () => {
     await pressButton('Start vitals round');
     await typeText('Pulse', '81');
     await pressButton('Save and next: A-02');
-    await screen.findByText('Ward A · 2 of 3');
+    await screen.findByText('Vitals round · Ward A · 2 of 3');
     await typeText('Pulse', '82');
 
     await doctor.api.post(`/visits/${visits[1].id}/discharge`, { discharge_type: 'routine' });

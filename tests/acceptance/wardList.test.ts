@@ -72,7 +72,7 @@ test('a round asks for the ward when none is chosen', async () => {
   await pressButton('Start vitals round');
   await pressButton('West ICU');
 
-  expect(await screen.findByText('West ICU · 1 of 1')).toBeOnTheScreen();
+  expect(await screen.findByText('Vitals round · West ICU · 1 of 1')).toBeOnTheScreen();
 });
 
 test('the staff role gets the plain list from a link to abnormal vitals', async () => {

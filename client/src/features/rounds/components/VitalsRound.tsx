@@ -52,8 +52,12 @@ export function VitalsRound({ wardName, visits }: { wardName?: string; visits: V
   }
   return (
     <Screen
-      title={t('rounds.round.title')}
-      subtitle={joinDetails(wardName, t('rounds.round.position', { position, totalCount }))}
+      title={joinDetails(visit.bed_label, visit.patient.name)}
+      subtitle={joinDetails(
+        t('rounds.round.title'),
+        wardName,
+        t('rounds.round.position', { position, totalCount }),
+      )}
       actions={
         <IconButton
           icon={List}

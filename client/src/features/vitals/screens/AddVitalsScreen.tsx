@@ -5,6 +5,7 @@ import { QueryContent, Screen, useToast } from '@/components/ui';
 import { useEnqueueEntry } from '@/features/offline/services/useEnqueueEntry';
 import { useListedVisit } from '@/features/offline/services/useListedVisit';
 import { useVisit } from '@/features/visits/services/visit';
+import { joinDetails } from '@/shared/formatting/text';
 import { goBack } from '@/shared/navigation';
 
 import { VitalsForm } from '../components/VitalsForm';
@@ -16,9 +17,17 @@ export function AddVitalsScreen() {
   const { visitId } = useLocalSearchParams<{ visitId: string }>();
   const { data: header, error, refetch } = useVisit(visitId);
   const listedVisit = useListedVisit(visitId);
+  const loadedVisit = header ?? listedVisit;
   return (
-    <Screen title={t('vitals.add.title')}>
-      <QueryContent query={{ data: header ?? listedVisit, error, refetch }}>
+    <Screen
+      title={
+        loadedVisit
+          ? joinDetails(loadedVisit.bed_label, loadedVisit.patient.name)
+          : t('vitals.add.title')
+      }
+      subtitle={loadedVisit && t('vitals.add.title')}
+    >
+      <QueryContent query={{ data: loadedVisit, error, refetch }}>
         {(visit) => (
           <VitalsForm
             visit={visit}
