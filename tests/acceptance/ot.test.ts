@@ -87,6 +87,24 @@ test('completing a case bills the total that the form shows', async () => {
   expect(completedCase.total_amount).toBe('13450.00');
 });
 
+test('correcting the start time keeps the end time with which the form opened', async () => {
+  const hospital = await createSurgicalHospital();
+  const otCase = await startOtCase(hospital);
+  await launchApp({ account: hospital.doctor, initialUrl: '/ot' });
+  await pressButton('Complete');
+  await screen.findByText('OT total');
+  const openedByMs = Date.now();
+
+  await typeText('OT notes', 'Uneventful');
+  await pickDateTime('Started', `${getDateFromToday(-1)} 10:00`);
+  await screen.findByText(/set the actual end time/);
+  await pressButton('Complete and add charges');
+
+  await screen.findByText('OT case completed for Ramesh Kulkarni');
+  const { data: completedCase } = await hospital.doctor.api.get(`/ot-cases/${otCase.id}`);
+  expect(Date.parse(completedCase.ended_at)).toBeLessThanOrEqual(openedByMs);
+});
+
 test('the booking form lists the open cases of the patient', async () => {
   const hospital = await createSurgicalHospital();
   await requestOtCase(hospital, { procedure: 'Biopsy' });

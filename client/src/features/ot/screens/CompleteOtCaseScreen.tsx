@@ -52,9 +52,11 @@ function CompleteCaseForm({ otCase }: { otCase: OtCase }) {
     control: form.control,
     name: ['started_at', 'ended_at'],
   });
-  const roomChargeQuery = useRoomCharge(otCase.id, { started_at: startedAt, ended_at: endedAt });
+  const { roomChargeQuery, defaultEndedAt } = useRoomCharge(otCase.id, {
+    started_at: startedAt,
+    ended_at: endedAt,
+  });
   const roomCharge = roomChargeQuery.data;
-  const defaultEndedAt = endedAt ? undefined : roomCharge?.ended_at;
   // The draft holds the end time on the screen, so that an interruption is not billed as room time.
   const draft = useFormDraft(form, `ot-completion/${otCase.id}`, ({ values, typedAt }) => ({
     ...values,
@@ -71,7 +73,7 @@ function CompleteCaseForm({ otCase }: { otCase: OtCase }) {
       ...values,
       started_at: values.started_at ?? undefined,
       // The previewed end time, so that the amount on the screen is the amount billed.
-      ended_at: values.ended_at ?? roomCharge?.ended_at,
+      ended_at: values.ended_at ?? defaultEndedAt,
       room_charge_override: values.room_charge_override || null,
     });
   }

@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { useId, useState } from 'react';
 
 import {
   useApiCreation,
@@ -48,20 +48,25 @@ export function useOtCase(otCaseId: string) {
 }
 
 /**
- * Without `ended_at` the server prices the room up to now. The query is private to one form and
- * never refetches, so the time spent on writing the notes is not billed.
+ * Without `ended_at` the server prices the room up to now. The first such time is kept as
+ * `defaultEndedAt`, so the time spent on writing the notes is not billed.
  */
 export function useRoomCharge(
   otCaseId: string,
   times: { started_at: string | null; ended_at: string | null },
 ) {
-  return useApiQuery<Schemas['OtRoomCharge']>({
+  const [defaultEndedAt, setDefaultEndedAt] = useState<string>();
+  const query = useApiQuery<Schemas['OtRoomCharge']>({
     queryKey: ['ot_room_charge', useId(), times],
     url: `/ot-cases/${otCaseId}/room-charge`,
-    params: times,
+    params: { ...times, ended_at: times.ended_at ?? defaultEndedAt },
     staleTime: 'static',
     gcTime: 0,
   });
+  if (query.data && !times.ended_at && !defaultEndedAt) {
+    setDefaultEndedAt(query.data.ended_at);
+  }
+  return { roomChargeQuery: query, defaultEndedAt };
 }
 
 export function useBookOtCase() {
